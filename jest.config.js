@@ -1,0 +1,55 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Packages that ship only as ES modules, which Jest must compile before it can load them. */
+const ES_MODULES = [
+  '@mapbox',
+  '@maplibre',
+  'flatbush',
+  'flatqueue',
+  'is-network-error',
+  'jsts',
+  'node-pg-migrate',
+  'p-limit',
+  'p-retry',
+  'pbf',
+  'quick-lru',
+  'tinyqueue',
+  'yocto-queue',
+];
+const REACT_NATIVE_MODULES = [
+  '@gorhom',
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+];
+
+const compileOnly = (packages) => [`/node_modules/(?!.*(${packages.join('|')}))`];
+
+/** The checks on real data run only when `SOURCES_DIR` says where it is. */
+const withoutRealData = process.env.SOURCES_DIR ? [] : ['\\.real\\.test\\.ts$'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      // Plain Node, because under jest-expo SQLite cannot open a file and HTTP answers have no body.
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/native/', ...withoutRealData],
+      modulePathIgnorePatterns: ['<rootDir>/var/'],
+      moduleNameMapper,
+      transform: { '\\.m?[jt]sx?$': '@swc/jest' },
+      transformIgnorePatterns: compileOnly(ES_MODULES),
+    },
+    {
+      displayName: 'react-native',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['<rootDir>/**/__tests__/**/*.test.tsx', '<rootDir>/native/**/*.test.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/var/'],
+      moduleNameMapper,
+      transformIgnorePatterns: compileOnly([...ES_MODULES, ...REACT_NATIVE_MODULES]),
+    },
+  ],
+};
