@@ -1,0 +1,26 @@
+/*
+ * The feed's long answers are valid JSON with one record a line, so that the phone can parse them
+ * in slices. The first line opens the list and the last one closes it.
+ */
+
+export function joinRecordLines(opening: string, records: string[], closing: string): string {
+  return `${opening}\n${records.join(',\n')}\n${closing}`;
+}
+
+export type RecordLines = {
+  /** The answer with its records left out, such as `[]`. */
+  envelope: unknown;
+  /** Each record's JSON, not yet parsed. */
+  records: string[];
+};
+
+/** Throws when the text is cut short or is not such an answer. */
+export function splitRecordLines(text: string): RecordLines {
+  const lines = text.trim().split('\n');
+  const envelope: unknown = JSON.parse(`${lines[0]}${lines.at(-1)}`);
+  const records = lines
+    .slice(1, -1)
+    .filter((line) => line !== '')
+    .map((line) => (line.endsWith(',') ? line.slice(0, -1) : line));
+  return { envelope, records };
+}
