@@ -1,0 +1,72 @@
+const INITIALS = new Set(
+  'ATV BLM BPA CCC DNR FDR FS II III NE NF NFS NRA NRT NW OHV ORV PCT RV SE SW US USFS XC'.split(
+    ' ',
+  ),
+);
+
+/** Lower case, unless they start the name. */
+const SMALL_WORDS = new Set(['AND', 'AT', 'BY', 'OF', 'ON', 'THE', 'TO', 'VIA']);
+
+/** What the agencies shorten to fit 30 characters, and the winter words that they misspell. */
+const SPELLED_OUT = new Map(
+  Object.entries({
+    CG: 'Campground',
+    CK: 'Creek',
+    CR: 'Creek',
+    CRK: 'Creek',
+    CYN: 'Canyon',
+    FK: 'Fork',
+    JCT: 'Junction',
+    LK: 'Lake',
+    LKS: 'Lakes',
+    MDW: 'Meadow',
+    MDWS: 'Meadows',
+    MT: 'Mt',
+    MTN: 'Mountain',
+    RD: 'Road',
+    RDG: 'Ridge',
+    RVR: 'River',
+    SNOMO: 'Snowmobile',
+    SNOMOBILE: 'Snowmobile',
+    SNOWSHOW: 'Snowshoe',
+    SPRS: 'Springs',
+    TH: 'Trailhead',
+  }),
+);
+
+/** A word with the full stop that may follow it. A code such as "4600A" is one word. */
+const WORD = /([\p{L}\d'’]+)(\.?)/gu;
+/** "C.G." and "T. H.", for campground and trailhead. */
+const DOTTED_PAIR = /\b(C\. ?G|T\. ?H)\b\.?/g;
+/** "Snopark", "Sno Park" and "Snow-Parks". */
+const SNO_PARK = /\bsnow?[- ]?park(s?)\b/gi;
+const SNO_PLAY = /\bsno[- ]?play\b/gi;
+
+/** A name as a sign would show it. One that is not all capitals keeps its publisher's case. */
+export function signName(raw: string): string {
+  const isAllCapitals = raw === raw.toUpperCase();
+  return raw
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(DOTTED_PAIR, (pair) => pair.replace(/[. ]/g, ''))
+    .replace(WORD, (whole, word: string, stop: string, offset: number) => {
+      const spelledOut = SPELLED_OUT.get(word.toUpperCase());
+      if (spelledOut) return spelledOut;
+      return isAllCapitals ? signCase(word, offset === 0) + stop : whole;
+    })
+    .replace(SNO_PARK, 'Sno-Park$1')
+    .replace(SNO_PLAY, 'Sno-Play');
+}
+
+function signCase(word: string, isFirst: boolean): string {
+  const isOrdinal = /^\d+(ST|ND|RD|TH)$/.test(word);
+  if (isOrdinal || (SMALL_WORDS.has(word) && !isFirst)) return word.toLowerCase();
+  if (INITIALS.has(word) || /\d/.test(word)) return word;
+  const hasSurnamePrefix = /^(MC|O'|D')\p{L}{3}/u.test(word);
+  if (hasSurnamePrefix) return capitalize(word.slice(0, 2)) + capitalize(word.slice(2));
+  return capitalize(word);
+}
+
+function capitalize(word: string): string {
+  return word.charAt(0) + word.slice(1).toLowerCase();
+}
