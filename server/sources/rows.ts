@@ -19,6 +19,9 @@ export type SourceRow = {
   fields: Record<string, unknown>;
 };
 
+/** One GeoJSON feature a line, gzipped or not. */
+export const ROWS_FILE = /\.geojsonl(\.gz)?$/i;
+
 /** A source's files whose names match, in a fixed order. An absent source has none. */
 export function filesOf(sourcesDir: string, source: SourceId, name: RegExp): string[] {
   const dir = path.join(sourcesDir, source);
@@ -28,7 +31,7 @@ export function filesOf(sourcesDir: string, source: SourceId, name: RegExp): str
 }
 
 export async function* readRows(folder: SourceFolder, source: SourceId): AsyncGenerator<SourceRow> {
-  const files = filesOf(folder.dir, source, /\.geojsonl(\.gz)?$/i);
+  const files = filesOf(folder.dir, source, ROWS_FILE);
   let count = 0;
   for (const file of files) {
     for await (const row of readFileRows(file)) {
