@@ -1,0 +1,23 @@
+import Flatbush from 'flatbush';
+import type { Bbox } from '@/common/geometry';
+
+/** Finds items by their bounding boxes. */
+export class BoxIndex<Item> {
+  /** Flatbush cannot be empty. */
+  private readonly tree: Flatbush | null;
+
+  constructor(
+    private readonly items: Item[],
+    bboxOf: (item: Item) => Bbox,
+  ) {
+    this.tree = items.length > 0 ? new Flatbush(items.length) : null;
+    for (const item of items) this.tree?.add(...bboxOf(item));
+    this.tree?.finish();
+  }
+
+  /** In the order in which they were given, so that items elsewhere never change an answer. */
+  overlapping([west, south, east, north]: Bbox): Item[] {
+    const found = this.tree?.search(west, south, east, north) ?? [];
+    return found.sort((a, b) => a - b).map((index) => this.items[index]);
+  }
+}
