@@ -1,0 +1,2 @@
+/** Stops a listener or a timer. */
+export type Unsubscribe = () => void;
