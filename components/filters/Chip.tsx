@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Tappable } from '@/components/buttons/Tappable';
+import { Icon } from '@/components/icons/Icon';
+import { AppText } from '@/components/text/AppText';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
+import { useServices } from '@/context/AppContext';
+import { useColors } from '@/context/ThemeContext';
+
+type ChipProps = { label: string; icon?: IconName; isSelected: boolean; onToggle(): void };
+
+/** A chip is drawn smaller than a touch target, and takes taps this far around it. */
+const HIT_SLOP = SPACE.xs;
+
+export function Chip({ label, icon, isSelected, onToggle }: ChipProps): ReactNode {
+  const colors = useColors();
+  const { haptics } = useServices();
+  const color = isSelected ? colors.onStrong : colors.text;
+  const ground = isSelected
+    ? { backgroundColor: colors.primary.strong, borderColor: colors.primary.strong }
+    : { backgroundColor: colors.surface, borderColor: colors.separator };
+
+  function toggle(): void {
+    haptics.play('selection');
+    onToggle();
+  }
+
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      hitSlop={HIT_SLOP}
+      onPress={toggle}
+      style={[styles.chip, ground]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <AppText variant="bodyStrong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH_TARGET - 2 * HIT_SLOP,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

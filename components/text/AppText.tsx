@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/text/variants';
+import { useColors } from '@/context/ThemeContext';
+
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  /** A colour from the theme. The default is its text colour. */
+  color?: string;
+  muted?: boolean;
+};
+
+export function AppText({
+  variant = 'body',
+  color,
+  muted,
+  style,
+  ...props
+}: AppTextProps): ReactNode {
+  const colors = useColors();
+  const defaultColor = muted ? colors.mutedText : colors.text;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles[variant], { color: color ?? defaultColor }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create(TEXT_VARIANTS);
