@@ -63,7 +63,7 @@ const hermesGaps = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['var', 'android', 'ios', '**/.expo', '**/dist']),
+  globalIgnores(['var', 'android', 'ios', '**/.expo', '**/dist', 'dev/preview/public']),
   expo,
   prettier,
   {

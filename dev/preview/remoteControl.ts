@@ -1,0 +1,16 @@
+import { effects } from './effects';
+import { flipSwitches } from './feed';
+import { leaveAndReturn, pressBack } from './standIns/appState';
+
+const remoteControl = { flipSwitches, pressBack, leaveAndReturn, effects: effects.getState };
+
+declare global {
+  interface Window {
+    preview: typeof remoteControl;
+  }
+}
+
+/** Gives the browser checks what the switch panel gives a person. */
+export function exposeRemoteControl(): void {
+  window.preview = remoteControl;
+}
