@@ -1,7 +1,7 @@
 import type { StateOutline } from '@/common/about';
 import type { ClosedTo } from '@/common/closure';
-import type { Feature } from '@/common/feature';
-import type { AreaGeometry, Geometry } from '@/common/geometry';
+import type { Feature, InferableField } from '@/common/feature';
+import type { AreaGeometry, Geometry, LineGeometry } from '@/common/geometry';
 import type { Landmark } from '@/common/landmark';
 import { EVERY_DAY } from '@/common/vocabulary';
 import type { SourceId } from '@/server/sources/catalog';
@@ -27,6 +27,9 @@ export type Draft<Shape extends Geometry = Geometry> = Omit<
   /** Set when the site list says CLOSED. */
   closedReason?: string;
 };
+
+export type LineDraft = Draft<LineGeometry>;
+export type AreaDraft = Draft<AreaGeometry>;
 
 /** All that an import makes of the source files, closures apart. */
 export type Dataset = {
@@ -58,4 +61,14 @@ export function newDraft<Shape extends Geometry>(values: DraftValues<Shape>): Dr
     links: [],
     ...values,
   };
+}
+
+/** The draft with a value that no record states, marked so that the app can say so. */
+export function withInferred<Item extends Draft, Field extends InferableField>(
+  draft: Item,
+  field: Field,
+  value: Draft[Field],
+): Item {
+  const inferred = new Set(draft.inferred).add(field);
+  return { ...draft, [field]: value, inferred: [...inferred] };
 }

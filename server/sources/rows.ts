@@ -68,7 +68,7 @@ function toRow({ id, geometry, properties }: GeoJsonFeature): SourceRow {
   };
 }
 
-const NOT_PUBLISHED = /^(|n\/?a|no data|null)$/i;
+const NOT_PUBLISHED = /^(|n\/?a|no data|<?null>?)$/i;
 
 /** A field as text, or null when it is empty or holds a publisher's word for nothing. */
 export function textField(row: SourceRow, name: string): string | null {

@@ -8,12 +8,13 @@ import { nearestOnSegment, type Segment, segmentBbox } from './segments';
 /** A box for each segment would take gigabytes, and one for each part would hold too much. */
 const SEGMENTS_PER_BOX = 16;
 
-export type LineSegment<Line> = Segment & { line: Line };
+type HasLine = { geometry: LineGeometry };
+type LineSegment<Line> = Segment & { line: Line };
 /** The point of a segment that is nearest to the position asked about. */
-export type NearPoint<Line> = LineSegment<Line> & { position: Position; distanceM: number };
+type NearPoint<Line> = LineSegment<Line> & { position: Position; distanceM: number };
 
 /** Finds the trails and roads near a position. */
-export class LineIndex<Line extends { geometry: LineGeometry }> {
+export class LineIndex<Line extends HasLine = HasLine> {
   /** Holds the first segment of each box. */
   private readonly boxes: BoxIndex<LineSegment<Line>>;
 

@@ -27,6 +27,11 @@ export function nearestOnSegment({ part, index }: Segment, position: Position): 
   return [x / lonScale, y];
 }
 
+/** The position at a fraction, from 0 to 1, of the way along a segment. */
+export function alongSegment(segment: Segment, fraction: number): Position {
+  return toPosition(toLineSegment(segment).pointAlong(fraction));
+}
+
 /** Where two segments cross or touch, if they do. */
 export function crossingOf(first: Segment, second: Segment): Position | null {
   const crossing = toLineSegment(first).intersection(toLineSegment(second));

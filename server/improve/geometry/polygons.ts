@@ -1,0 +1,12 @@
+import type { AreaGeometry, Position } from '@/common/geometry';
+
+/** An outer ring, then its holes. */
+type Polygon = Position[][];
+
+export function polygonsOf(area: AreaGeometry): Polygon[] {
+  return area.type === 'Polygon' ? [area.coordinates] : area.coordinates;
+}
+
+export function areaOf(polygons: Polygon[]): AreaGeometry {
+  return { type: 'MultiPolygon', coordinates: polygons };
+}

@@ -1,0 +1,64 @@
+import { distanceM } from '@/common/distance';
+import type { Position } from '@/common/geometry';
+import { groupBy } from '@/common/groupBy';
+import type { LineIndex } from '@/server/improve/geometry/LineIndex';
+import { endsOf } from '@/server/improve/geometry/parts';
+import { roundPosition } from '@/server/improve/geometry/roundPosition';
+import { crossingOf, segmentBbox } from '@/server/improve/geometry/segments';
+import { LINE_TOLERANCE_M } from '@/server/improve/geometry/tidyLine';
+import { compareAlongPart, type Meeting, NEAR_MISS_M } from './Junctions';
+
+/** A snow trail drawn over a road crosses it at every bend. A route needs far fewer ways across. */
+const SIDE_BY_SIDE_SPACING_M = 1000;
+
+/** Where a part crosses other parts, but for those whose crossings are known already. */
+export function findCrossings(
+  part: Position[],
+  lines: LineIndex,
+  doneParts: Set<Position[]>,
+): Meeting[] {
+  const crossings: Meeting[] = [];
+  for (let index = 0; index < part.length - 1; index++) {
+    const segment = { part, index };
+    for (const other of lines.segmentsIn(segmentBbox(segment))) {
+      if (other.part === part || doneParts.has(other.part)) continue;
+      const crossing = crossingOf(segment, other);
+      if (!crossing || isAtAnEnd(crossing, part) || isAtAnEnd(crossing, other.part)) continue;
+      const position = roundPosition(crossing);
+      crossings.push({
+        spot: { part, index, position },
+        otherSpot: { part: other.part, index: other.index, position },
+      });
+    }
+  }
+  crossings.sort((first, second) => compareAlongPart(first.spot, second.spot));
+  const byOtherPart = groupBy(crossings, ({ otherSpot }) => otherSpot.part);
+  return [...byOtherPart.values()].flatMap((pairCrossings) => thinOut(pairCrossings, lines));
+}
+
+/** Such a touch is joined at the end itself, which leaves no stub beyond the junction. */
+function isAtAnEnd(position: Position, part: Position[]): boolean {
+  return endsOf(part).some((end) => distanceM(end, position) <= LINE_TOLERANCE_M);
+}
+
+/** Where two parts run side by side, keeps their first and last crossing and a few between. */
+function thinOut(crossings: Meeting[], lines: LineIndex): Meeting[] {
+  const kept = [crossings[0]];
+  for (let index = 1; index < crossings.length; index++) {
+    const [previous, crossing, next] = crossings.slice(index - 1, index + 2);
+    const sinceKeptM = distanceM(kept[kept.length - 1].spot.position, crossing.spot.position);
+    const isNeedless =
+      next !== undefined &&
+      sinceKeptM < SIDE_BY_SIDE_SPACING_M &&
+      runSideBySide(previous, crossing, lines) &&
+      runSideBySide(crossing, next, lines);
+    if (!isNeedless) kept.push(crossing);
+  }
+  return kept;
+}
+
+function runSideBySide(from: Meeting, to: Meeting, lines: LineIndex): boolean {
+  if (from.spot.index === to.spot.index) return true;
+  const halfway = from.spot.part[Math.ceil((from.spot.index + to.spot.index) / 2)];
+  return lines.segmentsNear(halfway, NEAR_MISS_M).some(({ part }) => part === from.otherSpot.part);
+}

@@ -1,0 +1,52 @@
+import { groupBy } from '@/common/groupBy';
+import { ACTIVITIES, type GroomingType } from '@/common/vocabulary';
+import { chainParts } from '@/server/improve/geometry/chainParts';
+import { totalLengthM } from '@/server/improve/geometry/parts';
+import { lastingId } from '@/server/improve/lastingId';
+import type { WayRow } from '@/server/sources/wayRow';
+
+/** A whole road or trail. */
+export type Way = WayRow & { id: string };
+
+/**
+ * What keeps rows of one key apart. Two districts may give different trails the same number, and a
+ * season or a snowmobile rule must apply only to the stretch that has it.
+ */
+const DISTINCTIONS: ((row: WayRow) => string)[] = [
+  (row) => row.name?.toUpperCase() ?? '',
+  (row) => row.snowmobileRule,
+  (row) => (row.season ? (row.season.dates ?? 'seasonal') : ''),
+];
+
+export function mergeRows(rows: WayRow[]): Way[] {
+  const ways: Way[] = [];
+  for (const [key, rowsOfKey] of groupBy(rows, (row) => `${row.source}/${row.key}`)) {
+    // Only what differs enters the id, so that most ways keep theirs through a new name or season.
+    const differences = DISTINCTIONS.filter((valueOf) => new Set(rowsOfKey.map(valueOf)).size > 1);
+    const rowsById = groupBy(rowsOfKey, (row) => {
+      const values = differences.map((valueOf) => valueOf(row)).filter((value) => value !== '');
+      return lastingId(row.type === 'road' ? 'road' : 'trail', key, ...values);
+    });
+    for (const [id, stretches] of rowsById) ways.push(mergeStretches(id, stretches));
+  }
+  return ways;
+}
+
+function mergeStretches(id: string, stretches: WayRow[]): Way {
+  return {
+    ...stretches[0],
+    id,
+    geometry: chainParts(stretches.map((stretch) => stretch.geometry)),
+    activities: ACTIVITIES.filter((activity) =>
+      stretches.some((stretch) => stretch.activities?.includes(activity)),
+    ),
+    groomingType: groomingOfLongest(stretches),
+  };
+}
+
+function groomingOfLongest(stretches: WayRow[]): GroomingType | undefined {
+  const longestFirst = stretches
+    .filter((stretch) => stretch.groomingType !== undefined)
+    .sort((a, b) => totalLengthM(b.geometry) - totalLengthM(a.geometry));
+  return longestFirst.at(0)?.groomingType;
+}

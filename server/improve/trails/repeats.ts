@@ -1,0 +1,45 @@
+import { groupBy } from '@/common/groupBy';
+import { LineIndex } from '@/server/improve/geometry/LineIndex';
+import { samplePositions } from '@/server/improve/geometry/samplePositions';
+import type { Tally } from '@/server/sources/tally';
+import type { WayRow } from '@/server/sources/wayRow';
+
+/** Two surveys of one trail lie up to this far apart. */
+const SAME_WAY_M = 25;
+const SAMPLES_PER_ROW = 10;
+/** Less than all, because two surveys seldom start and end at the same place. */
+const REPEATED_SHARE = 0.8;
+
+/** The copies that do not merely repeat the originals. */
+export function withoutRepeats(copies: WayRow[], originals: WayRow[], tally: Tally): WayRow[] {
+  const index = new LineIndex(originals);
+  return copies.filter((copy) => {
+    const isRepeat = rowsAlong(copy, index).length >= REPEATED_SHARE * SAMPLES_PER_ROW;
+    if (isRepeat) tally.drop(copy.source, 'repeats a Forest Service trail');
+    return !isRepeat;
+  });
+}
+
+/** Gives each original what the copies along most of its length say of one field. */
+export function takeFromRepeats(
+  originals: WayRow[],
+  copies: WayRow[],
+  field: 'groomingType' | 'season',
+): WayRow[] {
+  const index = new LineIndex(copies.filter((copy) => copy[field] !== undefined));
+  return originals.map((original) => {
+    if (original[field] !== undefined) return original;
+    const along = rowsAlong(original, index);
+    if (along.length <= SAMPLES_PER_ROW / 2) return original;
+    const byValue = [...groupBy(along, (copy) => JSON.stringify(copy[field])).values()];
+    const [commonest] = byValue.sort((a, b) => b.length - a.length);
+    return { ...original, [field]: commonest[0][field] };
+  });
+}
+
+/** The nearest of the other rows at each sample of the row that has one beside it. */
+function rowsAlong(row: WayRow, others: LineIndex<WayRow>): WayRow[] {
+  return samplePositions(row.geometry, SAMPLES_PER_ROW).flatMap(
+    (position) => others.segmentsNear(position, SAME_WAY_M).at(0)?.line ?? [],
+  );
+}
