@@ -2,6 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 /** Packages that ship only as ES modules, which Jest must compile before it can load them. */
 const ES_MODULES = [
+  '@exodus',
   '@mapbox',
   '@maplibre',
   'flatbush',

@@ -42,7 +42,7 @@ export async function* readRows(folder: SourceFolder, source: SourceId): AsyncGe
   if (files.length > 0) folder.tally.countRows(source, count);
 }
 
-async function* readFileRows(file: string): AsyncGenerator<SourceRow> {
+export async function* readFileRows(file: string): AsyncGenerator<SourceRow> {
   const bytes = createReadStream(file);
   const input = /\.gz$/i.test(file) ? bytes.pipe(createGunzip()) : bytes;
   let lineNumber = 0;

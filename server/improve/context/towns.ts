@@ -1,0 +1,44 @@
+import type { Position } from '@/common/geometry';
+import { STATE_LABELS } from '@/common/labels';
+import type { Landmark } from '@/common/landmark';
+import { type State, STATES } from '@/common/vocabulary';
+import { PointIndex } from '@/server/improve/geometry/PointIndex';
+
+export type LandmarkInState = Omit<Landmark, 'where'> & { state: State };
+
+/** How far out people still say "near" of each: a city lends its name farther than a hamlet. */
+const REACH_M = { city: 120_000, town: 100_000, village: 80_000, hamlet: 12_000 };
+
+/** The town that a local would name for a position, such as "Bend, OR". */
+export type TownNear = (position: Position) => string | undefined;
+
+export function townFinder(landmarks: Landmark[]): TownNear {
+  const sizes = Object.entries(REACH_M).map(([type, reachM]) => {
+    const towns = landmarks.filter((landmark) => landmark.type === type);
+    return { reachM, index: new PointIndex(towns, (town) => town.position) };
+  });
+  return (position) => {
+    const candidates = sizes.flatMap(({ reachM, index }) => {
+      const nearest = index.near(position, reachM).at(0);
+      return nearest ? [{ town: nearest.item, shareOfReach: nearest.distanceM / reachM }] : [];
+    });
+    const best = candidates.sort((a, b) => a.shareOfReach - b.shareOfReach).at(0);
+    return best && `${best.town.name}, ${stateOf(best.town)}`;
+  };
+}
+
+/** Says where each landmark is: a town by its state, a peak or pass by its town. */
+export function placeLandmarks(landmarks: LandmarkInState[]): Landmark[] {
+  const byState = landmarks
+    .map(({ state, ...landmark }) => ({ ...landmark, where: STATE_LABELS[state] }))
+    .sort((a, b) => a.name.localeCompare(b.name, 'en') || a.position[0] - b.position[0]);
+  const townNear = townFinder(byState);
+  return byState.map((landmark) => {
+    const town = landmark.type in REACH_M ? undefined : townNear(landmark.position);
+    return town ? { ...landmark, where: `near ${town}` } : landmark;
+  });
+}
+
+function stateOf(town: Landmark): State | undefined {
+  return STATES.find((state) => STATE_LABELS[state] === town.where);
+}

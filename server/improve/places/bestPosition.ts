@@ -1,0 +1,19 @@
+import type { LineGeometry, Position } from '@/common/geometry';
+import type { LineIndex } from '@/server/improve/geometry/LineIndex';
+
+/** Farther from any way than this, one position is as doubtful as another. */
+const SEARCH_M = 1000;
+/** A lot is about this wide, so a position this near a way is on it. */
+const BESIDE_WAY_M = 50;
+
+export type Ways = LineIndex<{ geometry: LineGeometry }>;
+
+/** Of the positions that its records give a place, the one nearest a road or trail, else the first. */
+export function bestPosition(positions: Position[], ways: Ways): Position {
+  if (positions.length === 1) return positions[0];
+  const gapsM = positions.map((position) => {
+    const gapM = ways.near(position, SEARCH_M).at(0)?.distanceM ?? SEARCH_M;
+    return Math.max(gapM, BESIDE_WAY_M);
+  });
+  return positions[gapsM.indexOf(Math.min(...gapsM))];
+}

@@ -1,0 +1,103 @@
+import type { Position } from '@/common/geometry';
+import type { BusinessService, FeatureKind, SeasonLayer, State } from '@/common/vocabulary';
+import { newDraft } from '@/server/improve/draft';
+import { articleLinksIn } from '@/server/improve/prose/articleLinks';
+import { groomingIn } from '@/server/improve/prose/grooming';
+import { passStatementsIn } from '@/server/improve/prose/passStatements';
+import { speaksOfSnowmobileTrails } from '@/server/improve/prose/sports';
+import { summaryOf } from '@/server/improve/prose/summary';
+import { webPageLinks } from '@/server/improve/text/links';
+import { sentencesIn } from '@/server/improve/text/sentences';
+import { signName } from '@/server/improve/text/signName';
+import type { RecreationRecord } from '@/server/sources/recreationRecord';
+import { type Dossier, dossierOf, firstGiven } from './dossier';
+import type { Listing } from './listings';
+import { ownFacilities } from './ownFacilities';
+import { ownPass } from './ownPass';
+import { type OwnSports, ownSports } from './ownSports';
+import type { LotFacts, PlaceDraft } from './placeDraft';
+import type { Role } from './placeRole';
+
+const KINDS: Record<Role, FeatureKind> = {
+  snopark: 'snopark',
+  trailhead: 'trailhead',
+  snow_play: 'area',
+  winter_site: 'area',
+  ski_area: 'area',
+  rental_cabin: 'facility',
+  shelter: 'facility',
+  resort: 'business',
+  campground: 'facility',
+};
+
+/** At these the fee is for the night, and is no pass. */
+const PAID_BY_THE_NIGHT: Role[] = ['rental_cabin', 'resort', 'campground'];
+
+export type LocatedPlace = {
+  id: string;
+  listings: Listing[];
+  position: Position;
+  state: State | null;
+};
+
+/** One feature from all that the Forest Service's lists say of a place. */
+export function describePlace({ id, listings, position, state }: LocatedPlace): PlaceDraft {
+  const records = listings.map(({ record }) => record);
+  const dossier = dossierOf(listings);
+  const { name, role } = dossier;
+  const sports = ownSports(dossier);
+  const seasonLayer = seasonOf(dossier, sports);
+  const place: PlaceDraft = newDraft({
+    id,
+    kind: KINDS[role],
+    name,
+    geometry: { type: 'Point', coordinates: position },
+    source: records[0].source,
+    seasonLayer,
+    activities: sports.activities,
+    facilities: ownFacilities(dossier, seasonLayer),
+    businessServices: servicesOf(dossier),
+    ...(PAID_BY_THE_NIGHT.includes(role) ? {} : ownPass(dossier, seasonLayer, state)),
+    ...publishedFacts(records),
+  });
+  if (role === 'ski_area') return { ...place, subkind: 'ski_area', daysOpen: [] };
+  if (role === 'resort') return { ...place, owner: '', manager: '', daysOpen: [] };
+  return { ...place, lot: lotFacts(dossier, sports) };
+}
+
+/** A trailhead is winter access only if its own record says so. */
+function seasonOf({ role, name, fees }: Dossier, { activities }: OwnSports): SeasonLayer {
+  if (role !== 'trailhead' || activities.length > 0) return 'winter';
+  const saysWinter = /winter sports/i.test(name) || passStatementsIn(fees).needsSnoParkPermit;
+  return saysWinter ? 'winter' : 'summer';
+}
+
+function servicesOf({ role, description }: Dossier): BusinessService[] {
+  if (role !== 'rental_cabin' && role !== 'resort') return [];
+  const servesFood = role === 'resort' && /restaurant|\bcaf[eé]/i.test(description.join(' '));
+  return servesFood ? ['lodging', 'dining'] : ['lodging'];
+}
+
+function publishedFacts(records: RecreationRecord[]): Partial<PlaceDraft> {
+  const summaries = records.map((record) => summaryOf(sentencesIn(record.descriptionHtml)));
+  return {
+    description: summaries.find((summary) => summary !== undefined),
+    owner: 'US Forest Service',
+    manager: signName(firstGiven(records, 'forestName') ?? ''),
+    links: [
+      ...webPageLinks(firstGiven(records, 'webPage') ?? ''),
+      ...articleLinksIn(records.map((record) => record.descriptionHtml).join('\n')),
+    ],
+    statusNote: firstGiven(records, 'statusNote'),
+    closedReason: firstGiven(records, 'closedReason'),
+  };
+}
+
+function lotFacts({ description }: Dossier, { activities, ruledOut }: OwnSports): LotFacts {
+  return {
+    speaksOfSnowmobileTrails:
+      activities.includes('snowmobile') && speaksOfSnowmobileTrails(description),
+    ruledOut,
+    grooming: groomingIn(description),
+  };
+}

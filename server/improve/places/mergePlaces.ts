@@ -1,0 +1,70 @@
+import { ACTIVITIES, BUSINESS_SERVICES, FACILITIES, isAccessKind } from '@/common/vocabulary';
+import type { Tally } from '@/server/sources/tally';
+import { bestPosition, type Ways } from './bestPosition';
+import { groupTwins } from './groupTwins';
+import { LIKE_NAME_M, SAME_NAME_M } from './listings';
+import { isLikeName, isSameName } from './nameWords';
+import type { PlaceDraft } from './placeDraft';
+
+/** A fuel stop and its shop are mapped apart, and the chain's next branch may be a block away. */
+const SAME_BUSINESS_M = 120;
+
+/**
+ * Merges the places that OpenStreetMap and the operator's sheet repeat. The earlier of two twins
+ * keeps its id and name.
+ */
+export function mergePlaces(places: PlaceDraft[], ways: Ways, tally: Tally): PlaceDraft[] {
+  const groups = groupTwins(places, {
+    positionOf: (place) => place.geometry.coordinates,
+    reachM,
+    areTwins,
+  });
+  return groups.map((group) => {
+    for (const twin of group.slice(1)) tally.drop(twin.source, 'merged with its twin');
+    const coordinates = bestPosition(
+      group.map((place) => place.geometry.coordinates),
+      ways,
+    );
+    return { ...group.reduce(absorb), geometry: { type: 'Point', coordinates } };
+  });
+}
+
+function reachM({ kind }: PlaceDraft): number {
+  return isAccessKind(kind) || kind === 'area' ? SAME_NAME_M : SAME_BUSINESS_M;
+}
+
+function areTwins(place: PlaceDraft, earlier: PlaceDraft, distanceM: number): boolean {
+  const isOfficial = place.source !== 'osm' && place.source !== 'curated';
+  if (isOfficial || place.kind !== earlier.kind) return false;
+  if (isSameName(place.name, earlier.name)) return true;
+  return isLikeName(place.name, earlier.name) && distanceM <= LIKE_NAME_M;
+}
+
+/** What the twin fills in wins, as the operator's cells do everywhere. Lists are joined. */
+function absorb(place: PlaceDraft, twin: PlaceDraft): PlaceDraft {
+  const hasWebPage = place.links.some((link) => link.type === 'web');
+  const statesPass = twin.passRequired !== null || twin.noPassNeeded;
+  const { passRequired, noPassNeeded, passNote, inferred } = statesPass ? twin : place;
+  return {
+    ...place,
+    seasonLayer: twin.seasonLayer,
+    activities: union(ACTIVITIES, place.activities, twin.activities),
+    facilities: union(FACILITIES, place.facilities, twin.facilities),
+    businessServices: union(BUSINESS_SERVICES, place.businessServices, twin.businessServices),
+    daysOpen: twin.daysOpen.length > 0 ? twin.daysOpen : place.daysOpen,
+    passRequired,
+    noPassNeeded,
+    passNote,
+    inferred,
+    groomingType: twin.groomingType ?? place.groomingType,
+    owner: twin.owner || place.owner,
+    manager: twin.manager || place.manager,
+    rulesText: twin.rulesText ?? place.rulesText,
+    links: [...place.links, ...twin.links.filter((link) => link.type !== 'web' || !hasWebPage)],
+    credit: twin.credit ?? place.credit,
+  };
+}
+
+function union<Value>(order: readonly Value[], some: Value[], others: Value[]): Value[] {
+  return order.filter((value) => some.includes(value) || others.includes(value));
+}

@@ -1,0 +1,38 @@
+import { ACTIVITIES, type Activity } from '@/common/vocabulary';
+import { clausesOf } from './clauses';
+import { SPORT_WORDS } from './sports';
+
+/** The ways in which a clause bans `what`, and `where` it says that the ban holds. */
+const BANS = [
+  /^(?<what>.+?) (prohibited|(not|never) (allowed|permitted))(?<where>.*)/i,
+  /\bno (?<what>.+?) (allowed|authorized|permitted)(?<where>.*)/i,
+  /^(area )?closed to (?<what>.+)/i,
+  /\bno (?<what>(snowmobile|ski) trails)(?<where>.*)/i,
+  /\bnot a location for (?<what>.+)/i,
+];
+
+/** A ban "in the Wilderness" or "on ski trails" is about somewhere else. */
+const HERE = /^\W*$|^ (in|at|on) (this|the (area|site))\b/i;
+const MOTORS = /(?<!non.?)\bmotorized/i;
+const NON_MOTORIZED = /non.?motorized/i;
+
+/** The sports that these sentences ban at the place itself. */
+export function sportsBanned(sentences: string[]): Activity[] {
+  const banned = clausesOf(sentences).flatMap(bannedHere).join('\n');
+  return ACTIVITIES.filter(
+    (sport) => SPORT_WORDS[sport].test(banned) || (sport === 'snowmobile' && MOTORS.test(banned)),
+  );
+}
+
+/** "Non-motorized", and never "both motorized and non-motorized". */
+export function isNonMotorized(sentences: string[]): boolean {
+  const mentions = sentences.filter((sentence) => NON_MOTORIZED.test(sentence));
+  return mentions.length > 0 && !mentions.some((sentence) => MOTORS.test(sentence));
+}
+
+function bannedHere(clause: string): string[] {
+  return BANS.flatMap((ban) => {
+    const { what, where = '' } = ban.exec(clause)?.groups ?? {};
+    return what && HERE.test(where) ? [what] : [];
+  });
+}

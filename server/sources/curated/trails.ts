@@ -1,0 +1,56 @@
+import { bboxesOverlap, bboxOf } from '@/common/bbox';
+import { type Bbox, isLine, type LineGeometry, partsOf, type Position } from '@/common/geometry';
+import { groupBy } from '@/common/groupBy';
+import { withTypedFields } from '@/server/improve/curated/withTypedFields';
+import { type Draft, newDraft } from '@/server/improve/draft';
+import { lineOf } from '@/server/improve/geometry/parts';
+import { tidyLine } from '@/server/improve/geometry/tidyLine';
+import { lastingId } from '@/server/improve/lastingId';
+import { readFileRows, type SourceRow } from '@/server/sources/rows';
+import { columnOf, SheetRow } from './SheetRow';
+import { LATITUDES, LONGITUDES, parseId, parseYesOrNo } from './cells';
+import { refuseIfTooLarge } from './readSheet';
+import { typedFields } from './typedFields';
+
+const THREE_STATES: Bbox = [LONGITUDES.least, LATITUDES.least, LONGITUDES.most, LATITUDES.most];
+
+export type TrailRow = { id: string; cells: SheetRow; parts: Position[][] };
+
+export async function readTrailRows(file: string): Promise<TrailRow[]> {
+  refuseIfTooLarge(file);
+  const rows: TrailRow[] = [];
+  for await (const row of readFileRows(file))
+    rows.push(toTrailRow(row, `${file}, row ${rows.length + 1}`));
+  return rows;
+}
+
+/** Rows that share an id, or a name where they have no id, are one trail. The first describes it. */
+export function toTrails(rows: TrailRow[]): Draft<LineGeometry>[] {
+  const shown = rows.filter(({ cells }) => !cells.optional('hidden', parseYesOrNo));
+  return [...groupBy(shown, (row) => row.id)].map(([id, stretches]) => {
+    const [{ cells }] = stretches;
+    const trail = newDraft({
+      id,
+      kind: 'trail',
+      name: cells.required('name', String),
+      geometry: lineOf(stretches.flatMap((stretch) => stretch.parts)),
+      source: 'curated',
+    });
+    return withTypedFields(trail, typedFields(cells));
+  });
+}
+
+function toTrailRow(row: SourceRow, where: string): TrailRow {
+  const properties = Object.entries({ id: row.id, ...row.fields });
+  const cells = new SheetRow(
+    where,
+    properties.map(([name, value]) => [columnOf(name), String(value ?? '')]),
+  );
+  const line = row.geometry && isLine(row.geometry) ? tidyLine(row.geometry) : null;
+  if (!line || !bboxesOverlap(bboxOf(line), THREE_STATES)) {
+    throw cells.fault('geometry', 'must be a line in the three states, in longitude and latitude');
+  }
+  const id =
+    cells.optional('id', parseId) ?? lastingId('trail', 'curated', cells.required('name', String));
+  return { id, cells, parts: partsOf(line) };
+}
