@@ -4,16 +4,16 @@ import { landmarkTypeOf } from '@/server/sources/landmarkType';
 import { type SourceRow, textField } from '@/server/sources/rows';
 import type { MapFeature } from './mapFeature';
 
-/** Ranks are ten apart, which leaves room to put the larger of two towns first. */
+/** Ranks are a hundred apart, which leaves room to put the larger of two towns first. */
 const LABELS: Record<Landmark['type'], { minZoom: number; rank: number }> = {
-  city: { minZoom: 3, rank: 10 },
-  town: { minZoom: 6, rank: 20 },
-  village: { minZoom: 8, rank: 30 },
-  pass: { minZoom: 10, rank: 50 },
-  peak: { minZoom: 9, rank: 60 },
-  hamlet: { minZoom: 10, rank: 70 },
+  city: { minZoom: 3, rank: 100 },
+  town: { minZoom: 6, rank: 200 },
+  village: { minZoom: 8, rank: 300 },
+  pass: { minZoom: 10, rank: 500 },
+  peak: { minZoom: 9, rank: 600 },
+  hamlet: { minZoom: 10, rank: 700 },
 };
-export const LAKE_RANK = 40;
+export const LAKE_RANK = 400;
 
 /** The label of a town, peak or pass. */
 export function nameFeatures(row: SourceRow, geometry: PointGeometry): MapFeature[] {
@@ -22,7 +22,12 @@ export function nameFeatures(row: SourceRow, geometry: PointGeometry): MapFeatur
   if (!type || !name) return [];
 
   const { minZoom, rank } = LABELS[type];
-  const populationDigits = textField(row, 'population')?.replace(/\D/g, '').length ?? 0;
-  const properties = { class: type, name, rank: rank - populationDigits };
+  const properties = { class: type, name, rank: rank - headStartOf(row) };
   return [{ layer: 'names', properties, minZoom, geometry }];
+}
+
+/** Ten ranks for each tenfold of population. */
+function headStartOf(row: SourceRow): number {
+  const population = parseInt(textField(row, 'population')?.replaceAll(',', '') ?? '', 10);
+  return population > 0 ? Math.round(10 * Math.log10(population)) : 0;
 }

@@ -4,25 +4,32 @@ import simplify from 'simplify-js';
 import { type BaseMapLayers, TERRAIN_TILE_SIZE, type TileAddress } from '@/common/tiles';
 import { TILE_EXTENT } from '@/server/tiles/tileGrid';
 import type { Grid } from './HeightMap';
-import { type Pyramid, RESAMPLING_MARGIN_PX } from './pyramid';
-import { evenSteps, resample } from './resample';
+import type { Pyramid } from './pyramid';
+import { REACH_PX, evenSteps, resample } from './resample';
 
 const FEET_PER_METRE = 1 / 0.3048;
 
-/** Further out, contours would run together and the hillshade says enough. */
-const INTERVAL_FEET_BY_ZOOM: Partial<Record<number, number>> = { 10: 200, 11: 100 };
+/** `cells` is how finely a tile is traced, and `tolerance` is in tile units. */
+type Detail = { intervalFeet: number; cells: number; tolerance: number };
+
+/**
+ * The top zoom is also drawn many times enlarged, so its bends must be round. Below zoom 10,
+ * contours would run together and the hillshade says enough.
+ */
+const DETAIL_BY_ZOOM: Partial<Record<number, Detail>> = {
+  10: { intervalFeet: 200, cells: 128, tolerance: 5 },
+  11: { intervalFeet: 100, cells: 256, tolerance: 1.5 },
+};
 const INTERVALS_PER_INDEX = 5;
 
 /** A map tile is traced from a quarter of a terrain tile of the zoom above. */
 const SOURCE_PX = TERRAIN_TILE_SIZE / 2;
-/** Twice as many cells as pixels, so that bends come out round. */
-const CELLS = 2 * SOURCE_PX;
-/** In tile units: half a screen point at the tile's own zoom. */
-const TOLERANCE = 4;
 
 export function contoursOf(pyramid: Pyramid, address: TileAddress): GeoJSONVTFeature[] {
-  const intervalFeet = INTERVAL_FEET_BY_ZOOM[address.z];
-  const corners = intervalFeet && heightsAtCellCorners(pyramid, address);
+  const detail = DETAIL_BY_ZOOM[address.z];
+  if (!detail) return [];
+  const { intervalFeet, cells, tolerance } = detail;
+  const corners = heightsAtCellCorners(pyramid, address, cells);
   if (!corners) return [];
 
   const { width, height, values } = corners;
@@ -37,28 +44,32 @@ export function contoursOf(pyramid: Pyramid, address: TileAddress): GeoJSONVTFea
     if (feet <= 0) continue;
     const isIndex = feet % (intervalFeet * INTERVALS_PER_INDEX) === 0;
     const tags: BaseMapLayers['contours'] = { feet, index: isIndex ? 1 : 0 };
-    features.push({ type: 2, tags, geometry: lines.map(simplifyLine) });
+    features.push({ type: 2, tags, geometry: lines.map((line) => simplifyLine(line, tolerance)) });
   }
   return features;
 }
 
 /** Neighbouring tiles share the corners along their edge, so their contours meet. */
-function heightsAtCellCorners(pyramid: Pyramid, { z, x, y }: TileAddress): Grid | null {
+function heightsAtCellCorners(
+  pyramid: Pyramid,
+  { z, x, y }: TileAddress,
+  cells: number,
+): Grid | null {
   const heights = pyramid[z - 1];
   if (!heights.get(Math.floor(x / 2), Math.floor(y / 2))) return null;
 
-  const side = SOURCE_PX + 2 * RESAMPLING_MARGIN_PX;
-  const left = x * SOURCE_PX - RESAMPLING_MARGIN_PX;
-  const top = y * SOURCE_PX - RESAMPLING_MARGIN_PX;
-  const corners = evenSteps(RESAMPLING_MARGIN_PX, SOURCE_PX / CELLS, CELLS + 1);
+  const side = SOURCE_PX + 2 * REACH_PX;
+  const left = x * SOURCE_PX - REACH_PX;
+  const top = y * SOURCE_PX - REACH_PX;
+  const corners = evenSteps(REACH_PX, SOURCE_PX / cells, cells + 1);
   return resample(heights.read({ left, top, width: side, height: side }), corners, corners);
 }
 
 /** The tracer gives a line as x, y, x, y… */
-function simplifyLine(flat: number[]): [number, number][] {
+function simplifyLine(flat: number[], tolerance: number): [number, number][] {
   const points = [];
   for (let index = 0; index < flat.length; index += 2) {
     points.push({ x: flat[index], y: flat[index + 1] });
   }
-  return simplify(points, TOLERANCE).map(({ x, y }) => [x, y]);
+  return simplify(points, tolerance).map(({ x, y }) => [x, y]);
 }

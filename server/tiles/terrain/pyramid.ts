@@ -1,12 +1,8 @@
 import { TERRAIN_MAX_ZOOM, TERRAIN_TILE_SIZE as TILE_SIZE } from '@/common/tiles';
-import { type Grid, HeightMap, type PixelBox } from './HeightMap';
-import { evenSteps, resample } from './resample';
+import { type Grid, HeightMap } from './HeightMap';
 
 /** Heights at every zoom, from 0 to the finest. */
 export type Pyramid = HeightMap[];
-
-/** Resampling looks this far to each side. */
-export const RESAMPLING_MARGIN_PX = 2;
 
 export function buildPyramid(finest: HeightMap): Pyramid {
   const pyramid = [finest];
@@ -41,31 +37,4 @@ function halve({ width, height, values }: Grid): Float32Array {
     }
   }
   return sums.map((sum, index) => (counts[index] > 0 ? sum / counts[index] : NaN));
-}
-
-/**
- * A rectangle with a height in every pixel. A gap takes the heights of the zoom above, which reach
- * a little further, so the ground runs on smoothly where the data ends. Zeros would draw a cliff.
- */
-export function readWithoutGaps(pyramid: Pyramid, zoom: number, box: PixelBox): Grid {
-  const grid = pyramid[zoom].read(box);
-  if (!grid.values.includes(NaN)) return grid;
-
-  const filler = zoom > 0 ? enlargeParent(pyramid, zoom, box).values : null;
-  for (let index = 0; index < grid.values.length; index++) {
-    if (Number.isNaN(grid.values[index])) grid.values[index] = filler ? filler[index] : 0;
-  }
-  return grid;
-}
-
-function enlargeParent(pyramid: Pyramid, zoom: number, box: PixelBox): Grid {
-  const left = Math.floor(box.left / 2) - RESAMPLING_MARGIN_PX;
-  const top = Math.floor(box.top / 2) - RESAMPLING_MARGIN_PX;
-  const width = Math.ceil((box.left + box.width) / 2) + RESAMPLING_MARGIN_PX - left;
-  const height = Math.ceil((box.top + box.height) / 2) + RESAMPLING_MARGIN_PX - top;
-  const parent = readWithoutGaps(pyramid, zoom - 1, { left, top, width, height });
-
-  const columns = evenSteps((box.left + 0.5) / 2 - left, 0.5, box.width);
-  const rows = evenSteps((box.top + 0.5) / 2 - top, 0.5, box.height);
-  return resample(parent, columns, rows);
 }

@@ -2,7 +2,7 @@ import { groupBy } from '@/common/groupBy';
 import { TERRAIN_MAX_ZOOM as ZOOM, TERRAIN_TILE_SIZE as TILE_SIZE } from '@/common/tiles';
 import { fromGridPoint, tilesCovering } from '@/server/tiles/tileGrid';
 import { HeightMap, type PixelBox } from './HeightMap';
-import { evenSteps, resample } from './resample';
+import { REACH_PX, evenSteps, resample } from './resample';
 import type { TerrainFile } from './terrainFile';
 
 /** A file's heights on the finest tile grid. It reads a strip at a time, so any size of file fits. */
@@ -29,9 +29,9 @@ function pixelCentres(tile: number): number[] {
   return evenSteps(tile + 0.5 / TILE_SIZE, 1 / TILE_SIZE, TILE_SIZE);
 }
 
-/** With the two steps above and below that resampling looks at. */
+/** With the rows above and below that resampling draws on. */
 function stripHolding(rows: number[], file: TerrainFile): PixelBox {
-  const margin = 2 * Math.max(1, rows[1] - rows[0]);
+  const margin = REACH_PX * Math.max(1, rows[1] - rows[0]);
   const top = Math.max(Math.floor(rows[0] - margin), 0);
   const bottom = Math.min(Math.ceil(rows[rows.length - 1] + margin), file.height);
   return { left: 0, top, width: file.width, height: bottom - top };

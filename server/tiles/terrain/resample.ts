@@ -1,5 +1,8 @@
 import type { Grid } from './HeightMap';
 
+/** A resampled value draws on this many pixels to each side. */
+export const REACH_PX = 2;
+
 /** One source pixel's share in a resampled value. */
 type Tap = { index: number; weight: number };
 
@@ -36,8 +39,9 @@ function tapsAt(place: number, spread: number, size: number): Tap[] {
   if (place < 0 || place > size) return [{ index: 0, weight: NaN }];
 
   const centre = place - 0.5;
+  const reach = REACH_PX * spread;
   const taps: Tap[] = [];
-  for (let index = Math.floor(centre - 2 * spread) + 1; index < centre + 2 * spread; index++) {
+  for (let index = Math.floor(centre - reach) + 1; index < centre + reach; index++) {
     const weight = catmullRom(Math.abs(index - centre) / spread);
     taps.push({ index: Math.min(Math.max(index, 0), size - 1), weight });
   }

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import type { TileAddress } from '@/common/tiles';
 import { tileBox } from './HeightMap';
-import { type Pyramid, readWithoutGaps } from './pyramid';
+import { readWithoutGaps } from './fillGaps';
+import type { Pyramid } from './pyramid';
 
 /** Terrarium: a height is red × 256 + green + blue / 256, less this. */
 const TERRARIUM_OFFSET_M = 32_768;
