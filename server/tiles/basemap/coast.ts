@@ -1,7 +1,7 @@
 import { bbox } from '@turf/bbox';
 import { bboxPolygon } from '@turf/bbox-polygon';
+import type Geometry from 'jsts/org/locationtech/jts/geom/Geometry.js';
 import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
-import type MultiPolygon from 'jsts/org/locationtech/jts/geom/MultiPolygon.js';
 import OverlayOp from 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js';
 import UnaryUnionOp from 'jsts/org/locationtech/jts/operation/union/UnaryUnionOp.js';
 import type { AreaGeometry, Bbox } from '@/common/geometry';
@@ -37,11 +37,11 @@ export function coastFeatures(land: AreaGeometry[]): MapFeature[] {
   return features;
 }
 
-function seaAround(land: AreaGeometry[], within: Bbox): MultiPolygon {
+function seaAround(land: AreaGeometry[], within: Bbox): Geometry {
   const pieces = new GeometryFactory().createGeometryCollection(land.map(toShape));
   return OverlayOp.difference(rectangle(within), UnaryUnionOp.union(pieces));
 }
 
-function rectangle(corners: Bbox): MultiPolygon {
+function rectangle(corners: Bbox): Geometry {
   return toShape(bboxPolygon(corners).geometry as AreaGeometry);
 }
