@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '@/services/services';
+import { filterSchema, type FilterState, NO_FILTER } from '@/utils/filter/filterState';
+import { keepStored } from './keepStored';
+
+export type FilterStore = StoreApi<{
+  /** The applied filter. The Filter sheet keeps its own draft until Apply. */
+  filter: FilterState;
+  apply(filter: FilterState): void;
+}>;
+
+export async function createFilterStore({ keyValue }: Services): Promise<FilterStore> {
+  const store: FilterStore = createStore((set) => ({
+    filter: NO_FILTER,
+    apply: (filter) => set({ filter }),
+  }));
+  await keepStored(store, { keyValue, key: 'filter', schema: z.object({ filter: filterSchema }) });
+  return store;
+}

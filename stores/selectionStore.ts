@@ -1,0 +1,33 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Position } from '@/common/geometry';
+
+/** A town, a peak, a pass or typed coordinates: somewhere to look, with no record behind it. */
+export type Spot = { name: string; description: string; position: Position };
+
+/** What a sheet over the map shows. */
+export type Selection =
+  /** `featureId` may also be that of a closure whose feature is not on the phone. */
+  | { type: 'feature'; featureId: string; tappedAt?: Position }
+  | { type: 'spot'; spot: Spot }
+  | { type: 'shortList'; title: string; featureIds: string[]; tappedAt?: Position };
+
+export type SelectionStore = StoreApi<{
+  /** The last one shows, and Back returns to the one before it. Empty when nothing is selected. */
+  history: Selection[];
+  /** Shows a selection in place of any other. */
+  select(selection: Selection): void;
+  /** Shows a selection that was reached from the present one. */
+  follow(selection: Selection): void;
+  goBack(): void;
+  clear(): void;
+}>;
+
+export function createSelectionStore(): SelectionStore {
+  return createStore((set) => ({
+    history: [],
+    select: (selection) => set({ history: [selection] }),
+    follow: (selection) => set(({ history }) => ({ history: [...history, selection] })),
+    goBack: () => set(({ history }) => ({ history: history.slice(0, -1) })),
+    clear: () => set({ history: [] }),
+  }));
+}

@@ -1,0 +1,60 @@
+import type { ClosedTo, Closure, ClosureType } from '@/common/closure';
+import { DAY_MS } from '@/common/time';
+import type { Tone } from '@/constants/colors/types';
+import { calendarDaysUntil, formatAgo, formatDay, formatTime, formatWeekday } from '@/utils/format/dates';
+import type { ClosureStatus } from './closureStatus';
+
+export const CLOSED_LABELS: Record<ClosureType, string> = {
+  emergency: 'Closed (emergency)',
+  seasonal: 'Closed (seasonal)',
+};
+
+export const CLOSED_TO_LABELS: Record<ClosedTo, string> = {
+  everyone: 'Closed to everyone',
+  motorized: 'Closed to motor vehicles, snowmobiles included',
+  wheeled_vehicles: 'Closed to wheeled vehicles',
+};
+
+const DAYS_IN_WEEK = 7;
+
+/** A status in the few words that fit a row. */
+export function shortStatus(
+  { inForce, upcoming }: ClosureStatus,
+  now: Date,
+  timeZone?: string,
+): { label: string; tone: Tone } {
+  if (inForce.length > 0) return { label: 'Closed', tone: 'closed' };
+  if (upcoming.length > 0) return { label: closesLabel(upcoming[0], now, timeZone), tone: 'caution' };
+  return { label: 'Open', tone: 'open' };
+}
+
+/** "Closes today", "Closes Saturday" or, where the weekday would be today's, "Closes Jan 14". */
+export function closesLabel({ startsAt }: Closure, now: Date, timeZone?: string): string {
+  const daysAway = calendarDaysUntil(startsAt, now, timeZone);
+  if (daysAway === 0) return 'Closes today';
+  if (daysAway < DAYS_IN_WEEK) return `Closes ${formatWeekday(startsAt, timeZone)}`;
+  return `Closes ${formatDay(startsAt, now, timeZone)}`;
+}
+
+/** "Since Jan 5, until further notice" or "From Dec 1, through Mar 31", in the place's own zone. */
+export function closurePeriod({ startsAt, endsAt }: Closure, now: Date, timeZone?: string): string {
+  const isMidnight = (instant: string): boolean => formatTime(instant, timeZone) === '12:00 am';
+  function moment(instant: string): string {
+    const day = formatDay(instant, now, timeZone);
+    return isMidnight(instant) ? day : `${day} at ${formatTime(instant, timeZone)}`;
+  }
+
+  const start = `${new Date(startsAt) > now ? 'From' : 'Since'} ${moment(startsAt)}`;
+  if (endsAt === null) return `${start}, until further notice`;
+  if (!isMidnight(endsAt)) return `${start}, until ${moment(endsAt)}`;
+  // The end is exclusive, so one at midnight closes the whole day before it.
+  const dayBefore = new Date(Date.parse(endsAt) - DAY_MS / 2);
+  return `${start}, through ${formatDay(dayBefore, now, timeZone)}`;
+}
+
+/** When closures were last checked. After a day that is no longer fresh enough to rely on. */
+export function lastChecked(checkedAt: Date | string | null, now: Date): { text: string; isStale: boolean } {
+  if (checkedAt === null) return { text: 'Closures not checked yet', isStale: true };
+  const isStale = now.getTime() - new Date(checkedAt).getTime() > DAY_MS;
+  return { text: `Closures checked ${formatAgo(checkedAt, now)}`, isStale };
+}

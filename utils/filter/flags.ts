@@ -1,0 +1,10 @@
+/*
+ * SQLite holds a list such as a feature's activities as one integer, with a bit for each value of
+ * its vocabulary. "Has any of these" is then `activities & chosen`.
+ */
+
+export function flagsOf<Value>(vocabulary: readonly Value[], values: readonly Value[]): number {
+  let flags = 0;
+  for (const value of values) flags |= 1 << vocabulary.indexOf(value);
+  return flags;
+}
