@@ -1,5 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { Services } from '@/services/services';
+import { createFilterStore, type FilterStore } from './filterStore';
+import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTimeStore, type TimeStore } from './timeStore';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -10,6 +12,8 @@ export type Stores = {
   settings: SettingsStore;
   time: TimeStore;
   toasts: ToastStore;
+  filter: FilterStore;
+  selection: SelectionStore;
 };
 
 /** Opens what the phone has stored. Nothing here waits for the network. */
@@ -23,6 +27,8 @@ export async function createStores(services: Services): Promise<Stores> {
     settings,
     time,
     toasts,
+    filter: await createFilterStore(services),
+    selection: createSelectionStore(),
   };
 }
 
