@@ -1,0 +1,22 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { network } from '../network';
+
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
+
+it('tries a network that the system has not yet found reachable', async () => {
+  getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: false });
+
+  expect(await network.isOnline()).toBe(true);
+});
+
+it('reports the loss of the network', () => {
+  const listener = jest.fn();
+  network.onChange(listener);
+
+  addNetworkStateListener.mock.lastCall[0]({ isConnected: false });
+
+  expect(listener).toHaveBeenCalledWith(false);
+});
