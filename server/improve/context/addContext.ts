@@ -10,7 +10,7 @@ import { type AvalancheZone, readAvalancheZones } from '@/server/sources/avalanc
 import type { SourceFolder } from '@/server/sources/rows';
 import { landOwnerFinder } from './landOwner';
 import { stationFinder } from './nearestStation';
-import { townFinder } from './towns';
+import { townFinder, withLivelyHamletsAsVillages } from './towns';
 
 /** Adds what follows from where each feature is: its owner, forecast, snow station and town. */
 export async function addContext<Item extends Draft>(
@@ -21,7 +21,10 @@ export async function addContext<Item extends Draft>(
   const zones = new AreaIndex(await readAvalancheZones(folder));
   const ownerOf = landOwnerFinder(drafts);
   const stationNear = stationFinder(drafts);
-  const townNear = townFinder(landmarks);
+  const shops = drafts
+    .filter(({ kind }) => kind === 'business')
+    .map(({ geometry }) => middleOf(geometry));
+  const townNear = townFinder(withLivelyHamletsAsVillages(landmarks, shops));
   return drafts.map((draft) => {
     const middle = middleOf(draft.geometry);
     // No one town or station speaks for a whole forest or Wilderness.

@@ -16,11 +16,12 @@ import { ownFacilities } from './ownFacilities';
 import { ownPass } from './ownPass';
 import { type OwnSports, ownSports } from './ownSports';
 import type { LotFacts, PlaceDraft } from './placeDraft';
-import type { Role } from './placeRole';
+import { isLodging, type Role } from './placeRole';
 
 const KINDS: Record<Role, FeatureKind> = {
   snopark: 'snopark',
   trailhead: 'trailhead',
+  winter_start: 'trailhead',
   snow_play: 'area',
   winter_site: 'area',
   ski_area: 'area',
@@ -29,9 +30,6 @@ const KINDS: Record<Role, FeatureKind> = {
   resort: 'business',
   campground: 'facility',
 };
-
-/** At these the fee is for the night, and is no pass. */
-const PAID_BY_THE_NIGHT: Role[] = ['rental_cabin', 'resort', 'campground'];
 
 export type LocatedPlace = {
   id: string;
@@ -57,7 +55,7 @@ export function describePlace({ id, listings, position, state }: LocatedPlace): 
     activities: sports.activities,
     facilities: ownFacilities(dossier, seasonLayer),
     businessServices: servicesOf(dossier),
-    ...(PAID_BY_THE_NIGHT.includes(role) ? {} : ownPass(dossier, seasonLayer, state)),
+    ...ownPass(dossier, seasonLayer, state),
     ...publishedFacts(records),
   });
   if (role === 'ski_area') return { ...place, subkind: 'ski_area', daysOpen: [] };
@@ -73,7 +71,7 @@ function seasonOf({ role, name, fees }: Dossier, { activities }: OwnSports): Sea
 }
 
 function servicesOf({ role, description }: Dossier): BusinessService[] {
-  if (role !== 'rental_cabin' && role !== 'resort') return [];
+  if (!isLodging(role)) return [];
   const servesFood = role === 'resort' && /restaurant|\bcaf[eé]/i.test(description.join(' '));
   return servesFood ? ['lodging', 'dining'] : ['lodging'];
 }

@@ -2,7 +2,7 @@ import { ACTIVITIES, BUSINESS_SERVICES, FACILITIES, isAccessKind } from '@/commo
 import type { Tally } from '@/server/sources/tally';
 import { bestPosition, type Ways } from './bestPosition';
 import { groupTwins } from './groupTwins';
-import { LIKE_NAME_M, SAME_NAME_M } from './listings';
+import { SAME_NAME_M } from './listings';
 import { isLikeName, isSameName } from './nameWords';
 import type { PlaceDraft } from './placeDraft';
 
@@ -29,15 +29,16 @@ export function mergePlaces(places: PlaceDraft[], ways: Ways, tally: Tally): Pla
   });
 }
 
-function reachM({ kind }: PlaceDraft): number {
-  return isAccessKind(kind) || kind === 'area' ? SAME_NAME_M : SAME_BUSINESS_M;
+function reachM({ kind, subkind }: PlaceDraft): number {
+  return isAccessKind(kind) || subkind === 'ski_area' ? SAME_NAME_M : SAME_BUSINESS_M;
 }
 
 function areTwins(place: PlaceDraft, earlier: PlaceDraft, distanceM: number): boolean {
   const isOfficial = place.source !== 'osm' && place.source !== 'curated';
   if (isOfficial || place.kind !== earlier.kind) return false;
   if (isSameName(place.name, earlier.name)) return true;
-  return isLikeName(place.name, earlier.name) && distanceM <= LIKE_NAME_M;
+  // An operator who types "Elk Overflow" beside "Elk" means a second lot.
+  return place.source === 'osm' && isLikeName(place.name, earlier.name);
 }
 
 /** What the twin fills in wins, as the operator's cells do everywhere. Lists are joined. */

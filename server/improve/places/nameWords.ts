@@ -5,23 +5,22 @@ const wordSet = (words: string): Set<string> => new Set(words.split(' '));
 /** Words for what a place is, which the lists add and leave off at will. */
 const TYPE_PHRASES = /sno-parks?|snow play|park n ski|guard station|winter sports/g;
 const TYPE_WORDS = wordSet(
-  'and area at cabin cabins campground gs inc lookout nordic of recreation rental resort shelter ski staging the trail trailhead warming',
+  'and area at bowl cabin campground inc lookout mount mt nordic of parking recreation rental resort shelter ski staging the trail trailhead warming',
 );
 /** "Kapka" and "Kapka Butte" are one place. */
-const LANDFORMS = wordSet(
-  'butte creek flat flats lake lakes mount mountain mt pass peak ridge spring springs summit',
-);
+const LANDFORMS = wordSet('butte creek flat lake mountain pass peak ridge spring summit');
+const PLURAL = /(?<=\w{2}[^s])s$/;
 /** Below this, one letter makes another word: "Lost" and "Post". */
 const SHORTEST_MISSPELT_WORD = 6;
 
-/** The words that name a place, without those for its type: ["kapka", "butte"]. */
+/** The words that name a place, in the singular and without those for its type: ["kapka", "butte"]. */
 export function nameWords(name: string): string[] {
   const plain = name
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}|['’]/gu, '');
   const words = plain.replace(TYPE_PHRASES, ' ').match(/[a-z\d]+/g) ?? [];
-  return words.filter((word) => !TYPE_WORDS.has(word));
+  return words.map((word) => word.replace(PLURAL, '')).filter((word) => !TYPE_WORDS.has(word));
 }
 
 /** The words on which every list agrees: ["kapka"]. */
@@ -31,10 +30,22 @@ export function coreWords(name: string): string[] {
   return core.length > 0 ? core : words;
 }
 
-/** The same but for spaces, a plural or one slip of the keys. */
+/** The same but for spaces, one slip of the keys, a landform, or a second name after a slash. */
 export function isSameName(name: string, other: string): boolean {
-  const joined = nameWords(name).join('');
-  return name === other || (joined !== '' && isSameWord(joined, nameWords(other).join('')));
+  const [names, others] = [name.split('/'), other.split('/')];
+  return name === other || names.some((one) => others.some((another) => isSameOne(one, another)));
+}
+
+function isSameOne(name: string, other: string): boolean {
+  const [core, otherCore] = [coreWords(name).join(''), coreWords(other).join('')];
+  if (core === '' || !isSameWord(core, otherCore)) return false;
+  // "Fish Lake" and "Fish Creek" are two places.
+  const [fewer, more] = [name, other].map(landformsIn).sort((a, b) => a.length - b.length);
+  return fewer.every((landform) => more.includes(landform));
+}
+
+function landformsIn(name: string): string[] {
+  return nameWords(name).filter((word) => LANDFORMS.has(word));
 }
 
 /** One name is the other with words added, as "Nile" and "Nile Feeding Area". */

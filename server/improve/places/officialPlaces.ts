@@ -1,4 +1,5 @@
 import type { StateAt } from '@/server/improve/geometry/stateFinder';
+import { isSummerOnly } from '@/server/improve/prose/summerOnly';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import type { Tally } from '@/server/sources/tally';
 import { bestPosition, type Ways } from './bestPosition';
@@ -7,10 +8,10 @@ import { groupListings, type Listing } from './listings';
 import type { PlaceDraft } from './placeDraft';
 import { placeIdMaker } from './placeIds';
 import { placeName } from './placeName';
-import { roleOf } from './placeRole';
+import { isLodging, roleOf } from './placeRole';
 
-/** An inventory number such as "RR1190RD-006", which no sign shows. */
-const ONLY_A_CODE = /^[A-Z]*\d+[A-Z]*[-_]\d+[A-Z]?$/;
+/** An inventory number such as "RR1190RD-006", or only "Parking Area". */
+const NO_NAME = /^[A-Z]*\d+[A-Z]*[-_]\d+[A-Z]?$|^parking area/i;
 
 type Surroundings = { ways: Ways; stateAt: StateAt };
 
@@ -22,7 +23,7 @@ export function officialPlaces(
 ): PlaceDraft[] {
   const idOf = placeIdMaker();
   const groups = groupListings(records.flatMap((record) => toListing(record, tally) ?? []));
-  return groups.map((listings) => {
+  return openInWinter(groups, tally).map((listings) => {
     const [lead, ...twins] = listings;
     for (const { record } of twins) tally.drop(record.source, 'merged with its twin');
     // A sno-park takes no position from the summer trailhead that shares its name.
@@ -36,8 +37,18 @@ export function officialPlaces(
 }
 
 function toListing(record: RecreationRecord, tally: Tally): Listing | null {
-  const role = ONLY_A_CODE.test(record.name) ? { dropped: 'no name' } : roleOf(record);
-  if (typeof role === 'string') return { record, role, name: placeName(record, role) };
-  tally.drop(record.source, role.dropped);
+  const role = roleOf(record);
+  if (typeof role !== 'string') tally.drop(record.source, role.dropped);
+  else if (NO_NAME.test(record.name)) tally.drop(record.source, 'no name');
+  else return { record, role, name: placeName(record, role) };
   return null;
+}
+
+/** Often only one of the two lists gives a cabin's season, so this waits until they are merged. */
+function openInWinter(groups: Listing[][], tally: Tally): Listing[][] {
+  const isShut = (listings: Listing[]): boolean =>
+    listings.some(({ role, record }) => isLodging(role) && isSummerOnly(record.openSeason));
+  for (const { record } of groups.filter(isShut).flat())
+    tally.drop(record.source, 'not open in winter');
+  return groups.filter((listings) => !isShut(listings));
 }

@@ -7,6 +7,7 @@ import type { Role } from './placeRole';
 const GIVEN_BY_ROLE: Partial<Record<Role, Facility>> = {
   snopark: 'parking',
   trailhead: 'parking',
+  winter_start: 'parking',
   rental_cabin: 'cabin',
   shelter: 'shelter',
   campground: 'overnight_camping',
@@ -20,5 +21,7 @@ export function ownFacilities(dossier: Dossier, seasonLayer: SeasonLayer): Facil
   const found = new Set([GIVEN_BY_ROLE[role], ...fromProse]);
   if (description.some((sentence) => NO_PARKING.test(sentence))) found.delete('parking');
   if (seasonLayer === 'winter' && isSummerOnly(openSeason)) found.delete('overnight_camping');
+  // A rented cabin is locked, whatever its prose says of shelter.
+  if (role === 'rental_cabin') found.delete('shelter');
   return FACILITIES.filter((facility) => found.has(facility));
 }

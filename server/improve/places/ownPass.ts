@@ -4,10 +4,13 @@ import { type PassStatements, passStatementsIn } from '@/server/improve/prose/pa
 import { isSummerOnly } from '@/server/improve/prose/summerOnly';
 import { PASS_NAMES } from '@/server/passes';
 import type { Dossier } from './dossier';
+import type { Role } from './placeRole';
 
 export type PassAnswer = Pick<Draft, 'passRequired' | 'noPassNeeded' | 'passNote' | 'inferred'>;
 
 const SNO_PARK_PERMITS = { WA: PASS_NAMES.washington, OR: PASS_NAMES.oregon, ID: PASS_NAMES.idaho };
+/** At these a fee is for the night, and a permit is for the lot some way off. */
+const OVERNIGHT_ROLES: Role[] = ['rental_cabin', 'shelter', 'resort', 'campground'];
 const NONE_LISTED: PassAnswer = { passRequired: null };
 const NONE_NEEDED: PassAnswer = { passRequired: null, noPassNeeded: true };
 
@@ -16,14 +19,17 @@ const TRAIL_FEE_TOO = 'The groomed trails need a trail pass as well.';
 
 /** A specific sentence beats the state's sno-park rule, which beats fee flags and boilerplate. */
 export function ownPass(dossier: Dossier, season: SeasonLayer, state: State | null): PassAnswer {
-  const { names, fees, description, rules } = dossier;
+  const { role, names, fees, description, rules } = dossier;
+  if (OVERNIGHT_ROLES.includes(role)) return NONE_LISTED;
   const sentences = [...names, ...fees, ...description, ...rules];
   const said = passStatementsIn(
     season === 'winter' ? sentences.filter((sentence) => !isSummerOnly(sentence)) : sentences,
   );
+  // A ski area's fee is its lift ticket.
+  if (role === 'ski_area') return statedWinterPass(said, state) ?? NONE_LISTED;
   return (
     statedWinterPass(said, state) ??
-    (dossier.role === 'snopark' ? passByStateRule(state) : null) ??
+    (role === 'snopark' ? passByStateRule(state) : null) ??
     passByFee(said, dossier.chargesFee, state) ??
     // "No fee" stands on most sno-parks that need a permit, so in winter it proves nothing.
     (said.saysNoPass || (said.saysNoFee && season === 'summer') ? NONE_NEEDED : NONE_LISTED)

@@ -10,6 +10,8 @@ export type OwnSports = { activities: Activity[]; ruledOut: Activity[] };
 export function ownSports(dossier: Dossier): OwnSports {
   const { role, names, listedSports, description, fees, rules } = dossier;
   const stated = new Set([...listedSports, ...sportsIn([...names, ...description])]);
+  // Mushing with no other snow sport is done on sand or dirt, with wheels.
+  if (stated.size === 1) stated.delete('dog_sled');
   if (role === 'ski_area') stated.add('alpine_ski');
   if (role === 'snow_play' && stated.size === 0) stated.add('sledding');
   if ([...names, ...fees].some((text) => PARK_N_SKI.test(text))) stated.add('nordic_ski');

@@ -7,24 +7,27 @@ import { type Role, SNO_PARK_WORD, SNOW_PLAY_WORD } from './placeRole';
 const TYPE_FIRST = /^(sno-park|trailhead|campground|recreation rental): (.+)/i;
 /** A closing remark such as "(Upper)", which stays last. */
 const REMARK = / \([^()]+\)$/;
-/** What else a lot is: "Hadley Trailhead /", "Hadley Picnic, Boating and". */
-const OTHER_USES =
-  /([ ,/&]+(and|trailhead|campground|picnic|boating|snow|snowmobile|sno-play|play|area|\(winter\)))*[ ,/&]*$/i;
+/** What else a lot is, as in "Elk Trailhead / Sno-Park" or "Elk Picnic, Boating and Sno-Park". */
+const OTHER_USE =
+  /^(and|[&/]|trailhead|campground|picnic|boating|snow|snowmobile|play|area|\(winter\)|snow\/\w+|sp\/\w+),?$/i;
+/** "Elk Guard Station - Rental Cabin", "Elk Lookout Recreation Rental". */
+const FOR_RENT = /( -)?( cabin| recreation(al)?)? rental( cabins?)?$/i;
 
 /** The site list leaves the type off most names. It is added unless the name has a word for it. */
 const TYPE_WORDS: Partial<Record<Role, { suffix: string; unless: RegExp }>> = {
   trailhead: { suffix: 'Trailhead', unless: /trail ?head|staging|parking|\b(area|lot)\b/i },
   ski_area: { suffix: 'Ski Area', unless: /\bski/i },
-  rental_cabin: { suffix: 'Cabin', unless: /cabin|lookout|station|house|lodge|frame|rental|yurt/i },
   campground: { suffix: 'Campground', unless: /camp/i },
 };
+const BUILDING = /cabin|lookout|station|house|lodge|frame|yurt/i;
 
 /** The name that the sign at the place would show, such as "Koshko Sno-Park". */
 export function placeName(record: Pick<RecreationRecord, 'name' | 'source'>, role: Role): string {
   const name = typeLast(signName(record.name));
-  if (role === 'snopark' && PARK_N_SKI.test(name)) return lotName(name, PARK_N_SKI, "Park N' Ski");
-  if (role === 'snopark') return lotName(name, SNO_PARK_WORD, 'Sno-Park');
-  if (role === 'snow_play') return lotName(name, SNOW_PLAY_WORD, 'Snow Play Area');
+  if (role === 'snopark') return lotName(name, PARK_N_SKI.test(name) ? "Park N' Ski" : 'Sno-Park');
+  if (role === 'snow_play') return lotName(name, 'Snow Play Area');
+  if (role === 'shelter') return name.replace(/(?<=Shelter|Hut) .*/, '');
+  if (role === 'rental_cabin') return cabinName(name.replace(FOR_RENT, ''));
   const type = TYPE_WORDS[role];
   const lacksType = type && record.source === 'usfs-sites' && !type.unless.test(name);
   return lacksType ? withSuffix(name, type.suffix) : name;
@@ -32,14 +35,20 @@ export function placeName(record: Pick<RecreationRecord, 'name' | 'source'>, rol
 
 function typeLast(name: string): string {
   const [, type, ownName] = TYPE_FIRST.exec(name) ?? [];
-  const reordered = type ? withSuffix(ownName, type) : name;
-  return reordered.replace(/ Recreation(al)? Rental$/, '');
+  return type ? withSuffix(ownName, type) : name;
 }
 
-function lotName(name: string, typeWord: RegExp, suffix: string): string {
-  const [beforeType] = name.split(typeWord);
-  const remark = REMARK.exec(name.slice(beforeType.length))?.[0] ?? '';
-  return withSuffix(beforeType.replace(OTHER_USES, '') + remark, suffix);
+function lotName(name: string, suffix: string): string {
+  const typeStarts = [SNO_PARK_WORD, SNOW_PLAY_WORD, PARK_N_SKI].map((word) => name.search(word));
+  const typeStart = Math.min(name.length, ...typeStarts.filter((start) => start > 0));
+  const words = name.slice(0, typeStart).trim().split(' ');
+  while (words.length > 1 && OTHER_USE.test(words[words.length - 1])) words.pop();
+  const remark = REMARK.exec(name.slice(typeStart))?.[0] ?? '';
+  return withSuffix(words.join(' ') + remark, suffix);
+}
+
+function cabinName(name: string): string {
+  return BUILDING.test(name) ? name : withSuffix(name, 'Cabin');
 }
 
 function withSuffix(name: string, suffix: string): string {

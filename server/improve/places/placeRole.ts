@@ -1,12 +1,17 @@
 import { PARK_N_SKI } from '@/server/improve/prose/passStatements';
-import { coversWinter, isSummerOnly } from '@/server/improve/prose/summerOnly';
+import { sportsIn } from '@/server/improve/prose/sports';
+import { coversWinter } from '@/server/improve/prose/summerOnly';
+import { sentencesIn } from '@/server/improve/text/sentences';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 
 /** What a Forest Service record is to a winter visitor. Among twins, the earlier role leads. */
 export const ROLES = [
   'snopark',
   'trailhead',
+  /** A Nordic area, staging area or the like, where winter trails start. */
+  'winter_start',
   'snow_play',
+  /** A lake or picnic site that only lists a winter sport, and may not be reached by car. */
   'winter_site',
   'ski_area',
   'rental_cabin',
@@ -16,56 +21,52 @@ export const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
+export function isLodging(role: Role): boolean {
+  return role === 'rental_cabin' || role === 'resort';
+}
+
 /** "Snowpa" is "Snowpark" cut off at the field's length, and a final "SP" is short for it. */
-export const SNO_PARK_WORD = /snow?[- ]?pa(rk(ing area)?|$)|\bSP(\/TH)?$/i;
+export const SNO_PARK_WORD = /snow?[- ]?pa(rk|$)|\bSP(\/TH)?$/i;
 export const SNOW_PLAY_WORD = /snow?[- ]?play/i;
-const OFFICE_OR_DISTRICT = /ranger district|\boffice\b|^[^,]*wilderness$/i;
+const OFFICE_OR_DISTRICT = /ranger district|\boffice\b|wilderness$/i;
 const SHELTER = /\b(shelter|hut|warming)\b/i;
 /** A picnic shelter is for hire in summer, and Shelter Cove is a cove. */
 const NO_WINTER_SHELTER = /picnic|kitchen|day use|horse camp|^shelter \w/i;
+const WINTER_TRAILS = /nordic|x-country|ski route|winter sports|snowmobil/i;
+const SKI_AREA = /\bski ?(area|resort|bowl|hill)/i;
 const RESORT = /\b(resort|lodge|inn|hotel|koa)\b/i;
 const PRIVATE_CLUB = /\bclub\b|lodge inc/i;
-const WINTER_TRAILS = /nordic|x-country|ski route|winter sports|snowmobil/i;
 
-type Dropped = { dropped: string };
-const OVERVIEW = { dropped: 'an office or an overview of a district' };
+/** The record's role, or why the map has no use for it. The first line that fits decides. */
+export function roleOf(record: RecreationRecord): Role | { dropped: string } {
+  const { name, listedAs } = record;
+  const isTrailhead = listedAs === 'trailhead' || /trailhead/i.test(name);
 
-/** The record's role, or why the map has no use for it. */
-export function roleOf(record: RecreationRecord): Role | Dropped {
-  const role = roleByName(record) ?? roleByList(record);
-  const isStay = role === 'rental_cabin' || role === 'resort';
-  if (isStay && isSummerOnly(record.openSeason)) return { dropped: 'lodging shut in winter' };
-  return role;
-}
-
-function roleByName({ name, listedAs }: RecreationRecord): Role | Dropped | null {
-  if (OFFICE_OR_DISTRICT.test(name) && listedAs !== 'trailhead') return OVERVIEW;
-  if (PRIVATE_CLUB.test(name) && listedAs === 'resort') return { dropped: 'a private club' };
-  if (SHELTER.test(name) && !NO_WINTER_SHELTER.test(name) && listedAs !== 'trailhead')
-    return 'shelter';
-  if (SNO_PARK_WORD.test(name) || PARK_N_SKI.test(name)) return 'snopark';
-  if (SNOW_PLAY_WORD.test(name)) return 'snow_play';
-  return null;
-}
-
-function roleByList(record: RecreationRecord): Role | Dropped {
-  const { name, listedAs, listedSports, openSeason } = record;
-  if (listedAs === 'snopark' || listedAs === 'snow_play') return listedAs;
-  if (listedAs === 'trailhead' || /trailhead/i.test(name) || WINTER_TRAILS.test(name))
-    return 'trailhead';
-  if (listedAs === 'ski_area') return listedAs;
-  if (RESORT.test(name) && isLodging(record)) return 'resort';
-  if (listedAs === 'overview') return OVERVIEW;
-  if (listedAs === 'campground' || /campground/i.test(name)) {
-    return coversWinter(openSeason) ? 'campground' : { dropped: 'a campground not open in winter' };
+  if (SHELTER.test(name) && !NO_WINTER_SHELTER.test(name) && !isTrailhead) return 'shelter';
+  if (listedAs === 'snopark' || SNO_PARK_WORD.test(name) || PARK_N_SKI.test(name)) return 'snopark';
+  if (listedAs === 'snow_play' || SNOW_PLAY_WORD.test(name)) return 'snow_play';
+  if (isTrailhead) return 'trailhead';
+  if (WINTER_TRAILS.test(name)) return 'winter_start';
+  if (listedAs === 'ski_area' || SKI_AREA.test(name)) return 'ski_area';
+  if (isResort(record)) return 'resort';
+  if (listedAs === 'overview' || OFFICE_OR_DISTRICT.test(name)) {
+    return { dropped: 'an office or an overview of a district' };
   }
-  if (listedAs === 'rental_cabin') return listedAs;
-  if (listedSports.length === 0) return { dropped: 'no winter use' };
-  return /staging/i.test(name) ? 'trailhead' : 'winter_site';
+  if (listedAs === 'campground' || /campground/i.test(name)) {
+    return coversWinter(record.openSeason) ? 'campground' : { dropped: 'not open in winter' };
+  }
+  if (listedAs === 'rental_cabin' || /rental cabin/i.test(name)) return 'rental_cabin';
+  if (record.listedSports.length === 0) return { dropped: 'no winter use' };
+  return startsWinterTrips(record) ? 'winter_start' : 'winter_site';
 }
 
-/** The site list has a type for lodging, so any other site named for a lodge only stands by one. */
-function isLodging({ source, listedAs, name }: RecreationRecord): boolean {
+/** Boat ramps and notice boards are named for the resort next door, so a name is not enough. */
+function isResort({ source, listedAs, name }: RecreationRecord): boolean {
+  if (!RESORT.test(name) || PRIVATE_CLUB.test(name)) return false;
   if (source === 'usfs-sites') return listedAs === 'resort';
   return listedAs === 'rental_cabin' || /resort$/i.test(name);
+}
+
+function startsWinterTrips({ name, descriptionHtml }: RecreationRecord): boolean {
+  return /staging/i.test(name) || sportsIn(sentencesIn(descriptionHtml)).length > 0;
 }

@@ -6,13 +6,15 @@ import { SPORT_WORDS } from './sports';
 const BANS = [
   /^(?<what>.+?) (prohibited|(not|never) (allowed|permitted))(?<where>.*)/i,
   /\bno (?<what>.+?) (allowed|authorized|permitted)(?<where>.*)/i,
-  /^(area )?closed to (?<what>.+)/i,
+  /^(area )?closed to (?<what>[\w ,]+)/i,
   /\bno (?<what>(snowmobile|ski) trails)(?<where>.*)/i,
   /\bnot a location for (?<what>.+)/i,
 ];
 
 /** A ban "in the Wilderness" or "on ski trails" is about somewhere else. */
 const HERE = /^\W*$|^ (in|at|on) (this|the (area|site))\b/i;
+/** "Other motorized vehicles" leaves snowmobiles out, and the Wilderness is not the lot. */
+const LIMITED = /\b(other|except|wilderness)\b/i;
 const MOTORS = /(?<!non.?)\bmotorized/i;
 const NON_MOTORIZED = /non.?motorized/i;
 
@@ -33,6 +35,6 @@ export function isNonMotorized(sentences: string[]): boolean {
 function bannedHere(clause: string): string[] {
   return BANS.flatMap((ban) => {
     const { what, where = '' } = ban.exec(clause)?.groups ?? {};
-    return what && HERE.test(where) ? [what] : [];
+    return what && HERE.test(where) && !LIMITED.test(what) ? [what] : [];
   });
 }

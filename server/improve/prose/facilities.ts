@@ -5,16 +5,17 @@ import { isSummerOnly } from './summerOnly';
 const BATHROOM = /toilet|restroom|bathroom|outhouse|sani-?can|^vault\b/i;
 /** Not "Fuji Shelter" or "three shelters", which lie out along the trails. */
 const SHELTER = /[Ww]arming (hut|cabin|lodge)\b|(^S| s)helter\b/;
-const CAMPING = /camping|campsite|camp pad|campers/i;
+const CAMPING = /camping|campsite|camp pad|campers|campground/i;
 /** Camping is named in passing so often that only these count as an offer of it. */
 const CAMPING_OFFERS = [
   /camping (is )?(allowed|permitted|available|opportunities)|campers are welcome/i,
   /dispersed? camping|limit camping to|(winter|snow) camping area/i,
-  /campsite|camp pad|camping units/i,
+  /(\d|one|two|three|four|five) (campsite|camp pad|camping unit)/i,
 ];
 const NO_CAMPING = /no (overnight )?camping|overnight camping is not/i;
 
-const FARTHER_OFF = /\bnearby|\bacross the|\bmiles? (down|up|away|from)\b|\bleads?\b/i;
+const FARTHER_OFF =
+  /\bnearby(?! road)|\balong the way|\bacross the|\bmiles? (down|up|away|from)\b|\bleads?\b/i;
 /** "At Coho Campground": a place with a name, which may be this one's. */
 const AT_NAMED_PLACE = /\b(?:at|near) (?:the )?(?!Sno|Trailhead)([A-Z]\w+)/;
 

@@ -7,12 +7,16 @@ export type GroomingBySport = { nordic_ski?: GroomingType; snowmobile?: Grooming
 
 /** Parts "groomed snowmobile trails and 19 miles of ungroomed ski trails". */
 const NEXT_KIND_OF_TRAIL = /(?<=trails|\)),? and |as well as/;
+/** The trails of a neighbour, or the ones that a rule leaves out. */
+const OTHER_TRAILS = /^ connects to|Ski Area has|except on/;
 const GROOMED = /(?<!un-|non-)\bgroom(ed)?\b/i;
 const UNGROOMED = /\b(un|non)-?groomed|\bnot (\w+ )?groomed/i;
 const SKATE_LANE = /\bskat(e|ing)\b/i;
 
 export function groomingIn(sentences: string[]): GroomingBySport {
-  const phrases = clausesOf(sentences).flatMap((clause) => clause.split(NEXT_KIND_OF_TRAIL));
+  const phrases = clausesOf(sentences)
+    .filter((clause) => !OTHER_TRAILS.test(clause))
+    .flatMap((clause) => clause.split(NEXT_KIND_OF_TRAIL));
   const hasSkateLane = phrases.some((phrase) => affirms(phrase, SKATE_LANE));
   return {
     nordic_ski: groomingOf(

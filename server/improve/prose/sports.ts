@@ -6,7 +6,7 @@ export const SPORT_WORDS: Record<Activity, RegExp> = {
   snowmobile: /snow ?mobil|over.snow vehicle|(?<!non.?)motorized winter trail/i,
   nordic_ski:
     /nordic|\bxc\b|x-c\w*ntry|cross.?count\w+ (ski|trail)|\bski (trail|route)|skiers? (and|or) snow/i,
-  alpine_ski: /full.service ski area|chair ?lift/i,
+  alpine_ski: /full.service ski area/i,
   snowshoe:
     /snow[- ]?shoe(ing|r|s\b| (trail|route|hike|or|and|up)\b)|\bski(\/| and | or )snow ?shoe/i,
   fat_bike: /fat[- ]?(tire )?bik/i,

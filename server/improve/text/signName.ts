@@ -1,5 +1,5 @@
 const INITIALS = new Set(
-  'ATV BLM BPA CCC DNR FDR FS II III NE NF NFS NRA NRT NW OHV ORV PCT RV SE SW US USFS XC'.split(
+  'AC ATV BLM BPA CCC DC DNR FDR FS II III NE NF NFS NRA NRT NW OHV ORV PCT RV SE SW US USFS XC'.split(
     ' ',
   ),
 );
@@ -12,10 +12,13 @@ const SPELLED_OUT = new Map(
   Object.entries({
     CG: 'Campground',
     CK: 'Creek',
+    CN: 'Canyon',
+    CNTRY: 'Country',
     CR: 'Creek',
     CRK: 'Creek',
     CYN: 'Canyon',
     FK: 'Fork',
+    GS: 'Guard Station',
     JCT: 'Junction',
     LK: 'Lake',
     LKS: 'Lakes',
@@ -54,6 +57,7 @@ export function signName(raw: string): string {
       if (spelledOut) return spelledOut;
       return isAllCapitals ? signCase(word, offset === 0) + stop : whole;
     })
+    .replace(/(?<=\w )(Of|And|The)(?= )/g, (word) => word.toLowerCase())
     .replace(SNO_PARK, 'Sno-Park$1')
     .replace(SNO_PLAY, 'Sno-Play');
 }

@@ -1,5 +1,6 @@
 import type { Position } from '@/common/geometry';
 import type { FeatureKind } from '@/common/vocabulary';
+import { signName } from '@/server/improve/text/signName';
 import type { Tally } from '@/server/sources/tally';
 import type { SheetRow } from './SheetRow';
 import { optionalPosition, parseId, parseYesOrNo } from './cells';
@@ -20,12 +21,21 @@ export type PlaceRow = TypedFields & {
 };
 
 export function placeRows(rows: SheetRow[], tally: Tally): PlaceRow[] {
-  return distinctRows(rows, tally).map((row) => ({
+  return distinctRows(rows, tally).map(toPlaceRow);
+}
+
+function toPlaceRow(row: SheetRow): PlaceRow {
+  const kind = row.optional('kind', parseKind);
+  const fields = typedFields(row);
+  const { name } = fields.values;
+  // Sno-parks are spelled one way all over the map. Any other name stays as typed.
+  if (name && kind === 'snopark') fields.values.name = signName(name);
+  return {
     id: row.required('id', parseId),
-    kind: row.optional('kind', parseKind),
+    kind,
     position: optionalPosition(row),
     hidden: row.optional('hidden', parseYesOrNo) ?? false,
-    ...typedFields(row),
+    ...fields,
     sheetRow: row,
-  }));
+  };
 }
