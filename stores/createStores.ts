@@ -1,6 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { Services } from '@/services/services';
 import { createFilterStore, type FilterStore } from './filterStore';
+import { createNavigationStore, type NavigationStore } from './navigationStore';
+import { createPlannerStore, type PlannerStore } from './plannerStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTimeStore, type TimeStore } from './timeStore';
@@ -14,6 +16,8 @@ export type Stores = {
   toasts: ToastStore;
   filter: FilterStore;
   selection: SelectionStore;
+  planner: PlannerStore;
+  navigation: NavigationStore;
 };
 
 /** Opens what the phone has stored. Nothing here waits for the network. */
@@ -29,6 +33,8 @@ export async function createStores(services: Services): Promise<Stores> {
     toasts,
     filter: await createFilterStore(services),
     selection: createSelectionStore(),
+    planner: await createPlannerStore(services, toasts),
+    navigation: createNavigationStore(),
   };
 }
 

@@ -1,0 +1,29 @@
+import { lineLengthM } from '@/common/distance';
+import type { Position } from '@/common/geometry';
+
+/** A piece of a route that keeps to one trail or road. With no trail it is straight, off-trail. */
+export type Stretch = { trail: { id: string; name: string } | null; line: Position[] };
+
+/** The way from one waypoint to the next. Each stretch starts where the one before it ends. */
+export type Leg = Stretch[];
+
+export function straightLeg(from: Position, to: Position): Leg {
+  return [{ trail: null, line: [from, to] }];
+}
+
+/** The legs as one unbroken line. */
+export function lineOf(legs: Leg[]): Position[] {
+  return legs.flat().flatMap(({ line }, index) => (index === 0 ? line : line.slice(1)));
+}
+
+export function lengthOfM(stretches: Stretch[]): number {
+  return stretches.reduce((total, { line }) => total + lineLengthM(line), 0);
+}
+
+export function offTrailM(stretches: Stretch[]): number {
+  return lengthOfM(stretches.filter(({ trail }) => trail === null));
+}
+
+export function isOffTrail(leg: Leg): boolean {
+  return leg.every(({ trail }) => trail === null);
+}
