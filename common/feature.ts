@@ -69,6 +69,8 @@ const propertiesSchema = z.object({
   snowmobileRule: z.enum(SNOWMOBILE_RULES).optional().catch(undefined),
   /** Trails and roads. */
   lengthM: z.number().optional(),
+  /** Roads that also have a name: the number on their signs, such as "4601" or "4600-370". */
+  roadNumber: z.string().optional(),
   /** Trails: the sno-parks and trailheads that reach them, nearest first. */
   parkingIds: z.array(z.string()).optional(),
   /** Sno-parks and trailheads: the trails they reach, nearest first, and how far each sport goes. */
