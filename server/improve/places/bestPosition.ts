@@ -1,12 +1,13 @@
-import type { LineGeometry, Position } from '@/common/geometry';
+import type { Position } from '@/common/geometry';
+import type { LineDraft } from '@/server/improve/draft';
 import type { LineIndex } from '@/server/improve/geometry/LineIndex';
 
 /** Farther from any way than this, one position is as doubtful as another. */
 const SEARCH_M = 1000;
-/** A lot is about this wide, so a position this near a way is on it. */
-const BESIDE_WAY_M = 50;
+/** A large lot is about this long, so a position this near a way is on it. */
+const BESIDE_WAY_M = 100;
 
-export type Ways = LineIndex<{ geometry: LineGeometry }>;
+export type Ways = LineIndex<LineDraft>;
 
 /** Of the positions that its records give a place, the one nearest a road or trail, else the first. */
 export function bestPosition(positions: Position[], ways: Ways): Position {

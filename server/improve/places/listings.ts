@@ -16,7 +16,7 @@ const SAME_LOT_M = 250;
 /** Different lots lie as little as 75 m apart. */
 const SAME_SPOT_M = 60;
 /** Two sno-parks this near, each missing from the other's list, are one under two names. */
-const RENAMED_SNO_PARK_M = 750;
+const RENAMED_SNO_PARK_M = 1000;
 
 /** Only roles of one family can be the same place. */
 const FAMILIES: Role[][] = [
@@ -39,19 +39,21 @@ export function groupListings(listings: Listing[]): Listing[][] {
   return withRenamed.map((groups) => groups.flat());
 }
 
-function areTwins(listing: Listing, other: Listing, distanceM: number): boolean {
-  const hasSameName = isSameName(listing.name, other.name);
-  const hasLikeName = hasSameName || isLikeName(listing.name, other.name);
-  if (listing.role !== other.role) {
+function areTwins(listing: Listing, lead: Listing, distanceM: number): boolean {
+  const hasSameName = isSameName(listing.name, lead.name);
+  const hasLikeName = hasSameName || isLikeName(listing.name, lead.name);
+  if (listing.role !== lead.role) {
     const isKin = FAMILIES.some(
-      (roles) => roles.includes(listing.role) && roles.includes(other.role),
+      (roles) => roles.includes(listing.role) && roles.includes(lead.role),
     );
     return isKin && hasLikeName && distanceM <= (hasSameName ? LIKE_NAME_M : SAME_LOT_M);
   }
-  if (hasSameName) return true;
-  // A list that gives two names means two places.
-  if (listing.record.source === other.record.source) return false;
-  return distanceM <= (hasLikeName ? LIKE_NAME_M : SAME_SPOT_M);
+  // One list gives the two ends of a trail one name, and neighbouring cabins one position.
+  if (listing.record.source === lead.record.source && listing.role !== 'snopark') {
+    return hasSameName && distanceM <= LIKE_NAME_M;
+  }
+  if (hasSameName || distanceM <= SAME_SPOT_M) return true;
+  return hasLikeName && listing.record.source !== lead.record.source && distanceM <= LIKE_NAME_M;
 }
 
 function isRenamedSnoPark(group: Listing[], other: Listing[]): boolean {
@@ -62,9 +64,13 @@ function isRenamedSnoPark(group: Listing[], other: Listing[]): boolean {
   return areSnoParks && !lists.some((list) => otherLists.includes(list));
 }
 
-/** The recreation areas sort before the sites, and theirs are the names meant for the public. */
+/** The recreation areas come before the sites: theirs are the names meant for the public. */
 function byPrecedence(a: Listing, b: Listing): number {
-  const textOf = ({ record }: Listing): string =>
-    [record.source, record.name, record.position, record.descriptionHtml].join(' ');
-  return ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || textOf(a).localeCompare(textOf(b), 'en');
+  const textOf = ({ record }: Listing): string => `${record.name} ${record.position}`;
+  return (
+    ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
+    a.record.source.localeCompare(b.record.source, 'en') ||
+    b.record.descriptionHtml.length - a.record.descriptionHtml.length ||
+    textOf(a).localeCompare(textOf(b), 'en')
+  );
 }

@@ -9,7 +9,7 @@ const TYPE_FIRST = /^(sno-park|trailhead|campground|recreation rental): (.+)/i;
 const REMARK = / \([^()]+\)$/;
 /** What else a lot is, as in "Elk Trailhead / Sno-Park" or "Elk Picnic, Boating and Sno-Park". */
 const OTHER_USE =
-  /^(and|[&/]|trailhead|campground|picnic|boating|snow|snowmobile|play|area|\(winter\)|snow\/\w+|sp\/\w+),?$/i;
+  /^(and|[&/]|trailhead|campground|picnic|boating|snow|snowmobile|\(winter\)|snow\/\w+|sp\/\w+),?$/i;
 /** "Elk Guard Station - Rental Cabin", "Elk Lookout Recreation Rental". */
 const FOR_RENT = /( -)?( cabin| recreation(al)?)? rental( cabins?)?$/i;
 
@@ -41,7 +41,11 @@ function typeLast(name: string): string {
 function lotName(name: string, suffix: string): string {
   const typeStarts = [SNO_PARK_WORD, SNOW_PLAY_WORD, PARK_N_SKI].map((word) => name.search(word));
   const typeStart = Math.min(name.length, ...typeStarts.filter((start) => start > 0));
-  const words = name.slice(0, typeStart).trim().split(' ');
+  const words = name
+    .slice(0, typeStart)
+    .replace(/Snowmobile Area$/, '')
+    .trim()
+    .split(' ');
   while (words.length > 1 && OTHER_USE.test(words[words.length - 1])) words.pop();
   const remark = REMARK.exec(name.slice(typeStart))?.[0] ?? '';
   return withSuffix(words.join(' ') + remark, suffix);
