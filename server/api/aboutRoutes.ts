@@ -5,6 +5,7 @@ import type { Database } from '@/server/db/database';
 import { publishedOutlines } from '@/server/db/outlines';
 import { publishedSources, type SourceCopy } from '@/server/db/sources';
 import { toDocument } from '@/server/document';
+import { PASSES } from '@/server/passes';
 import { SOURCES } from '@/server/sources/catalog';
 import { readBuiltTiles } from '@/server/tiles/builtTiles';
 import type { DocumentSender } from './documentSender';
@@ -22,7 +23,7 @@ async function describeFeed(db: Database, packsDir: string): Promise<About> {
   return {
     ...outlines,
     sources: sources.map(toCredit),
-    passes: [],
+    passes: PASSES,
     tileVersion: tiles?.version ?? null,
   };
 }

@@ -36,12 +36,16 @@ export function tileRoutes(db: Database, packsDir: string): Router {
         `There is no tile version "${version}". GET /about gives the newest.`,
       );
     }
-    if (!TILE_PATH.test(tile) || !existsSync(path.join(built.tilesDir, tile))) {
-      throw new HttpError(404, `There is no tile ${tile}.`);
-    }
-    if (tile.endsWith('.pbf')) response.type('application/vnd.mapbox-vector-tile');
+    if (!TILE_PATH.test(tile)) throw new HttpError(404, `"${tile}" is not the path of a tile.`);
+
     response.set('Cache-Control', CACHE_FOR_EVER);
-    response.sendFile(tile, { root: built.tilesDir });
+    if (existsSync(path.join(built.tilesDir, tile))) {
+      if (tile.endsWith('.pbf')) response.type('application/vnd.mapbox-vector-tile');
+      response.sendFile(tile, { root: built.tilesDir });
+    } else {
+      // No tile is cut where there is nothing to draw, and a map takes 204 as an empty one.
+      response.status(204).end();
+    }
   });
 
   return router;

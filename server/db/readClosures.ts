@@ -48,19 +48,9 @@ export function closuresAPhoneNeeds(db: Queryable): Promise<Closure[]> {
   );
 }
 
-export async function closureById(db: Queryable, id: string): Promise<Closure | undefined> {
-  const found = await queryClosures(db, `SELECT ${CLOSURE_FIELDS} FROM closures WHERE id = $1`, [
-    id,
+export async function idsOfClosuresNotEnded(db: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await db.query('SELECT id FROM closures WHERE ends_at IS NULL OR ends_at > $1', [
+    now,
   ]);
-  return found.at(0);
-}
-
-/** Those in force and those still to come. */
-export function closuresNotEnded(db: Queryable, now: Date): Promise<Closure[]> {
-  return queryClosures(
-    db,
-    `SELECT ${CLOSURE_FIELDS} FROM closures
-     WHERE ends_at IS NULL OR ends_at > $1 ORDER BY starts_at, id`,
-    [now],
-  );
+  return rows.map((row) => row.id);
 }

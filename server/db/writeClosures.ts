@@ -56,3 +56,7 @@ export async function markLifted({ tx }: ClosureWriter, id: string): Promise<str
   );
   return rows.map((row) => row.id);
 }
+
+export async function unmarkLifted({ tx }: ClosureWriter, id: string): Promise<void> {
+  await tx.query('UPDATE closures SET lifted = false WHERE id = $1 OR order_id = $1', [id]);
+}

@@ -66,3 +66,5 @@ export const SOURCES = {
 } satisfies Record<string, SourceFacts>;
 
 export type SourceId = keyof typeof SOURCES;
+
+export const SOURCE_IDS = Object.keys(SOURCES) as SourceId[];

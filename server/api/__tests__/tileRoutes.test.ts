@@ -99,8 +99,8 @@ describe('a single tile', () => {
     expect((await getTile('map/5/5/11.pbf')).headers.get('Cache-Control')).toMatch(/immutable/);
   });
 
-  it('answers 404 where none was cut', async () => {
-    expect((await getTile('map/5/0/0.pbf')).status).toBe(404);
+  it('is empty where none was cut', async () => {
+    expect((await getTile('map/5/0/0.pbf')).status).toBe(204);
   });
 
   it('is all that the route serves from the packs folder', async () => {

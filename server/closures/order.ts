@@ -1,0 +1,24 @@
+import type { ClosedTo, ClosureType } from '@/common/closure';
+import type { Geometry } from '@/common/geometry';
+import type { SourceId } from '@/server/sources/catalog';
+
+export const ORDER_SOURCES: SourceId[] = ['usfs-forest-orders', 'usfs-fire-closures'];
+
+/** A decision to close an area, a route, a site or one feature. It yields one or more closures. */
+export type Order = {
+  id: string;
+  source: SourceId | 'operator';
+  /** Set when the operator closed one feature. */
+  featureId: string | null;
+  name: string;
+  type: ClosureType;
+  reason: string;
+  closedTo: ClosedTo;
+  url: string | null;
+  geometry: Geometry;
+  /** Null when the record gives none. The order then runs from when it is first published. */
+  startsAt: Date | null;
+  endsAt: Date | null;
+};
+
+export type DatedOrder = Order & { startsAt: Date };

@@ -1,0 +1,49 @@
+import { ORDER_SOURCES } from '@/server/closures/order';
+import { type ClosureInput, publishClosuresWithoutEnding } from '@/server/closures/publishClosures';
+import { type Database, inTransaction } from '@/server/db/database';
+import { lockClosures, lockFeatures } from '@/server/db/locks';
+import { publishedSources, type SourceCopy } from '@/server/db/sources';
+import { InputError } from '@/server/inputError';
+import type { SourceId } from '@/server/sources/catalog';
+
+/** Official lists change by a few percent a month. A greater loss is likelier a broken copy. */
+const TOLERATED_SHARE = 0.2;
+
+/** Orders expire and events pass, so these short lists may lose a few rows, whatever the share. */
+const SHORT_LISTS: SourceId[] = [...ORDER_SOURCES, 'curated'];
+const A_FEW_ROWS = 5;
+
+/** What one run read, before any of it is published. */
+export type Reading = {
+  lookedFor: SourceId[];
+  copies: SourceCopy[];
+  closures: ClosureInput;
+  now: Date;
+};
+
+function describeLoss(before: SourceCopy, current: SourceCopy | undefined): string | null {
+  if (!current) return before.read > 0 ? `${before.id} is missing` : null;
+  const lostRows = before.read - current.read;
+  if (lostRows <= before.read * TOLERATED_SHARE) return null;
+  if (lostRows <= A_FEW_ROWS && SHORT_LISTS.includes(before.id)) return null;
+  return `${before.id} shrank from ${before.read} rows to ${current.read}`;
+}
+
+/** Throws when a source has gone or lost much of its rows, but first publishes any new closure. */
+export async function stopIfSourcesShrank(db: Database, reading: Reading): Promise<void> {
+  const copiesById = new Map(reading.copies.map((copy) => [copy.id, copy]));
+  const losses = (await publishedSources(db))
+    .filter((before) => reading.lookedFor.includes(before.id))
+    .flatMap((before) => describeLoss(before, copiesById.get(before.id)) ?? []);
+  if (losses.length === 0) return;
+
+  const published = await inTransaction(db, async (tx) => {
+    await lockFeatures(tx);
+    return publishClosuresWithoutEnding(await lockClosures(tx, reading.now), reading.closures);
+  });
+  throw new InputError(
+    `The import stopped because ${losses.join(' and ')}. ` +
+      `It published only new and changed closures (${published}). ` +
+      'If the loss is real, run it again with --confirm.',
+  );
+}

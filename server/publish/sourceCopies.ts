@@ -1,0 +1,16 @@
+import { statSync } from 'node:fs';
+import type { SourceCopy } from '@/server/db/sources';
+import type { SourceId } from '@/server/sources/catalog';
+import { filesOf, type SourceFolder } from '@/server/sources/rows';
+
+const ANY_FILE = /./;
+
+/** What was read from each of the sources that has files, dated by its newest file. */
+export function sourceCopies({ dir, tally }: SourceFolder, sourceIds: SourceId[]): SourceCopy[] {
+  return sourceIds.flatMap((id) => {
+    const modifiedTimes = filesOf(dir, id, ANY_FILE).map((file) => statSync(file).mtimeMs);
+    if (modifiedTimes.length === 0) return [];
+    const [date] = new Date(Math.max(...modifiedTimes)).toISOString().split('T');
+    return { id, date, read: 0, dropped: {}, problems: [], ...tally.sources[id] };
+  });
+}

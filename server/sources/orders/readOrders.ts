@@ -1,0 +1,72 @@
+import { type Geometry, isArea, isLine } from '@/common/geometry';
+import { groupBy } from '@/common/groupBy';
+import type { Order } from '@/server/closures/order';
+import { roundPosition } from '@/server/improve/geometry/roundPosition';
+import { lastingId } from '@/server/improve/lastingId';
+import { webUrl } from '@/server/improve/text/links';
+import { plainText } from '@/server/improve/text/plainText';
+import type { SourceId } from '@/server/sources/catalog';
+import { readRows, type SourceFolder } from '@/server/sources/rows';
+import { timeZoneAt } from '@/server/timeZoneAt';
+import { closedToOf } from './closedToOf';
+import { FIRE_CLOSURES } from './fireClosures';
+import { FOREST_ORDERS } from './forestOrders';
+import { mergeOrderRows } from './mergeOrderRows';
+import { orderDates, unreadableDates } from './orderDates';
+import type { OrderFormat, OrderRow } from './orderFormat';
+
+/** A closure has one shape, so an order's areas, its routes and each of its sites stand apart. */
+function partOfOrder(geometry: Geometry): string {
+  if (isArea(geometry)) return 'areas';
+  if (isLine(geometry)) return 'routes';
+  return roundPosition(geometry.coordinates).join();
+}
+
+function toOrder(source: SourceId, row: OrderRow, geometry: Geometry): Order {
+  const description = plainText(row.description ?? '').replace(/\s+/g, ' ');
+  return {
+    id: lastingId('order', source, row.number ?? row.name, partOfOrder(geometry)),
+    source,
+    featureId: null,
+    name: row.name,
+    type: 'emergency',
+    reason: description ? `${row.name}: ${description}` : row.name,
+    closedTo: closedToOf(row.name),
+    url: row.url && webUrl(row.url.replaceAll(' ', '%20')),
+    geometry,
+    ...orderDates(row, timeZoneAt(geometry)),
+  };
+}
+
+async function readSource(folder: SourceFolder, format: OrderFormat, now: Date): Promise<Order[]> {
+  const { source } = format;
+  const rows: Order[] = [];
+  for await (const row of readRows(folder, source)) {
+    const reasonToDrop = format.reasonToDrop(row);
+    if (reasonToDrop || !row.geometry) {
+      folder.tally.drop(source, reasonToDrop ?? 'no geometry');
+      continue;
+    }
+    const fields = format.read(row);
+    for (const date of unreadableDates(fields)) {
+      folder.tally.reportProblem(source, `${fields.name}: the date "${date}" cannot be read.`);
+    }
+    // The dates decide, because rows stay marked "Active" long after their order has expired.
+    const order = toOrder(source, fields, row.geometry);
+    if (order.endsAt !== null && order.endsAt <= now) folder.tally.drop(source, 'has ended');
+    else rows.push(order);
+  }
+
+  return [...groupBy(rows, (row) => row.id).values()].flatMap((orderRows) => {
+    const order = mergeOrderRows(orderRows);
+    if (!order) folder.tally.drop(source, 'no geometry');
+    return order ?? [];
+  });
+}
+
+/** The forest orders and fire closures that close something, now or later. */
+export async function readOrders(folder: SourceFolder, now: Date): Promise<Order[]> {
+  const forestOrders = await readSource(folder, FOREST_ORDERS, now);
+  const fireClosures = await readSource(folder, FIRE_CLOSURES, now);
+  return [...forestOrders, ...fireClosures];
+}
