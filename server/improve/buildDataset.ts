@@ -1,10 +1,20 @@
+import { readCurated } from '@/server/sources/curated/readCurated';
+import { readLandmarks } from '@/server/sources/landmarks';
 import type { SourceFolder } from '@/server/sources/rows';
 import { readStates } from '@/server/sources/states';
+import { linkAccess } from './access/linkAccess';
 import { areaDrafts } from './areas/areaDrafts';
 import { coarseOutlines, coverageOf } from './areas/coverage';
 import { readAreaRows } from './areas/readAreaRows';
-import type { Dataset } from './draft';
+import { addContext } from './context/addContext';
+import { applyCorrections } from './curated/applyCorrections';
+import type { Dataset, Draft } from './draft';
 import { splitAtJunctions } from './junctions/splitAtJunctions';
+import { buildPlaces } from './places/buildPlaces';
+import type { LotFacts } from './places/placeDraft';
+import { inferSports } from './sports/inferSports';
+import { withSnowmobileRule } from './sports/withSnowmobileRule';
+import { withWildernessRule } from './sports/withWildernessRule';
 import { buildLines } from './trails/buildLines';
 import { withLength } from './trails/withLength';
 
@@ -13,17 +23,45 @@ export async function buildDataset(
   folder: SourceFolder,
   onProgress: (step: string) => void,
 ): Promise<Dataset> {
+  onProgress("Reading the operator's files");
+  const curated = await readCurated(folder);
+  const sheet = curated.places;
+
   onProgress('Reading states, forests and parks');
-  const states = coarseOutlines(await readStates(folder));
-  const coverage = coverageOf(states);
+  const states = await readStates(folder);
+  const coarseStates = coarseOutlines(states);
+  const coverage = coverageOf(coarseStates);
   const areaRows = await readAreaRows(folder);
   const areas = areaDrafts(areaRows, coverage, folder.tally);
 
   onProgress('Reading trails and roads');
-  let lines = await buildLines(folder, areaRows);
+  let lines = [...(await buildLines(folder, areaRows)), ...curated.trails].map(withLength);
+  lines = withWildernessRule(lines, areas);
+
+  onProgress('Reading places');
+  let places = await buildPlaces(folder, { lines, areas, states, sheet });
+
+  // Corrections come first so that inference builds on them, and again last so that they win.
+  lines = applyCorrections(lines, sheet);
+  places = applyCorrections(places, sheet);
 
   onProgress('Joining trails and roads at their junctions');
-  lines = splitAtJunctions(lines.map(withLength));
+  lines = splitAtJunctions(lines);
+  const winterTrails = lines.filter((line) => line.seasonLayer === 'winter');
+  const summerWays = lines.filter((line) => line.seasonLayer === 'summer');
 
-  return { drafts: [...areas, ...lines], landmarks: [], states, coverage };
+  onProgress('Working out sports, access and passes');
+  const linked = linkAccess(inferSports(winterTrails, places), places);
+  let drafts: Draft[] = [...areas, ...linked.places, ...linked.trails, ...summerWays];
+  drafts = drafts.map(withSnowmobileRule).map(withoutLotFacts);
+
+  onProgress('Adding owners, forecasts, snow stations and towns');
+  const landmarks = await readLandmarks(folder, states);
+  drafts = await addContext(folder, [...drafts, ...curated.events], landmarks);
+
+  return { drafts: applyCorrections(drafts, sheet), landmarks, states: coarseStates, coverage };
+}
+
+function withoutLotFacts({ lot, ...draft }: Draft & { lot?: LotFacts }): Draft {
+  return draft;
 }

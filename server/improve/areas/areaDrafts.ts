@@ -1,4 +1,3 @@
-import { webUrlSchema } from '@/common/fields';
 import type { AreaGeometry } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { type AreaDraft, newDraft } from '@/server/improve/draft';
@@ -6,6 +5,7 @@ import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
 import { areaOf, polygonsOf } from '@/server/improve/geometry/polygons';
 import { tidyArea } from '@/server/improve/geometry/tidyArea';
 import { lastingId } from '@/server/improve/lastingId';
+import { webPageLinks } from '@/server/improve/text/links';
 import { signName } from '@/server/improve/text/signName';
 import type { AreaRow } from '@/server/sources/areaRow';
 import { SOURCES } from '@/server/sources/catalog';
@@ -38,7 +38,6 @@ export function areaDrafts(
 }
 
 function toDraft(id: string, row: AreaRow, geometry: AreaGeometry): AreaDraft {
-  const url = webUrlSchema.safeParse(row.website).data;
   return newDraft({
     id,
     source: row.source,
@@ -49,7 +48,7 @@ function toDraft(id: string, row: AreaRow, geometry: AreaGeometry): AreaDraft {
     activities: row.subkind === 'ski_area' ? ['alpine_ski'] : [],
     owner: row.owner,
     manager: row.manager,
-    links: url ? [{ type: 'web', label: 'Web page', url }] : [],
+    links: webPageLinks(row.website ?? ''),
     credit: row.source === 'osm' ? SOURCES.osm.credit : undefined,
   });
 }

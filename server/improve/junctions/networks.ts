@@ -1,20 +1,25 @@
-import { type LineGeometry, partsOf } from '@/common/geometry';
-import { groupBy } from '@/common/groupBy';
+import { partsOf } from '@/common/geometry';
 import { connectedGroups } from '@/server/improve/connectedGroups';
+import type { LineDraft } from '@/server/improve/draft';
 import { endsOf } from '@/server/improve/geometry/parts';
+import { groupsByMember } from '@/server/improve/groupsByMember';
 
 /** Groups lines that are split at their junctions into the networks that they form by themselves. */
-export function networksOf<Line extends { geometry: LineGeometry }>(lines: Line[]): Line[][] {
-  const ends = lines.flatMap((line) => junctionsOf(line).map((junction) => ({ junction, line })));
-  const endsByJunction = groupBy(ends, (end) => end.junction);
-  return connectedGroups(lines, (line) =>
-    junctionsOf(line)
-      .flatMap((junction) => endsByJunction.get(junction) ?? [])
-      .map((end) => end.line),
-  );
+export function networksOf(lines: LineDraft[]): LineDraft[][] {
+  return connectedGroups(lines, neighboursAmong(lines));
 }
 
-/** The ends of a line's parts, as text that is equal where positions are. */
-export function junctionsOf(line: { geometry: LineGeometry }): string[] {
+export function networkLengthM(network: LineDraft[]): number {
+  return network.reduce((totalM, line) => totalM + (line.lengthM ?? 0), 0);
+}
+
+/** Tells which of the lines share a junction with a line. */
+export function neighboursAmong(lines: LineDraft[]): (line: LineDraft) => LineDraft[] {
+  const linesAt = groupsByMember(lines, junctionsOf);
+  return (line) => junctionsOf(line).flatMap(linesAt);
+}
+
+/** As text, which is equal where positions are. */
+function junctionsOf(line: LineDraft): string[] {
   return partsOf(line.geometry).flatMap(endsOf).map(String);
 }

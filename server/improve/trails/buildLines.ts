@@ -1,4 +1,5 @@
 import type { LineDraft } from '@/server/improve/draft';
+import { statedSports } from '@/server/improve/sports/statedSports';
 import type { AreaRow } from '@/server/sources/areaRow';
 import { readForestTrails } from '@/server/sources/forestTrails';
 import { readMotorVehicleMap } from '@/server/sources/motorVehicleMap';
@@ -11,7 +12,6 @@ import { collectRows } from './collectRows';
 import { joinPistes } from './joinPistes';
 import { mergeRows } from './mergeRows';
 import { takeFromRepeats, withoutRepeats } from './repeats';
-import { statedSports } from './statedSports';
 import { wayDrafts } from './wayDrafts';
 
 /** Every published road and trail, each as one feature. */

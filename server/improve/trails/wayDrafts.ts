@@ -1,9 +1,9 @@
 import { type LineDraft, newDraft, withInferred } from '@/server/improve/draft';
+import { numberedAsSkiTrails } from '@/server/improve/sports/sportsByNumber';
+import { groomingInName, sportsInName, statedSports } from '@/server/improve/sports/statedSports';
 import { SOURCES } from '@/server/sources/catalog';
 import type { Way } from './mergeRows';
 import { roadName } from './roadName';
-import { numberedAsSkiTrails } from './sportsByNumber';
-import { groomingInName, sportsInName, statedSports } from './statedSports';
 import { trailName } from './trailName';
 
 /** Ways as features, with all that their fields, names and numbers tell. */

@@ -1,5 +1,5 @@
 import { groupBy } from '@/common/groupBy';
-import type { Way } from './mergeRows';
+import type { Way } from '@/server/improve/trails/mergeRows';
 import { statedSports } from './statedSports';
 
 /** What follows a trail's number to make a branch's: "244A" and "1293.2". */
