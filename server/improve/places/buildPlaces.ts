@@ -15,6 +15,7 @@ import { officialPlaces } from './officialPlaces';
 import { outlinedSkiAreaTest } from './outlinedSkiAreas';
 import { passByStateRule } from './ownPass';
 import type { PlaceDraft } from './placeDraft';
+import type { PublishedPoint } from './placeIds';
 import { winterServiceTest } from './servesWinter';
 
 type RestOfMap = {
@@ -22,6 +23,8 @@ type RestOfMap = {
   areas: Draft<AreaGeometry>[];
   states: StateOutline[];
   sheet: PlaceRow[];
+  /** The points of the last import, whose ids are kept. */
+  published?: PublishedPoint[];
 };
 
 /** Every point on the map but the events, each once. */
@@ -31,14 +34,14 @@ export async function buildPlaces(folder: SourceFolder, map: RestOfMap): Promise
   const stateAt = stateFinder(map.states);
 
   const records = [...(await readRecreationAreas(folder)), ...(await readSites(folder))];
-  const published = [
-    ...officialPlaces(records, { ways, stateAt }, tally),
+  const listed = [
+    ...officialPlaces(records, { ways, stateAt, published: map.published ?? [] }, tally),
     ...(await readStations(folder)),
     ...(await readOsmPlaces(folder)),
   ];
-  const knownIds = new Set([...published, ...map.lines, ...map.areas].map(({ id }) => id));
+  const knownIds = new Set([...listed, ...map.lines, ...map.areas].map(({ id }) => id));
   const added = addedPlaces(map.sheet, knownIds, tally);
-  const places = mergePlaces([...published, ...added], ways, tally);
+  const places = mergePlaces([...listed, ...added], ways, tally);
   return worthShowing(places, map, folder).map((place) => withStatePermit(place, stateAt));
 }
 

@@ -1,5 +1,4 @@
-import type { Position } from '@/common/geometry';
-import type { BusinessService, FeatureKind, SeasonLayer, State } from '@/common/vocabulary';
+import type { BusinessService, SeasonLayer, State } from '@/common/vocabulary';
 import { newDraft } from '@/server/improve/draft';
 import { articleLinksIn } from '@/server/improve/prose/articleLinks';
 import { groomingIn } from '@/server/improve/prose/grooming';
@@ -16,30 +15,15 @@ import { ownFacilities } from './ownFacilities';
 import { ownPass } from './ownPass';
 import { type OwnSports, ownSports } from './ownSports';
 import type { LotFacts, PlaceDraft } from './placeDraft';
-import { isLodging, type Role } from './placeRole';
-
-const KINDS: Record<Role, FeatureKind> = {
-  snopark: 'snopark',
-  trailhead: 'trailhead',
-  winter_start: 'trailhead',
-  snow_play: 'area',
-  winter_site: 'area',
-  ski_area: 'area',
-  rental_cabin: 'facility',
-  shelter: 'facility',
-  resort: 'business',
-  campground: 'facility',
-};
-
-export type LocatedPlace = {
-  id: string;
-  listings: Listing[];
-  position: Position;
-  state: State | null;
-};
+import type { LocatedPlace } from './placeIds';
+import { isLodging, KINDS } from './placeRole';
 
 /** One feature from all that the Forest Service's lists say of a place. */
-export function describePlace({ id, listings, position, state }: LocatedPlace): PlaceDraft {
+export function describePlace(
+  id: string,
+  { listings, position }: LocatedPlace,
+  state: State | null,
+): PlaceDraft {
   const records = listings.map(({ record }) => record);
   const dossier = dossierOf(listings);
   const { name, role } = dossier;

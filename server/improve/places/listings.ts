@@ -14,7 +14,7 @@ const LIKE_NAME_M = 500;
 /** A sno-park and a summer trailhead of its name are one lot only when this near. */
 const SAME_LOT_M = 250;
 /** Different lots lie as little as 75 m apart. */
-const SAME_SPOT_M = 60;
+export const SAME_SPOT_M = 60;
 /** Two sno-parks this near, each missing from the other's list, are one under two names. */
 const RENAMED_SNO_PARK_M = 1000;
 

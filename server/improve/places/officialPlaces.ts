@@ -6,34 +6,41 @@ import { bestPosition, type Ways } from './bestPosition';
 import { describePlace } from './describePlace';
 import { groupListings, type Listing } from './listings';
 import type { PlaceDraft } from './placeDraft';
-import { placeIdMaker } from './placeIds';
+import { type LocatedPlace, placeIds, type PublishedPoint } from './placeIds';
 import { placeName } from './placeName';
 import { isLodging, roleOf } from './placeRole';
 
 /** An inventory number such as "RR1190RD-006", or only "Parking Area". */
 const NO_NAME = /^[A-Z]*\d+[A-Z]*[-_]\d+[A-Z]?$|^parking area/i;
 
-type Surroundings = { ways: Ways; stateAt: StateAt };
+type Surroundings = { ways: Ways; stateAt: StateAt; published: PublishedPoint[] };
 
 /** The Forest Service's places, each once. */
 export function officialPlaces(
   records: RecreationRecord[],
-  { ways, stateAt }: Surroundings,
+  { ways, stateAt, published }: Surroundings,
   tally: Tally,
 ): PlaceDraft[] {
-  const idOf = placeIdMaker();
-  const groups = groupListings(records.flatMap((record) => toListing(record, tally) ?? []));
-  return openInWinter(groups, tally).map((listings) => {
-    const [lead, ...twins] = listings;
-    for (const { record } of twins) tally.drop(record.source, 'merged with its twin');
-    // A sno-park takes no position from the summer trailhead that shares its name.
-    const ofLeadRole = listings.filter(({ role }) => role === lead.role);
-    const position = bestPosition(
-      ofLeadRole.map(({ record }) => record.position),
-      ways,
-    );
-    return describePlace({ id: idOf(lead), listings, position, state: stateAt(position) });
-  });
+  const listings = records.flatMap((record) => toListing(record, tally) ?? []);
+  const groups = openInWinter(groupListings(listings), tally);
+  for (const { record } of groups.flatMap((group) => group.slice(1))) {
+    tally.drop(record.source, 'merged with its twin');
+  }
+  const ids = placeIds(
+    groups.map((group) => locate(group, ways)),
+    published,
+  );
+  return [...ids]
+    .map(([place, id]) => describePlace(id, place, stateAt(place.position)))
+    .sort((a, b) => a.id.localeCompare(b.id, 'en'));
+}
+
+/** A sno-park takes no position from the summer trailhead that shares its name. */
+function locate(listings: Listing[], ways: Ways): LocatedPlace {
+  const positions = listings
+    .filter(({ role }) => role === listings[0].role)
+    .map(({ record }) => record.position);
+  return { listings, position: bestPosition(positions, ways) };
 }
 
 function toListing(record: RecreationRecord, tally: Tally): Listing | null {

@@ -1,25 +1,91 @@
-import type { Listing } from './listings';
-import { coreWords, nameWords } from './nameWords';
+import type { Feature } from '@/common/feature';
+import type { Position } from '@/common/geometry';
+import { isAccessKind } from '@/common/vocabulary';
+import { PointIndex } from '@/server/improve/geometry/PointIndex';
+import { type Listing, SAME_NAME_M, SAME_SPOT_M } from './listings';
+import { coreWords, isLikeName, isSameName, nameWords } from './nameWords';
+import { KINDS } from './placeRole';
+
+export type LocatedPlace = { listings: Listing[]; position: Position };
+/** A point that the last import published. */
+export type PublishedPoint = Pick<Feature, 'id' | 'kind' | 'name'> & { position: Position };
 
 const MAX_NAME_LENGTH = 24;
+/** The end of an id made here, and not by another source or the operator. */
+const OWN_ID = /-\d+n\d+w(-\d+)?$/;
 
 /**
- * Hands out ids such as "snopark-kapka-43n121w", made of what both lists agree on: the role, the
- * core of the name, and the whole degrees of the position.
+ * The id of each place, such as "snopark-kapka-43n121w". The two lists share no key, so an id is
+ * made of what they agree on: the role, the core of the name and the whole degrees. When even those
+ * change, a place that was published before keeps the id that it had.
  */
-export function placeIdMaker(): (lead: Listing) => string {
+export function placeIds(
+  places: LocatedPlace[],
+  published: PublishedPoint[],
+): Map<LocatedPlace, string> {
+  const inOrder = [...places].sort((a, b) => sortKey(a).localeCompare(sortKey(b), 'en'));
+  const ids = new Map<LocatedPlace, string>();
   const taken = new Set<string>();
-  return (lead) => {
-    let id = idFrom(coreWords(lead.name), lead);
-    const fullId = idFrom(nameWords(lead.name), lead);
-    for (let count = 1; taken.has(id); count++) id = count === 1 ? fullId : `${fullId}-${count}`;
+  const offer = (place: LocatedPlace, id: string): void => {
+    if (ids.has(place) || taken.has(id)) return;
+    ids.set(place, id);
     taken.add(id);
-    return id;
   };
+
+  for (const { place, id } of formerIds(inOrder, published)) offer(place, id);
+  for (const place of inOrder) {
+    const fullId = idOf(place, nameWords);
+    offer(place, idOf(place, coreWords));
+    offer(place, fullId);
+    for (let count = 2; !ids.has(place); count++) offer(place, `${fullId}-${count}`);
+  }
+  return ids;
 }
 
-function idFrom(words: string[], { role, record }: Listing): string {
-  const [west, north] = record.position.map((degrees) => Math.trunc(Math.abs(degrees)));
-  const name = words.join('').slice(0, MAX_NAME_LENGTH);
-  return `${role.replace('_', '')}-${name}-${north}n${west}w`;
+function idOf(
+  { listings: [lead], position }: LocatedPlace,
+  wordsOf: (name: string) => string[],
+): string {
+  const [west, north] = position.map((degrees) => Math.trunc(Math.abs(degrees)));
+  const name = wordsOf(lead.name).join('').slice(0, MAX_NAME_LENGTH);
+  return `${lead.role.replace('_', '')}-${name}-${north}n${west}w`;
+}
+
+function sortKey({ listings: [lead], position }: LocatedPlace): string {
+  return `${nameWords(lead.name).join(' ')} ${position}`;
+}
+
+/** Every published id that a place could have had, the surest matches first. */
+function formerIds(
+  places: LocatedPlace[],
+  published: PublishedPoint[],
+): { place: LocatedPlace; id: string }[] {
+  const index = new PointIndex(
+    published.filter(({ id }) => OWN_ID.test(id)),
+    (point) => point.position,
+  );
+  const matches = places.flatMap((place) =>
+    index
+      .near(place.position, SAME_NAME_M)
+      .filter(({ item, distanceM }) => couldBe(place, item, distanceM))
+      .map(({ item, distanceM }) => ({
+        place,
+        id: item.id,
+        distanceM,
+        isRenamed: item.name !== place.listings[0].name,
+      })),
+  );
+  return matches.sort(
+    (a, b) => Number(a.isRenamed) - Number(b.isRenamed) || a.distanceM - b.distanceM,
+  );
+}
+
+function couldBe({ listings }: LocatedPlace, point: PublishedPoint, distanceM: number): boolean {
+  const kind = KINDS[listings[0].role];
+  const isSameSpot = distanceM <= SAME_SPOT_M;
+  if (kind === point.kind)
+    return isSameSpot || listings.some(({ name }) => isSameName(name, point.name));
+  // One list's sno-park is the other's trailhead.
+  const areLots = isAccessKind(kind) && isAccessKind(point.kind);
+  return areLots && isSameSpot && listings.some(({ name }) => isLikeName(name, point.name));
 }

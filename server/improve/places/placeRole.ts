@@ -1,3 +1,4 @@
+import type { FeatureKind } from '@/common/vocabulary';
 import { PARK_N_SKI } from '@/server/improve/prose/passStatements';
 import { sportsIn } from '@/server/improve/prose/sports';
 import { coversWinter } from '@/server/improve/prose/summerOnly';
@@ -20,6 +21,19 @@ export const ROLES = [
   'campground',
 ] as const;
 export type Role = (typeof ROLES)[number];
+
+export const KINDS: Record<Role, FeatureKind> = {
+  snopark: 'snopark',
+  trailhead: 'trailhead',
+  winter_start: 'trailhead',
+  snow_play: 'area',
+  winter_site: 'area',
+  ski_area: 'area',
+  rental_cabin: 'facility',
+  shelter: 'facility',
+  resort: 'business',
+  campground: 'facility',
+};
 
 export function isLodging(role: Role): boolean {
   return role === 'rental_cabin' || role === 'resort';
