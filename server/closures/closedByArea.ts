@@ -4,9 +4,9 @@ import { coordAll } from '@turf/meta';
 import { bboxOf } from '@/common/bbox';
 import type { Feature } from '@/common/feature';
 import { type AreaGeometry, isLine, type LineGeometry, type Position } from '@/common/geometry';
+import { LineIndex } from '@/common/lines/LineIndex';
+import { lineOf } from '@/common/lines/parts';
 import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
-import { lineOf } from '@/server/improve/geometry/parts';
 
 /**
  * Each line that enters the area, and each place or area that lies wholly inside it. So a forest is

@@ -4,7 +4,7 @@ import { bboxOf, growBbox } from '@/common/bbox';
 import { lineLengthM } from '@/common/distance';
 import type { Feature } from '@/common/feature';
 import { isLine, type LineGeometry, partsOf, type Position } from '@/common/geometry';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
+import { LineIndex } from '@/common/lines/LineIndex';
 
 /** Two drawings of one road lie this far apart at most. */
 const SAME_WAY_M = 25;

@@ -1,7 +1,7 @@
 import type { StateOutline } from '@/common/about';
 import type { Landmark } from '@/common/landmark';
+import { roundPosition } from '@/common/lines/roundPosition';
 import { placeLandmarks, type LandmarkInState } from '@/server/improve/context/towns';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
 import { stateFinder } from '@/server/improve/geometry/stateFinder';
 import { landmarkTypeOf } from './landmarkType';
 import { readRows, type SourceFolder, textField } from './rows';

@@ -1,5 +1,5 @@
 import type { Position } from '@/common/geometry';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
+import { roundPosition } from '@/common/lines/roundPosition';
 import type { SourceId } from './catalog';
 import { readRows, type SourceFolder, type SourceRow, textField } from './rows';
 

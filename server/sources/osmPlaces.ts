@@ -1,8 +1,8 @@
 import { bboxCenter, bboxOf } from '@/common/bbox';
 import { type Geometry, isLine, type PointGeometry } from '@/common/geometry';
+import { roundPosition } from '@/common/lines/roundPosition';
 import { EVERY_DAY } from '@/common/vocabulary';
 import { type Draft, newDraft } from '@/server/improve/draft';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
 import { lastingId } from '@/server/improve/lastingId';
 import { webPageLinks } from '@/server/improve/text/links';
 import { SOURCES } from './catalog';

@@ -1,6 +1,6 @@
+import { LineIndex } from '@/common/lines/LineIndex';
 import { isAccessKind } from '@/common/vocabulary';
 import type { LineDraft } from '@/server/improve/draft';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
 import { groupsByMember } from '@/server/improve/groupsByMember';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 

@@ -2,8 +2,9 @@ import IndexedPointInAreaLocator from 'jsts/org/locationtech/jts/algorithm/locat
 import Location from 'jsts/org/locationtech/jts/geom/Location.js';
 import { bboxOf } from '@/common/bbox';
 import type { AreaGeometry, Position } from '@/common/geometry';
-import { BoxIndex } from './BoxIndex';
-import { toCoordinate, toShape } from './shapes';
+import { BoxIndex } from '@/common/lines/BoxIndex';
+import { toCoordinate } from '@/common/lines/coordinates';
+import { toShape } from './shapes';
 
 /** Finds the areas that hold a position. */
 export class AreaIndex<Area extends { geometry: AreaGeometry }> {

@@ -1,7 +1,7 @@
 import { bboxAround } from '@/common/bbox';
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
-import { BoxIndex } from './BoxIndex';
+import { BoxIndex } from '@/common/lines/BoxIndex';
 
 /** Finds the places, towns or stations near a position. */
 export class PointIndex<Item> {

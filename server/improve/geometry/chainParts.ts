@@ -1,8 +1,9 @@
 import type LineString from 'jsts/org/locationtech/jts/geom/LineString.js';
 import LineMerger from 'jsts/org/locationtech/jts/operation/linemerge/LineMerger.js';
 import { type LineGeometry, partsOf } from '@/common/geometry';
-import { lineOf } from './parts';
-import { toPosition, toShape } from './shapes';
+import { toPosition } from '@/common/lines/coordinates';
+import { lineOf } from '@/common/lines/parts';
+import { toShape } from './shapes';
 
 /** One line made of several, in which parts that follow one another have become one part. */
 export function chainParts(lines: LineGeometry[]): LineGeometry {

@@ -1,25 +1,11 @@
-import Coordinate from 'jsts/org/locationtech/jts/geom/Coordinate.js';
 import type Shape from 'jsts/org/locationtech/jts/geom/Geometry.js';
 import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
 import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
 import GeoJSONWriter from 'jsts/org/locationtech/jts/io/GeoJSONWriter.js';
-import {
-  type AreaGeometry,
-  areaGeometrySchema,
-  type Geometry,
-  type Position,
-} from '@/common/geometry';
+import { type AreaGeometry, areaGeometrySchema, type Geometry } from '@/common/geometry';
 
 const reader = new GeoJSONReader(new GeometryFactory());
 const writer = new GeoJSONWriter();
-
-export function toCoordinate([lon, lat]: Position): Coordinate {
-  return new Coordinate(lon, lat);
-}
-
-export function toPosition({ x, y }: Coordinate): Position {
-  return [x, y];
-}
 
 /** A geometry as JSTS works on it. */
 export function toShape(geometry: Geometry): Shape {

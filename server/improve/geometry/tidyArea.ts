@@ -6,7 +6,7 @@ import GeometryPrecisionReducer from 'jsts/org/locationtech/jts/precision/Geomet
 import TopologyPreservingSimplifier from 'jsts/org/locationtech/jts/simplify/TopologyPreservingSimplifier.js';
 import { METRES_PER_DEGREE } from '@/common/distance';
 import { type AreaGeometry, areaGeometrySchema } from '@/common/geometry';
-import { STEPS_PER_DEGREE } from './roundPosition';
+import { STEPS_PER_DEGREE } from '@/common/lines/roundPosition';
 import { toArea, toShape } from './shapes';
 
 /** Official boundaries are no more exact than this. */

@@ -1,9 +1,9 @@
 import DouglasPeuckerLineSimplifier from 'jsts/org/locationtech/jts/simplify/DouglasPeuckerLineSimplifier.js';
 import { METRES_PER_DEGREE } from '@/common/distance';
 import { type LineGeometry, partsOf, type Position } from '@/common/geometry';
-import { lineOf, withoutRepeatedPositions } from './parts';
-import { roundPosition } from './roundPosition';
-import { toCoordinate, toPosition } from './shapes';
+import { toCoordinate, toPosition } from '@/common/lines/coordinates';
+import { lineOf, withoutRepeatedPositions } from '@/common/lines/parts';
+import { roundPosition } from '@/common/lines/roundPosition';
 
 /** Less than a groomed trail's width, and than the error of a phone's GPS. */
 export const LINE_TOLERANCE_M = 3;

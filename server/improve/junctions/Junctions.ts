@@ -1,7 +1,7 @@
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
-import { withoutRepeatedPositions } from '@/server/improve/geometry/parts';
-import type { Segment } from '@/server/improve/geometry/segments';
+import { withoutRepeatedPositions } from '@/common/lines/parts';
+import type { Segment } from '@/common/lines/segments';
 
 /** Agencies draw each line by itself, so lines that meet on the ground miss by up to this much. */
 export const NEAR_MISS_M = 25;

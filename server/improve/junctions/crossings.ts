@@ -1,10 +1,10 @@
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
-import type { LineIndex } from '@/server/improve/geometry/LineIndex';
-import { endsOf } from '@/server/improve/geometry/parts';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
-import { crossingOf, segmentBbox } from '@/server/improve/geometry/segments';
+import type { LineIndex } from '@/common/lines/LineIndex';
+import { endsOf } from '@/common/lines/parts';
+import { roundPosition } from '@/common/lines/roundPosition';
+import { crossingOf, segmentBbox } from '@/common/lines/segments';
 import { LINE_TOLERANCE_M } from '@/server/improve/geometry/tidyLine';
 import { compareAlongPart, type Meeting, NEAR_MISS_M } from './Junctions';
 

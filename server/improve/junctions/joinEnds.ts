@@ -1,9 +1,9 @@
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
-import type { LineIndex } from '@/server/improve/geometry/LineIndex';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
-import type { Segment } from '@/server/improve/geometry/segments';
+import type { LineIndex } from '@/common/lines/LineIndex';
+import { roundPosition } from '@/common/lines/roundPosition';
+import type { Segment } from '@/common/lines/segments';
 import { LINE_TOLERANCE_M } from '@/server/improve/geometry/tidyLine';
 import { type Junctions, NEAR_MISS_M, type Spot } from './Junctions';
 

@@ -1,7 +1,7 @@
 import { partsOf } from '@/common/geometry';
+import { endsOf } from '@/common/lines/parts';
 import { connectedGroups } from '@/server/improve/connectedGroups';
 import type { LineDraft } from '@/server/improve/draft';
-import { endsOf } from '@/server/improve/geometry/parts';
 import { groupsByMember } from '@/server/improve/groupsByMember';
 
 /** Groups lines that are split at their junctions into the networks that they form by themselves. */

@@ -1,6 +1,6 @@
 import { type LineGeometry, partsOf, type Position } from '@/common/geometry';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
-import { lineOf } from '@/server/improve/geometry/parts';
+import { LineIndex } from '@/common/lines/LineIndex';
+import { lineOf } from '@/common/lines/parts';
 import { Junctions } from './Junctions';
 import { findCrossings } from './crossings';
 import { joinEnds } from './joinEnds';

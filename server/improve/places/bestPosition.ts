@@ -1,6 +1,6 @@
 import type { Position } from '@/common/geometry';
+import type { LineIndex } from '@/common/lines/LineIndex';
 import type { LineDraft } from '@/server/improve/draft';
-import type { LineIndex } from '@/server/improve/geometry/LineIndex';
 
 /** Farther from any way than this, one position is as doubtful as another. */
 const SEARCH_M = 1000;

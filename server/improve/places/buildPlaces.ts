@@ -1,8 +1,8 @@
 import type { StateOutline } from '@/common/about';
 import type { AreaGeometry, LineGeometry } from '@/common/geometry';
+import { LineIndex } from '@/common/lines/LineIndex';
 import { addedPlaces } from '@/server/improve/curated/addedPlaces';
 import type { Draft } from '@/server/improve/draft';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
 import { type StateAt, stateFinder } from '@/server/improve/geometry/stateFinder';
 import type { PlaceRow } from '@/server/sources/curated/placeRows';
 import { readOsmPlaces } from '@/server/sources/osmPlaces';

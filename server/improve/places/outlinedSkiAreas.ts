@@ -1,6 +1,6 @@
 import { bboxAround, bboxOf } from '@/common/bbox';
+import { BoxIndex } from '@/common/lines/BoxIndex';
 import type { Draft } from '@/server/improve/draft';
-import { BoxIndex } from '@/server/improve/geometry/BoxIndex';
 import type { PlaceDraft } from './placeDraft';
 
 /** A resort's point is often its lot or the turn off the highway, outside the runs. */

@@ -1,8 +1,8 @@
 import { bboxCenter, bboxOf } from '@/common/bbox';
 import type { LineGeometry, Position } from '@/common/geometry';
+import { LineIndex } from '@/common/lines/LineIndex';
 import { BUSINESS_SERVICES, isAccessKind } from '@/common/vocabulary';
 import type { Draft } from '@/server/improve/draft';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
 import { PointIndex } from '@/server/improve/geometry/PointIndex';
 import type { PlaceDraft } from './placeDraft';
 

@@ -1,6 +1,6 @@
+import { samplePositions } from '@/common/lines/samplePositions';
 import type { AreaDraft, LineDraft } from '@/server/improve/draft';
 import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
-import { samplePositions } from '@/server/improve/geometry/samplePositions';
 
 const SAMPLE_SPACING_M = 100;
 /** Outlines are coarse, so a trail along the boundary seems to dip in and out by a little. */

@@ -1,7 +1,7 @@
 import { partsOf } from '@/common/geometry';
+import { LineIndex } from '@/common/lines/LineIndex';
+import { endsOf } from '@/common/lines/parts';
 import { connectedGroups } from '@/server/improve/connectedGroups';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
-import { endsOf } from '@/server/improve/geometry/parts';
 import type { WayRow } from '@/server/sources/wayRow';
 
 /** A piste may break off for a lift station or a shared stretch, and go on under the same name. */

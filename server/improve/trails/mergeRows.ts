@@ -1,7 +1,7 @@
 import { groupBy } from '@/common/groupBy';
+import { totalLengthM } from '@/common/lines/parts';
 import { ACTIVITIES, type GroomingType } from '@/common/vocabulary';
 import { chainParts } from '@/server/improve/geometry/chainParts';
-import { totalLengthM } from '@/server/improve/geometry/parts';
 import { lastingId } from '@/server/improve/lastingId';
 import type { WayRow } from '@/server/sources/wayRow';
 

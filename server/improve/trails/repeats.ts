@@ -1,6 +1,6 @@
 import { groupBy } from '@/common/groupBy';
-import { LineIndex } from '@/server/improve/geometry/LineIndex';
-import { samplePositions } from '@/server/improve/geometry/samplePositions';
+import { LineIndex } from '@/common/lines/LineIndex';
+import { samplePositions } from '@/common/lines/samplePositions';
 import type { Tally } from '@/server/sources/tally';
 import type { WayRow } from '@/server/sources/wayRow';
 

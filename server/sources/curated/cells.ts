@@ -1,6 +1,6 @@
 import type { Link } from '@/common/feature';
 import type { Position } from '@/common/geometry';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
+import { roundPosition } from '@/common/lines/roundPosition';
 import { articleLink } from '@/server/improve/prose/articleLinks';
 import { webPageLinks, webUrl } from '@/server/improve/text/links';
 import { InputError } from '@/server/inputError';

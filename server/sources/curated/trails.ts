@@ -1,9 +1,9 @@
 import { bboxesOverlap, bboxOf } from '@/common/bbox';
 import { type Bbox, isLine, type LineGeometry, partsOf, type Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
+import { lineOf } from '@/common/lines/parts';
 import { withTypedFields } from '@/server/improve/curated/withTypedFields';
 import { type Draft, newDraft } from '@/server/improve/draft';
-import { lineOf } from '@/server/improve/geometry/parts';
 import { tidyLine } from '@/server/improve/geometry/tidyLine';
 import { lastingId } from '@/server/improve/lastingId';
 import { readFileRows, type SourceRow } from '@/server/sources/rows';

@@ -1,8 +1,8 @@
 import { type Geometry, isArea, isLine, partsOf } from '@/common/geometry';
+import { lineOf } from '@/common/lines/parts';
+import { roundPosition } from '@/common/lines/roundPosition';
 import { mergeAreas } from '@/server/closures/mergeAreas';
 import type { Order } from '@/server/closures/order';
-import { lineOf } from '@/server/improve/geometry/parts';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
 import { tidyLine } from '@/server/improve/geometry/tidyLine';
 
 function mergeShapes(shapes: Geometry[]): Geometry | null {

@@ -1,7 +1,7 @@
 import { type Geometry, isArea, isLine } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
+import { roundPosition } from '@/common/lines/roundPosition';
 import type { Order } from '@/server/closures/order';
-import { roundPosition } from '@/server/improve/geometry/roundPosition';
 import { lastingId } from '@/server/improve/lastingId';
 import { webUrl } from '@/server/improve/text/links';
 import { plainText } from '@/server/improve/text/plainText';

@@ -2,7 +2,7 @@ import { degreesToRadians } from '@turf/helpers';
 import Coordinate from 'jsts/org/locationtech/jts/geom/Coordinate.js';
 import LineSegment from 'jsts/org/locationtech/jts/geom/LineSegment.js';
 import type { Bbox, Position } from '@/common/geometry';
-import { toCoordinate, toPosition } from './shapes';
+import { toCoordinate, toPosition } from './coordinates';
 
 /** The straight piece of a line's part from vertex `index` to the next. */
 export type Segment = { part: Position[]; index: number };
