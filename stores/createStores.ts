@@ -1,7 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
+import type { Database } from '@/data/database/database';
+import { openUserDatabase } from '@/data/database/userDatabase';
 import type { Services } from '@/services/services';
+import type { FeedStore } from './feedStore';
 import { createFilterStore, type FilterStore } from './filterStore';
+import { keepFeedQueriesFresh } from './keepFeedQueriesFresh';
+import { keepInSync } from './keepInSync';
 import { createNavigationStore, type NavigationStore } from './navigationStore';
+import { openFeed } from './openFeed';
 import { createPlannerStore, type PlannerStore } from './plannerStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -11,6 +17,10 @@ import { createToastStore, type ToastStore } from './toastStore';
 export type Stores = {
   /** Caches what screens have read from the phone's databases. */
   queries: QueryClient;
+  /** The phone's copy of the feed. Read it with `useFeedQuery`. */
+  feedDatabase: Database;
+  userDatabase: Database;
+  feed: FeedStore;
   settings: SettingsStore;
   time: TimeStore;
   toasts: ToastStore;
@@ -26,8 +36,17 @@ export async function createStores(services: Services): Promise<Stores> {
   const toasts = createToastStore(services);
   const time = createTimeStore(services);
   const settings = await createSettingsStore(services);
+  const userDatabase = await openUserDatabase(services.databases);
+  const { feed, feedCopy } = await openFeed(services);
+  const feedDatabase = feedCopy.db;
+
+  keepFeedQueriesFresh({ feed, feedDatabase, time, queries });
+  keepInSync(services, feed);
   return {
     queries,
+    feedDatabase,
+    userDatabase,
+    feed,
     settings,
     time,
     toasts,

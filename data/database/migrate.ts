@@ -1,0 +1,35 @@
+import type { DatabaseName, DatabaseService, SqlConnection } from '@/services/databases';
+import { inTransaction } from './database';
+
+const SETTINGS = `
+  PRAGMA auto_vacuum = INCREMENTAL;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4000000;
+  PRAGMA foreign_keys = ON;`;
+
+/** Opens a database and applies, in order, the migrations that it has not had yet. */
+export async function openMigrated(
+  databases: DatabaseService,
+  name: DatabaseName,
+  migrations: string[],
+): Promise<SqlConnection> {
+  const connection = await databases.open(name);
+  try {
+    await connection.exec(SETTINGS);
+    await migrate(connection, migrations);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+async function migrate(connection: SqlConnection, migrations: string[]): Promise<void> {
+  const [applied] = await connection.all<{ user_version: number }>('PRAGMA user_version', []);
+  for (let version = applied.user_version; version < migrations.length; version++) {
+    await inTransaction(connection, async () => {
+      await connection.exec(migrations[version]);
+      await connection.exec(`PRAGMA user_version = ${version + 1}`);
+    });
+  }
+}

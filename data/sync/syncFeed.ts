@@ -1,0 +1,29 @@
+import type { Position } from '@/common/geometry';
+import { isConnectionFailure } from '@/data/feed/feedError';
+import { nearestFirst } from '@/utils/regions/regionsNear';
+import type { FeedCopy } from './FeedCopy';
+
+/**
+ * One sync: closures first, then every region's winter features, from the nearest outwards. An
+ * answer that is refused does not hold back the others, though the sync still rejects at its end.
+ */
+export async function syncFeed(copy: FeedCopy, origin: Position | null): Promise<void> {
+  const errors: unknown[] = [];
+
+  function goOnIfConnected(error: unknown): void {
+    if (isConnectionFailure(error)) throw error;
+    errors.push(error);
+  }
+
+  await copy.refreshClosures().catch(goOnIfConnected);
+  await copy.refreshRegions();
+  await copy.refreshAbout().catch(goOnIfConnected);
+
+  const { regions } = copy.catalog;
+  for (const region of origin ? nearestFirst(regions, origin) : regions) {
+    await copy.refreshFeatures(region, 'winter').catch(goOnIfConnected);
+  }
+  await copy.refreshLandmarks().catch(goOnIfConnected);
+
+  if (errors.length > 0) throw errors[0];
+}
