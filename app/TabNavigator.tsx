@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/icons/Icon';
 import { EventsScreen } from '@/components/screens/events/EventsScreen';
 import { MapScreen } from '@/components/screens/map/MapScreen';
@@ -14,6 +15,7 @@ import type { IconName } from '@/constants/icons';
 import type { TabRoutes } from '@/constants/routes';
 import { TAB_BAR_HEIGHT } from '@/constants/spacing';
 import { TEXT_VARIANTS } from '@/constants/text/variants';
+import { useStores } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -21,6 +23,8 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const isHiddenOverMap = useStore(useStores().tabBar, ({ hiders }) => hiders > 0);
+  const height = TAB_BAR_HEIGHT + bottom;
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -30,10 +34,18 @@ export function TabNavigator(): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: TEXT_VARIANTS.captionStrong.fontFamily, fontSize: 12 },
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height },
       }}
     >
-      <Tabs.Screen name="Map" component={MapScreen} options={tab('Map', 'map-outline', 'map')} />
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        options={{
+          ...tab('Map', 'map-outline', 'map'),
+          // It floats, so that the map keeps its size when the bar hides.
+          tabBarStyle: { height, position: 'absolute', display: isHiddenOverMap ? 'none' : 'flex' },
+        }}
+      />
       <Tabs.Screen
         name="Tours"
         component={ToursScreen}

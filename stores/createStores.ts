@@ -2,15 +2,19 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Database } from '@/data/database/database';
 import { openUserDatabase } from '@/data/database/userDatabase';
 import type { Services } from '@/services/services';
+import { type CameraStore, createCameraStore } from './cameraStore';
 import type { FeedStore } from './feedStore';
 import { createFilterStore, type FilterStore } from './filterStore';
 import { keepFeedQueriesFresh } from './keepFeedQueriesFresh';
 import { keepInSync } from './keepInSync';
+import { createLocationStore, type LocationStore } from './locationStore';
+import { createMapLayersStore, type MapLayersStore } from './mapLayersStore';
 import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { openFeed } from './openFeed';
 import { createPlannerStore, type PlannerStore } from './plannerStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createTabBarStore, type TabBarStore } from './tabBarStore';
 import { createTimeStore, type TimeStore } from './timeStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
@@ -22,6 +26,10 @@ export type Stores = {
   userDatabase: Database;
   feed: FeedStore;
   settings: SettingsStore;
+  location: LocationStore;
+  camera: CameraStore;
+  mapLayers: MapLayersStore;
+  tabBar: TabBarStore;
   time: TimeStore;
   toasts: ToastStore;
   filter: FilterStore;
@@ -42,12 +50,17 @@ export async function createStores(services: Services): Promise<Stores> {
 
   keepFeedQueriesFresh({ feed, feedDatabase, time, queries });
   keepInSync(services, feed);
+  const location = await createLocationStore(services);
   return {
     queries,
     feedDatabase,
     userDatabase,
     feed,
     settings,
+    location,
+    camera: await createCameraStore(services, location),
+    mapLayers: await createMapLayersStore(services, settings),
+    tabBar: createTabBarStore(),
     time,
     toasts,
     filter: await createFilterStore(services),

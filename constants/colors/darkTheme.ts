@@ -1,3 +1,4 @@
+import { DARK_MAP } from './mapColors';
 import type { Palette } from './types';
 
 export const DARK_THEME: Palette = {
@@ -18,4 +19,5 @@ export const DARK_THEME: Palette = {
   actionOnInverse: '#9CC4FF',
   shadow: 'rgba(0, 0, 0, 0.5)',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  map: DARK_MAP,
 };

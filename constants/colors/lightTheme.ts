@@ -1,3 +1,4 @@
+import { LIGHT_MAP } from './mapColors';
 import type { Palette } from './types';
 
 export const LIGHT_THEME: Palette = {
@@ -18,4 +19,5 @@ export const LIGHT_THEME: Palette = {
   actionOnInverse: '#9CC4FF',
   shadow: 'rgba(17, 33, 58, 0.22)',
   scrim: 'rgba(12, 21, 36, 0.5)',
+  map: LIGHT_MAP,
 };

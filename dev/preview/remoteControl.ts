@@ -1,8 +1,15 @@
 import { effects } from './effects';
 import { flipSwitches } from './feed';
 import { leaveAndReturn, pressBack } from './standIns/appState';
+import { mapRemote } from './standIns/map/mapRemote';
 
-const remoteControl = { flipSwitches, pressBack, leaveAndReturn, effects: effects.getState };
+const remoteControl = {
+  flipSwitches,
+  pressBack,
+  leaveAndReturn,
+  effects: effects.getState,
+  map: mapRemote,
+};
 
 declare global {
   interface Window {

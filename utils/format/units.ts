@@ -4,6 +4,8 @@ import { formatNumber } from './numbers';
 
 export type Units = 'miles' | 'kilometres';
 
+export const METRES_PER_FOOT = 0.3048;
+
 const REGIONS_THAT_USE_MILES = ['US', 'GB', 'LR', 'MM'];
 /** From here on a tenth is noise. */
 const WHOLE_NUMBERS_FROM = 100;
@@ -31,7 +33,7 @@ export function formatHeight(heightM: number, units: Units): string {
 }
 
 function toFeet(metres: number): number {
-  return metres / 0.3048;
+  return metres / METRES_PER_FOOT;
 }
 
 function roundToTen(value: number): number {

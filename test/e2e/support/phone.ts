@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Switches } from '@/dev/preview/switches';
+import { PhoneMap } from './phoneMap';
 
 /** The preview, handled as a person handles a phone. */
 export class Phone {
@@ -7,6 +8,10 @@ export class Phone {
     readonly page: Page,
     private readonly url: string,
   ) {}
+
+  get map() {
+    return new PhoneMap(this.page);
+  }
 
   /** Opens the app for the first time, on a phone whose switches are set as given. */
   async launch(switches: Partial<Switches> = {}) {

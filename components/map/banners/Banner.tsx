@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Tappable } from '@/components/buttons/Tappable';
+import { Icon } from '@/components/icons/Icon';
+import { floatingSurface } from '@/components/layout/floatingSurface';
+import { AppText } from '@/components/text/AppText';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
+import { useColors } from '@/context/ThemeContext';
+
+/** Banners stack over the map, and at twice their size would hide it. */
+const MAX_FONT_SCALE = 1.4;
+
+type BannerProps = {
+  /** With no icon it shows a spinner. */
+  icon?: IconName;
+  message: string;
+  /** Dark, for the one banner that must not be missed. */
+  strong?: boolean;
+  action?: { label: string; onPress(): void };
+  onDismiss?(): void;
+};
+
+export function Banner({ icon, message, strong, action, onDismiss }: BannerProps): ReactNode {
+  const colors = useColors();
+  const color = strong ? colors.onInverse : colors.text;
+  const ground = strong ? { backgroundColor: colors.inverse } : floatingSurface(colors);
+  return (
+    <View role="status" aria-live="polite" style={[styles.banner, ground]}>
+      {icon ? <Icon name={icon} size={20} color={color} /> : <ActivityIndicator color={color} />}
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Tappable onPress={action.onPress} style={[styles.action, !onDismiss && styles.last]}>
+          <AppText
+            variant="captionStrong"
+            color={strong ? colors.actionOnInverse : colors.primary.strong}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {action.label}
+          </AppText>
+        </Tappable>
+      )}
+      {onDismiss && (
+        <IconButton icon="close" label="Dismiss" color={colors.mutedText} onPress={onDismiss} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS.button,
+  },
+  message: { flex: 1, padding: SPACE.sm },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  last: { paddingRight: SPACE.lg },
+});

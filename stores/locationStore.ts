@@ -1,0 +1,89 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocationAccess, LocationFix } from '@/services/location';
+import type { Services } from '@/services/services';
+import type { Unsubscribe } from '@/services/subscription';
+
+export type LocationStore = StoreApi<{
+  access: LocationAccess;
+  /** The last fix. Null before the first, and while location is not allowed. */
+  fix: LocationFix | null;
+  /** True once the user has waved away the prompt about the present access. */
+  isPromptDismissed: boolean;
+  /** Call it on a tap that needs location. It shows the system's prompt, or else our own. */
+  requestAccess(): Promise<boolean>;
+  dismissPrompt(): void;
+  /** Keeps the GPS on, while it is allowed and the app is in front, until the result is called. */
+  hold(): Unsubscribe;
+}>;
+
+export function canLocate({ permission, isSwitchedOn }: LocationAccess): boolean {
+  return permission === 'granted' && isSwitchedOn;
+}
+
+export async function createLocationStore(services: Services): Promise<LocationStore> {
+  const { location, appState } = services;
+  let holders = 0;
+  let isInForeground = true;
+  let watching: Promise<Unsubscribe | void> | null = null;
+
+  const store: LocationStore = createStore((set, get) => ({
+    access: NOT_ASKED,
+    fix: null,
+    isPromptDismissed: false,
+    async requestAccess() {
+      const { permission, canAskAgain } = get().access;
+      const canPrompt = permission !== 'granted' && canAskAgain;
+      await learnAccess(canPrompt ? location.requestAccess() : location.checkAccess());
+      const isAllowed = canLocate(get().access);
+      if (!isAllowed) set({ isPromptDismissed: false });
+      return isAllowed;
+    },
+    dismissPrompt: () => set({ isPromptDismissed: true }),
+    hold() {
+      holders++;
+      switchGps();
+      return () => {
+        holders--;
+        switchGps();
+      };
+    },
+  }));
+
+  async function learnAccess(answer: Promise<LocationAccess>): Promise<void> {
+    const access = await answer.catch(warn);
+    if (!access) return;
+    store.setState(({ fix }) => ({ access, fix: canLocate(access) ? fix : null }));
+    switchGps();
+  }
+
+  function switchGps(): void {
+    const isNeeded = holders > 0 && isInForeground && canLocate(store.getState().access);
+    if (isNeeded) {
+      watching ??= location.watch((fix) => store.setState({ fix })).catch(warn);
+    } else {
+      void watching?.then((stop) => stop?.());
+      watching = null;
+    }
+  }
+
+  appState.onChange((isInFront) => {
+    isInForeground = isInFront;
+    // The user may have been to the phone's Settings.
+    if (isInFront) void learnAccess(location.checkAccess());
+    else switchGps();
+  });
+  await learnAccess(location.checkAccess());
+  return store;
+}
+
+const NOT_ASKED: LocationAccess = {
+  permission: 'undetermined',
+  canAskAgain: true,
+  isApproximate: false,
+  isSwitchedOn: true,
+};
+
+/** The map works without location, so a fault here must not stop it. */
+function warn(error: unknown): void {
+  console.warn('Location is not available.', error);
+}
