@@ -1,8 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Position } from '@/common/geometry';
-
-/** A town, a peak, a pass or typed coordinates: somewhere to look, with no record behind it. */
-export type Spot = { name: string; description: string; position: Position };
+import type { Spot } from '@/utils/search/spot';
 
 /** What a sheet over the map shows. */
 export type Selection =

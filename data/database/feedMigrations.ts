@@ -1,3 +1,5 @@
+import { searchIndexSql } from './searchIndex';
+
 const CREATE_TABLES = `
   -- What filters and lists ask about. It holds no geometry, so that a scan of it is quick.
   CREATE TABLE features (
@@ -6,7 +8,6 @@ const CREATE_TABLES = `
     name TEXT NOT NULL,
     search_text TEXT NOT NULL,
     search_key TEXT NOT NULL,
-    near TEXT,
     kind TEXT NOT NULL,
     subkind TEXT,
     season TEXT NOT NULL,
@@ -18,8 +19,6 @@ const CREATE_TABLES = `
     pass_required TEXT,
     no_pass_needed INTEGER NOT NULL,
     grooming_type TEXT,
-    length_m REAL,
-    time_zone TEXT NOT NULL,
     event_starts_ms INTEGER,
     event_ends_ms INTEGER,
     lon REAL NOT NULL, -- a position on the feature
@@ -30,6 +29,11 @@ const CREATE_TABLES = `
     north REAL NOT NULL
   );
   CREATE INDEX features_by_box ON features (season, south, north, west, east);
+  -- Holds all that the filter reads, so that a count never visits the table or a summer row.
+  CREATE INDEX destinations ON features (
+    season, kind, subkind, activities, facilities, business_services, days_open, pass_required,
+    no_pass_needed, grooming_type, event_ends_ms, lon, lat, west, south, east, north, id
+  ) WHERE season = 'winter';
   CREATE INDEX events_by_time ON features (event_ends_ms, event_starts_ms)
     WHERE event_ends_ms IS NOT NULL;
 
@@ -97,6 +101,9 @@ const CREATE_TABLES = `
     lon REAL NOT NULL,
     lat REAL NOT NULL
   );
+
+  ${searchIndexSql('features')}
+  ${searchIndexSql('landmarks')}
 
   -- The small answers, and how far the sync has come. Each value is JSON.
   CREATE TABLE feed_facts (

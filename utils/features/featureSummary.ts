@@ -1,6 +1,6 @@
 import type { Closure } from '@/common/closure';
 import type { FeatureProperties } from '@/common/feature';
-import type { Bbox } from '@/common/geometry';
+import type { Position } from '@/common/geometry';
 
-/** What a row shows of a feature: all but its geometry, with its closures. */
-export type FeatureSummary = FeatureProperties & { bbox: Bbox; closures: Closure[] };
+/** What a row shows of a feature: its closures, and one position in place of its geometry. */
+export type FeatureSummary = FeatureProperties & { position: Position; closures: Closure[] };

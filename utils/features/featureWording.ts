@@ -5,7 +5,8 @@ import {
   FACILITY_LABELS,
   KIND_LABELS,
 } from '@/common/labels';
-import type { Subkind } from '@/common/vocabulary';
+import { isAccessKind, type Subkind } from '@/common/vocabulary';
+import { joinFacts } from '@/utils/format/phrases';
 
 const SUBKIND_LABELS: Record<Subkind, string> = {
   road: 'Summer road',
@@ -27,6 +28,7 @@ export function listLabels<Value extends string>(
 /** What a feature is, as closely as its record allows: "Snowshoe trail", "Shelter" or "Sno-park". */
 export function describeKind(feature: FeatureProperties): string {
   const { kind, subkind, activities, facilities, businessServices } = feature;
+  if (feature.roadNumber) return `Forest Road ${feature.roadNumber}`;
   if (subkind) return SUBKIND_LABELS[subkind];
   if (kind === 'trail' && feature.seasonLayer === 'summer') return 'Summer trail';
   if (kind === 'trail') {
@@ -48,4 +50,22 @@ export function describePass({
   if (passRequired !== null) return passRequired;
   if (noPassNeeded) return 'No pass needed';
   return kind === 'station' || kind === 'business' ? null : 'No pass listed';
+}
+
+/** A row's caption. The name and marker of a sno-park or trailhead already say what it is. */
+export function describeForRow(feature: FeatureProperties): string {
+  return joinFacts([!isAccessKind(feature.kind) && describeKind(feature), describePass(feature)]);
+}
+
+/** What it is and where, which tells two Bear Creeks apart. */
+export function describeKindAndPlace(feature: FeatureProperties): string {
+  return joinFacts([
+    describeKind(feature),
+    feature.near ? `near ${feature.near}` : feature.manager,
+  ]);
+}
+
+/** "Open" beside these would be read as their opening hours, which the closures do not give. */
+export function keepsOwnHours({ kind }: FeatureProperties): boolean {
+  return kind === 'business' || kind === 'event';
 }

@@ -19,8 +19,17 @@ const SNO_PARK = /\bsnow?[- ]?park\b/g;
 const SNO_PARK_PARTS = ['snowpark', 'park'];
 /** What signs and other maps put before a forest road's number. */
 const FOREST_ROAD_PREFIXES = ['fr', 'fs', 'nf', 'nfs'];
+/** Forest Road 4600 is signed as 46. */
+const MAIN_ROAD_NUMBER = /^(\d\d)00\b/;
 /** Words that say what a place is, not which one it is. */
-const KIND_WORDS = new Set(['snopark', 'trail', 'trailhead', 'forest', 'road', ...FOREST_ROAD_PREFIXES]);
+const KIND_WORDS = new Set([
+  'snopark',
+  'trail',
+  'trailhead',
+  'forest',
+  'road',
+  ...FOREST_ROAD_PREFIXES,
+]);
 
 /** Lower-case words and numbers, without accents or punctuation: "Coeur d'Alene" is coeur, dalene. */
 export function wordsOf(text: string): string[] {
@@ -33,7 +42,9 @@ export function wordsOf(text: string): string[] {
 }
 
 /** Every word under which a name is found. */
-export function searchTextOf(name: string): string {
+export function searchTextOf(name: string, roadNumber?: string): string {
+  if (roadNumber) return `${searchTextOf(name)} ${searchTextOf(`Forest Road ${roadNumber}`)}`;
+
   const words = wordsOf(name).flatMap((word) => SPELLINGS_OF.get(word) ?? word);
   if (words.includes('snopark')) words.push(...SNO_PARK_PARTS);
   if (name.includes('Forest Road')) words.push(...FOREST_ROAD_PREFIXES);
@@ -50,5 +61,6 @@ export function searchKeyOf(name: string): string {
   return wordsOf(name)
     .map((word) => SPELLINGS_OF.get(word)?.[0] ?? word)
     .filter((word) => !KIND_WORDS.has(word))
-    .join(' ');
+    .join(' ')
+    .replace(MAIN_ROAD_NUMBER, '$1');
 }

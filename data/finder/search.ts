@@ -1,0 +1,70 @@
+import type { Position } from '@/common/geometry';
+import type { Landmark } from '@/common/landmark';
+import type { Queryable } from '@/data/database/database';
+import { readSummaries } from '@/data/database/featureSummaries';
+import { nearestFirst } from '@/data/database/nearestFirst';
+import type { FeatureSummary } from '@/utils/features/featureSummary';
+import { searchKeyOf, wordsOf } from '@/utils/search/searchText';
+import { type Spot, spotAt, spotOfLandmark } from '@/utils/search/spot';
+import { typedCoordinates } from '@/utils/search/typedCoordinates';
+
+export type SearchResult = { summary: FeatureSummary } | { spot: Spot };
+
+/** More than fits above a keyboard. Past that, another letter is quicker than scrolling. */
+const MAX_RESULTS = 20;
+
+/** A row is a feature when it has an id, and otherwise a landmark. */
+type FoundRow = { id: string | null; lon: number; lat: number } & Omit<Landmark, 'position'>;
+
+/** Each row has an `obscurity`: how unlikely its kind of place is to be the one that is meant. */
+const FOUND = `
+  SELECT id, NULL AS name, NULL AS type, NULL AS "where", lon, lat, search_key,
+         CASE WHEN season = 'summer' THEN 5
+              WHEN kind IN ('snopark', 'trailhead') OR subkind = 'ski_area' THEN 1
+              WHEN kind = 'business' OR subkind = 'downhill_run' THEN 3
+              ELSE 2 END AS obscurity
+  FROM features_search(?) JOIN features ON key = features_search.rowid
+  UNION ALL
+  SELECT NULL, name, type, whereabouts, lon, lat, search_key,
+         CASE WHEN type IN ('city', 'town') THEN 0 ELSE 2 END
+  FROM landmarks_search(?) JOIN landmarks ON key = landmarks_search.rowid`;
+
+/** How far a name is from what was typed: the same, starting with it, or only holding its words. */
+const MISFIT = 'CASE WHEN search_key = ? THEN 0 WHEN instr(search_key, ?) = 1 THEN 2 ELSE 4 END';
+
+/** Finds features, towns, peaks and passes on the phone. The best fit is first, then the nearest. */
+export async function search(
+  db: Queryable,
+  typed: string,
+  from: Position,
+): Promise<SearchResult[]> {
+  const position = typedCoordinates(typed);
+  if (position) return [{ spot: spotAt(position) }];
+
+  const rows = await findRows(db, typed, from);
+  const summaries = await readSummaries(
+    db,
+    rows.flatMap(({ id }) => id ?? []),
+  );
+  return rows.flatMap<SearchResult>(({ id, lon, lat, ...landmark }) => {
+    if (id === null) return { spot: spotOfLandmark({ ...landmark, position: [lon, lat] }) };
+    const summary = summaries.find((found) => found.id === id);
+    return summary ? { summary } : [];
+  });
+}
+
+async function findRows(db: Queryable, typed: string, from: Position): Promise<FoundRow[]> {
+  // Words hold only letters and digits, so nothing that is typed can act as query syntax.
+  const everyWordAsPrefix = wordsOf(typed)
+    .map((word) => `"${word}"*`)
+    .join(' ');
+  if (everyWordAsPrefix === '') return [];
+
+  const key = searchKeyOf(typed);
+  const distance = nearestFirst(from);
+  return db.all(
+    `SELECT id, name, type, "where", lon, lat FROM (${FOUND})
+     ORDER BY obscurity + ${MISFIT}, ${distance.sql} LIMIT ?`,
+    [everyWordAsPrefix, everyWordAsPrefix, key, key, ...distance.params, MAX_RESULTS],
+  );
+}
