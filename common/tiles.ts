@@ -4,6 +4,9 @@ export const MAP_MAX_ZOOM = 11;
 export const TERRAIN_MAX_ZOOM = 10;
 export const TERRAIN_TILE_SIZE = 256;
 
+/** In a terrain tile, a height is red × 256 + green + blue / 256, less this. */
+export const TERRARIUM_OFFSET_M = 32_768;
+
 /** Where tiles lie in a pack, in the phone's tile folder and under `/tiles/{version}/`. */
 export const MAP_TILE_TEMPLATE = 'map/{z}/{x}/{y}.pbf';
 export const TERRAIN_TILE_TEMPLATE = 'terrain/{z}/{x}/{y}.png';

@@ -1,6 +1,10 @@
+import type { Bbox } from '@/common/geometry';
 import type { Region } from '@/common/region';
 
 export type RegionDefinition = Pick<Region, 'id' | 'name' | 'state' | 'bbox' | 'knownPlaces'>;
+
+/** The three states, with a few kilometres to spare. */
+export const COVERED_BBOX: Bbox = [-125, 41.9, -110.9, 49.1];
 
 /**
  * Rectangles that cover the three states. Edges follow the gaps between trail systems, and two

@@ -1,9 +1,9 @@
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { TILE_EXTENT } from '@/common/tileGrid';
 import type { TileAddress } from '@/common/tiles';
 import type { BaseMapIndex } from './basemap/BaseMapIndex';
 import { contoursOf } from './terrain/contours';
 import type { Pyramid } from './terrain/pyramid';
-import { TILE_EXTENT } from './tileGrid';
 
 /** An uncompressed vector tile. Null for bare ground, which is how the map draws a missing tile. */
 export function mapTile(

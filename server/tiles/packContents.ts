@@ -1,6 +1,6 @@
 import type { Bbox } from '@/common/geometry';
+import { tilesCovering } from '@/common/tileGrid';
 import { MAP_MAX_ZOOM, TERRAIN_MAX_ZOOM, type TileAddress } from '@/common/tiles';
-import { tilesCovering } from './tileGrid';
 
 /** Closer in, a screen shows little beyond the region, and a ring of terrain costs megabytes. */
 const TERRAIN_RING_MAX_ZOOM = 7;

@@ -1,24 +1,22 @@
 import { bbox } from '@turf/bbox';
-import { bboxPolygon } from '@turf/bbox-polygon';
-import type Geometry from 'jsts/org/locationtech/jts/geom/Geometry.js';
+import type Shape from 'jsts/org/locationtech/jts/geom/Geometry.js';
 import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
 import OverlayOp from 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js';
 import UnaryUnionOp from 'jsts/org/locationtech/jts/operation/union/UnaryUnionOp.js';
 import type { AreaGeometry, Bbox } from '@/common/geometry';
 import { toArea, toShape } from '@/server/improve/geometry/shapes';
-import { countryLand } from './countries';
+import { countryLand, rectangle } from './countries';
 import type { MapFeature } from './mapFeature';
 
 /** All that a screen shows around the three states when zoomed out. */
 const SURROUNDINGS: Bbox = [-145, 28, -105, 58];
-const NEIGHBOURS = ['United States of America', 'Canada', 'Mexico'];
 
 /**
  * The land, and the sea that it leaves out. Beyond the rectangle that the given land spans, a world
  * atlas carries the coast on, so that the Pacific does not end in a straight line.
  */
 export function coastFeatures(land: AreaGeometry[]): MapFeature[] {
-  let sea = seaAround(countryLand(NEIGHBOURS, SURROUNDINGS), SURROUNDINGS);
+  let sea = seaAround(countryLand(SURROUNDINGS), SURROUNDINGS);
   if (land.length > 0) {
     const spanned = bbox({ type: 'GeometryCollection', geometries: land }) as Bbox;
     const farSea = OverlayOp.difference(sea, rectangle(spanned));
@@ -37,11 +35,7 @@ export function coastFeatures(land: AreaGeometry[]): MapFeature[] {
   return features;
 }
 
-function seaAround(land: AreaGeometry[], within: Bbox): Geometry {
+function seaAround(land: AreaGeometry[], within: Bbox): Shape {
   const pieces = new GeometryFactory().createGeometryCollection(land.map(toShape));
   return OverlayOp.difference(rectangle(within), UnaryUnionOp.union(pieces));
-}
-
-function rectangle(corners: Bbox): Geometry {
-  return toShape(bboxPolygon(corners).geometry as AreaGeometry);
 }

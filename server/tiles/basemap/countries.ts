@@ -1,27 +1,40 @@
 import { readFileSync } from 'node:fs';
-import { bboxClip } from '@turf/bbox-clip';
+import { bboxPolygon } from '@turf/bbox-polygon';
 import { flatten } from '@turf/flatten';
-import type { Feature, MultiPolygon, Polygon } from 'geojson';
+import type { FeatureCollection, MultiPolygon } from 'geojson';
+import type Shape from 'jsts/org/locationtech/jts/geom/Geometry.js';
 import BufferOp from 'jsts/org/locationtech/jts/operation/buffer/BufferOp.js';
+import OverlayOp from 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import { type AreaGeometry, type Bbox, areaGeometrySchema } from '@/common/geometry';
+import { bboxOf, bboxesOverlap } from '@/common/bbox';
+import type { AreaGeometry, Bbox } from '@/common/geometry';
 import { toArea, toShape } from '@/server/improve/geometry/shapes';
 
-type Atlas = Topology<{ countries: GeometryCollection<{ name: string }> }>;
+/** The atlas knows countries by their ISO 3166 numbers. */
+export const CANADA = '124';
+const MEXICO = '484';
+const UNITED_STATES = '840';
 
-/** The parts of some countries that lie in a rectangle, from Natural Earth: good to a kilometre. */
-export function countryLand(names: string[], bbox: Bbox): AreaGeometry[] {
+/** The land that some countries have in a rectangle, from Natural Earth: good to a kilometre. */
+export function countryLand(bbox: Bbox, ids = [CANADA, MEXICO, UNITED_STATES]): AreaGeometry[] {
   const file = require.resolve('world-atlas/countries-10m.json');
-  const atlas: Atlas = JSON.parse(readFileSync(file, 'utf8'));
-  return feature(atlas, atlas.objects.countries)
-    .features.filter((country) => names.includes(country.properties.name))
-    .flatMap((country) => flatten(country as Feature<MultiPolygon>).features)
+  const atlas: Topology<{ countries: GeometryCollection }> = JSON.parse(readFileSync(file, 'utf8'));
+  const geometries = atlas.objects.countries.geometries.filter(({ id }) => ids.includes(`${id}`));
+  const countries = feature(atlas, { type: 'GeometryCollection', geometries });
+
+  return flatten(countries as FeatureCollection<MultiPolygon>)
+    .features.map((island) => island.geometry as AreaGeometry)
+    .filter((island) => bboxesOverlap(bboxOf(island), bbox))
     .flatMap((island) => clip(island, bbox) ?? []);
 }
 
-function clip(island: Feature<Polygon>, bbox: Bbox): AreaGeometry | null {
-  const clipped = areaGeometrySchema.safeParse(bboxClip(island, bbox).geometry).data;
-  // Clipping leaves spikes of no width along the rectangle, which a zero buffer removes.
-  return clipped ? toArea(BufferOp.bufferOp(toShape(clipped), 0)) : null;
+function clip(island: AreaGeometry, bbox: Bbox): AreaGeometry | null {
+  // The atlas's rounding makes some shores cross themselves, which a zero buffer mends.
+  const mended = BufferOp.bufferOp(toShape(island), 0);
+  return toArea(OverlayOp.intersection(mended, rectangle(bbox)));
+}
+
+export function rectangle(corners: Bbox): Shape {
+  return toShape(bboxPolygon(corners).geometry as AreaGeometry);
 }

@@ -1,9 +1,9 @@
 import { area } from '@turf/area';
 import { pointOnFeature } from '@turf/point-on-feature';
 import type { AreaGeometry } from '@/common/geometry';
+import { WORLD_WIDTH_M } from '@/common/tileGrid';
 import { type BaseMapLayers, MAP_MAX_ZOOM } from '@/common/tiles';
 import { type SourceRow, textField } from '@/server/sources/rows';
-import { WORLD_WIDTH_M } from '@/server/tiles/tileGrid';
 import type { MapFeature } from './mapFeature';
 import { LAKE_RANK } from './names';
 

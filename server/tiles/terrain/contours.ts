@@ -1,8 +1,8 @@
 import type { GeoJSONVTFeature } from '@maplibre/geojson-vt';
 import contour from 'maplibre-contour';
 import simplify from 'simplify-js';
+import { TILE_EXTENT } from '@/common/tileGrid';
 import { type BaseMapLayers, TERRAIN_TILE_SIZE, type TileAddress } from '@/common/tiles';
-import { TILE_EXTENT } from '@/server/tiles/tileGrid';
 import type { Grid } from './HeightMap';
 import type { Pyramid } from './pyramid';
 import { REACH_PX, evenSteps, resample } from './resample';

@@ -1,4 +1,4 @@
-import type { Grid, PixelBox } from './HeightMap';
+import { type Grid, type HeightMap, type PixelBox, tileBox } from './HeightMap';
 import type { Pyramid } from './pyramid';
 import { REACH_PX, evenSteps, resample } from './resample';
 
@@ -13,7 +13,7 @@ export function readWithoutGaps(pyramid: Pyramid, zoom: number, box: PixelBox): 
   const { left, top, width, height } = box;
   const framedBox = { left: left - 1, top: top - 1, width: width + 2, height: height + 2 };
   const framed = pyramid[zoom].read(framedBox);
-  const coarser = zoom > 0 ? enlargeParent(pyramid, zoom, box) : seaLevel(box);
+  const coarser = zoom > 0 ? enlargeParent(pyramid, zoom, box) : levelGround(pyramid[0], box);
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
@@ -51,6 +51,9 @@ function enlargeParent(pyramid: Pyramid, zoom: number, box: PixelBox): Grid {
   return resample(parent, columns, rows);
 }
 
-function seaLevel({ width, height }: PixelBox): Grid {
-  return { width, height, values: new Float32Array(width * height) };
+/** Far from any data the ground is level, at the mean height, so it casts no shade. */
+function levelGround(world: HeightMap, { width, height }: PixelBox): Grid {
+  const known = world.read(tileBox(0, 0)).values.filter(Number.isFinite);
+  const meanM = known.reduce((sum, value) => sum + value, 0) / known.length;
+  return { width, height, values: new Float32Array(width * height).fill(meanM) };
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '@/common/groupBy';
+import { fromGridPoint, tilesCovering } from '@/common/tileGrid';
 import { TERRAIN_MAX_ZOOM as ZOOM, TERRAIN_TILE_SIZE as TILE_SIZE } from '@/common/tiles';
-import { fromGridPoint, tilesCovering } from '@/server/tiles/tileGrid';
 import { HeightMap, type PixelBox } from './HeightMap';
 import { REACH_PX, evenSteps, resample } from './resample';
 import type { TerrainFile } from './terrainFile';

@@ -1,11 +1,8 @@
 import sharp from 'sharp';
-import type { TileAddress } from '@/common/tiles';
+import { TERRARIUM_OFFSET_M, type TileAddress } from '@/common/tiles';
 import { tileBox } from './HeightMap';
 import { readWithoutGaps } from './fillGaps';
 import type { Pyramid } from './pyramid';
-
-/** Terrarium: a height is red × 256 + green + blue / 256, less this. */
-const TERRARIUM_OFFSET_M = 32_768;
 
 /** A Terrarium PNG, or null where there is no terrain. Whole metres halve its size. */
 export async function terrainTile(

@@ -1,6 +1,6 @@
 import { toMercator, toWgs84 } from '@turf/projection';
-import type { Bbox, Position } from '@/common/geometry';
-import type { TileAddress } from '@/common/tiles';
+import type { Bbox, Position } from './geometry';
+import type { TileAddress } from './tiles';
 
 /** The equator's length in Web Mercator metres. */
 export const WORLD_WIDTH_M = 2 * Math.PI * 6_378_137;

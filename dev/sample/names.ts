@@ -1,0 +1,56 @@
+/** Every invented name, as the app shows it: in Oregon, in Washington and in Idaho. */
+export const NAMES = {
+  forest: ['Kestrel Sample Forest', 'Ptarmigan Sample Forest', 'Wolverine Sample Forest'],
+  wilderness: ['Kestrel Wilderness', 'Ptarmigan Wilderness', 'Wolverine Wilderness'],
+  avalancheZone: ['Kestrel Range', 'Ptarmigan Range', 'Wolverine Range'],
+  highPeak: ['Kestrel Peak', 'Ptarmigan Spire', 'Wolverine Horn'],
+  skiPeak: ['Lantern Mountain', 'Anvil Mountain', 'Nugget Mountain'],
+  butte: ['Ember Butte', 'Flint Knob', 'Tinder Dome'],
+  pass: ['Drover Pass', 'Packer Pass', 'Assay Summit'],
+  lake: ['Thimble Lake', 'Locket Lake', 'Spur Lake'],
+  river: ['Thimble River', 'Locket River', 'Spur River'],
+  town: ['Sampleton', 'Example Falls', 'Fable City'],
+
+  nordicLot: ['Larkspur Sno-Park', 'Foxglove Sno-Park', "Yarrow Park N' Ski"],
+  snowmobileLot: ['Whiskeyjack Sno-Park', 'Crosscut Sno-Park', 'Prospector Sno-Park'],
+  trailhead: ['Marten Creek Trailhead', 'Pika Creek Trailhead', 'Ermine Creek Trailhead'],
+  snowPlay: ['Mitten Snow Play Area', 'Otter Snow Play Area', 'Tumble Snow Play Area'],
+  shelter: ['Chickadee Shelter', 'Kinglet Shelter', 'Siskin Shelter'],
+  cabin: ['Trapper Cabin', 'Sawyer Cabin', 'Herder Cabin'],
+  station: ['Hoarfrost Meadow SNOTEL', 'Graupel Basin SNOTEL', 'Rime Flat SNOTEL'],
+  skiArea: ['Lantern Ski Area', 'Anvil Ski Area', 'Nugget Ski Area'],
+  rink: ['Sampleton Ice Rink', 'Example Falls Ice Rink', 'Fable City Ice Rink'],
+  lodge: ['Woodstove Lodge', 'Cedar Shake Inn', 'Sheepwagon Lodge'],
+  cafe: ['Second Breakfast Cafe', 'Wet Wool Cafe', 'Sourdough Kitchen'],
+  gearShop: ['Kick Wax Sports', 'Herringbone Sports', 'Sidecut Sports'],
+  fuel: ['Sampleton Fuel', 'Example Falls Fuel', 'Fable City Fuel'],
+
+  multiTrail: ['Larkspur Trail', 'Foxglove Trail', 'Yarrow Trail'],
+  classicTrail: ['Old Burn Trail', 'Nurse Log Trail', 'Aspen Grove Trail'],
+  skateTrail: ['Corduroy Cutoff', 'Glide Cutoff', 'Quicksilver Cutoff'],
+  ungroomedTrail: ['Kestrel Basin Trail', 'Ptarmigan Basin Trail', 'Wolverine Basin Trail'],
+  snowshoeTrail: ['Marten Ridge Trail', 'Pika Ridge Trail', 'Ermine Ridge Trail'],
+  fatBikeTrail: ['Low Pressure Trail', 'Big Tread Trail', 'Balloon Tire Trail'],
+  dogSledTrail: ['Wheel Dog Loop', 'Gee Haw Loop', 'Lead Dog Loop'],
+  lakeTrail: ['Thimble Lake Trail', 'Locket Lake Trail', 'Spur Lake Trail'],
+  butteTrail: ['Ember Butte Loop', 'Flint Knob Loop', 'Tinder Dome Loop'],
+  townTrail: ['Trestle Trail', 'Flume Trail', 'Ore Cart Trail'],
+  easyRun: ['Wick Run', 'Bellows Run', 'Gold Pan Run'],
+  steepRun: ['Flare Run', 'Hammer Run', 'Mother Lode Run'],
+  summerTrail: ['Paintbrush Trail', 'Salal Trail', 'Sego Trail'],
+  openRoad: ['Cinder Pit Road', 'Log Deck Road', 'Stamp Mill Road'],
+  seasonalRoad: ['Elk Winter Road', 'Washboard Road', 'Stock Drive Road'],
+
+  trailClosure: ['Trestle washout', 'Flume washout', 'Ore Cart washout'],
+  areaClosure: ['Ember Fire closure', 'Flint Fire closure', 'Tinder Fire closure'],
+  comingClosure: ['Wheel Dog logging', 'Gee Haw logging', 'Lead Dog logging'],
+  endedClosure: ['Marten Ridge blowdown', 'Pika Ridge blowdown', 'Ermine Ridge blowdown'],
+
+  pastEvent: ['First Tracks Social', 'Waxing Clinic', 'Trail Work Day'],
+  currentEvent: ['Sampleton Winter Carnival', 'Example Falls Ice Days', 'Fable City Frost Fair'],
+  nextEvent: ['Larkspur Loppet', 'Foxglove Moonlight Ski', 'Yarrow Relay'],
+  laterEvent: ['Whiskeyjack Poker Run', 'Crosscut Club Ride', 'Prospector Fun Run'],
+} satisfies Record<string, [string, string, string]>;
+
+/** The part that something plays in each area. */
+export type Role = keyof typeof NAMES;
