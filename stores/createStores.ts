@@ -1,10 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { Database } from '@/data/database/database';
 import { openUserDatabase } from '@/data/database/userDatabase';
+import { RegionInstaller } from '@/data/downloads/RegionInstaller';
 import type { Services } from '@/services/services';
 import { type CameraStore, createCameraStore } from './cameraStore';
+import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import type { FeedStore } from './feedStore';
 import { createFilterStore, type FilterStore } from './filterStore';
+import { keepDownloading } from './keepDownloading';
 import { keepFeedQueriesFresh } from './keepFeedQueriesFresh';
 import { keepInSync } from './keepInSync';
 import { createLocationStore, type LocationStore } from './locationStore';
@@ -25,6 +28,7 @@ export type Stores = {
   feedDatabase: Database;
   userDatabase: Database;
   feed: FeedStore;
+  downloads: DownloadsStore;
   settings: SettingsStore;
   location: LocationStore;
   camera: CameraStore;
@@ -47,15 +51,19 @@ export async function createStores(services: Services): Promise<Stores> {
   const userDatabase = await openUserDatabase(services.databases);
   const { feed, feedCopy } = await openFeed(services);
   const feedDatabase = feedCopy.db;
+  const installer = new RegionInstaller(services, feedCopy, userDatabase);
+  const downloads = await createDownloadsStore(installer);
 
   keepFeedQueriesFresh({ feed, feedDatabase, time, queries });
   keepInSync(services, feed);
+  keepDownloading(services, { downloads, feed, installer });
   const location = await createLocationStore(services);
   return {
     queries,
     feedDatabase,
     userDatabase,
     feed,
+    downloads,
     settings,
     location,
     camera: await createCameraStore(services, location),

@@ -28,6 +28,10 @@ export function findFeatureSet(
   return sets.find((set) => set.regionId === regionId && set.season === season);
 }
 
+export function bytesOfSets(sets: FeatureSet[]): number {
+  return sets.reduce((total, set) => total + set.bytes, 0);
+}
+
 /** Puts a set in place of the one on the phone, once all of it has been read. */
 export function replaceFeatureSet(
   db: Database,

@@ -1,8 +1,9 @@
 import type { DatabaseName, DatabaseService, SqlConnection } from '@/services/databases';
 import { inTransaction } from './database';
 
+/** The vacuum and the limit on the journal give space back to the phone after a delete. */
 const SETTINGS = `
-  PRAGMA auto_vacuum = INCREMENTAL;
+  PRAGMA auto_vacuum = FULL;
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 4000000;
   PRAGMA foreign_keys = ON;`;

@@ -1,7 +1,15 @@
 const CREATE_TABLES = `
-  CREATE TABLE downloads (
+  -- Downloads and updates that have been asked for and have not finished. The region is JSON.
+  CREATE TABLE download_queue (
+    position INTEGER PRIMARY KEY,
+    region_id TEXT NOT NULL UNIQUE,
+    region TEXT NOT NULL
+  );
+
+  CREATE TABLE installed_regions (
     region_id TEXT PRIMARY KEY,
-    record TEXT NOT NULL
+    pack_checksum TEXT NOT NULL,
+    region TEXT NOT NULL
   );
 
   -- The manifest of each pack that has, or is about to have, tiles in the tile folder.

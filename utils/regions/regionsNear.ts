@@ -16,6 +16,11 @@ export function regionsHolding(regions: Region[], position: Position): Region[] 
   return regions.filter((region) => bboxContains(region.bbox, position));
 }
 
+/** Where two overlap, the one whose middle is nearer. */
+export function regionAt(regions: Region[], position: Position): Region | undefined {
+  return nearestFirst(regionsHolding(regions, position), position).at(0);
+}
+
 export function regionsTouching(regions: Region[], bbox: Bbox): Region[] {
   return regions.filter((region) => bboxesOverlap(region.bbox, bbox));
 }

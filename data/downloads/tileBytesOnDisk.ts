@@ -1,0 +1,16 @@
+import type { Queryable } from '@/data/database/database';
+import { totalTileBytes } from '@/data/database/packTiles';
+import type { FileService } from '@/services/files';
+import { packFolderOf, PACKS_FOLDER } from './paths';
+
+/** The unzipped tiles, and the packs that are on their way. */
+export async function tileBytesOnDisk(files: FileService, db: Queryable): Promise<number> {
+  let bytes = await totalTileBytes(db);
+  for (const regionId of await files.list(PACKS_FOLDER)) {
+    const folder = packFolderOf(regionId);
+    for (const name of await files.list(folder)) {
+      bytes += (await files.sizeOf(`${folder}/${name}`)) ?? 0;
+    }
+  }
+  return bytes;
+}
