@@ -38,9 +38,15 @@ export type DownloadsState = {
 
 export type DownloadsStore = StoreApi<DownloadsState>;
 
+/** Each region that is on the phone or on its way, once. */
+export function chosenRegionsOf({ installed, lackingTiles, queue }: DownloadsState): Region[] {
+  const onPhone = [...installed, ...lackingTiles];
+  return [...onPhone, ...queue.filter((region) => !findById(onPhone, region.id))];
+}
+
 /** The summer features that were fetched for a look around, and not for a download. */
 export function cachedSetsOf(featureSets: FeatureSet[], state: DownloadsState): FeatureSet[] {
-  const chosen = [...state.installed, ...state.lackingTiles, ...state.queue];
+  const chosen = chosenRegionsOf(state);
   return featureSets.filter((set) => set.season === 'summer' && !findById(chosen, set.regionId));
 }
 
