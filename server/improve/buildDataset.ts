@@ -11,7 +11,9 @@ import { applyCorrections } from './curated/applyCorrections';
 import type { Dataset, Draft } from './draft';
 import { splitAtJunctions } from './junctions/splitAtJunctions';
 import { buildPlaces } from './places/buildPlaces';
+import { joinSkiAreas } from './places/joinSkiAreas';
 import type { LotFacts } from './places/placeDraft';
+import type { PublishedPoint } from './places/placeIds';
 import { inferSports } from './sports/inferSports';
 import { withSnowmobileRule } from './sports/withSnowmobileRule';
 import { withWildernessRule } from './sports/withWildernessRule';
@@ -22,6 +24,7 @@ import { withLength } from './trails/withLength';
 export async function buildDataset(
   folder: SourceFolder,
   onProgress: (step: string) => void,
+  published: PublishedPoint[] = [],
 ): Promise<Dataset> {
   onProgress("Reading the operator's files");
   const curated = await readCurated(folder);
@@ -32,14 +35,15 @@ export async function buildDataset(
   const coarseStates = coarseOutlines(states);
   const coverage = coverageOf(coarseStates);
   const areaRows = await readAreaRows(folder);
-  const areas = areaDrafts(areaRows, coverage, folder.tally);
+  let areas = areaDrafts(areaRows, coverage, folder.tally);
 
   onProgress('Reading trails and roads');
   let lines = [...(await buildLines(folder, areaRows)), ...curated.trails].map(withLength);
   lines = withWildernessRule(lines, areas);
 
   onProgress('Reading places');
-  let places = await buildPlaces(folder, { lines, areas, states, sheet });
+  let places = await buildPlaces(folder, { lines, areas, states, sheet, published });
+  ({ areas, places } = joinSkiAreas(areas, places, folder.tally));
 
   // Corrections come first so that inference builds on them, and again last so that they win.
   lines = applyCorrections(lines, sheet);

@@ -1,4 +1,5 @@
 import type { Database } from '@/server/db/database';
+import { publishedPoints } from '@/server/db/features';
 import type { ImportSummary } from '@/server/db/imports';
 import { buildDataset } from '@/server/improve/buildDataset';
 import { Tally } from '@/server/sources/tally';
@@ -16,7 +17,7 @@ export async function importSources(
   { sourcesDir, onProgress, isLossConfirmed }: ImportOptions,
 ): Promise<ImportSummary> {
   const folder = { dir: sourcesDir, tally: new Tally() };
-  const dataset = await buildDataset(folder, onProgress);
+  const dataset = await buildDataset(folder, onProgress, await publishedPoints(db));
   onProgress(`Publishing ${dataset.drafts.length} features and their closures`);
   return publishDataset(db, folder, dataset, { now: new Date(), isLossConfirmed });
 }

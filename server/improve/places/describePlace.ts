@@ -10,7 +10,6 @@ import { sentencesIn } from '@/server/improve/text/sentences';
 import { signName } from '@/server/improve/text/signName';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import { type Dossier, dossierOf, firstGiven } from './dossier';
-import type { Listing } from './listings';
 import { ownFacilities } from './ownFacilities';
 import { ownPass } from './ownPass';
 import { type OwnSports, ownSports } from './ownSports';

@@ -1,5 +1,6 @@
-import { ACTIVITIES, BUSINESS_SERVICES, FACILITIES, isAccessKind } from '@/common/vocabulary';
+import { isAccessKind } from '@/common/vocabulary';
 import type { Tally } from '@/server/sources/tally';
+import { absorb } from './absorb';
 import { bestPosition, type Ways } from './bestPosition';
 import { groupTwins } from './groupTwins';
 import { SAME_NAME_M } from './listings';
@@ -39,33 +40,4 @@ function areTwins(place: PlaceDraft, earlier: PlaceDraft, distanceM: number): bo
   if (isSameName(place.name, earlier.name)) return true;
   // An operator who types "Elk Overflow" beside "Elk" means a second lot.
   return place.source === 'osm' && isLikeName(place.name, earlier.name);
-}
-
-/** What the twin fills in wins, as the operator's cells do everywhere. Lists are joined. */
-function absorb(place: PlaceDraft, twin: PlaceDraft): PlaceDraft {
-  const hasWebPage = place.links.some((link) => link.type === 'web');
-  const statesPass = twin.passRequired !== null || twin.noPassNeeded;
-  const { passRequired, noPassNeeded, passNote, inferred } = statesPass ? twin : place;
-  return {
-    ...place,
-    seasonLayer: twin.seasonLayer,
-    activities: union(ACTIVITIES, place.activities, twin.activities),
-    facilities: union(FACILITIES, place.facilities, twin.facilities),
-    businessServices: union(BUSINESS_SERVICES, place.businessServices, twin.businessServices),
-    daysOpen: twin.daysOpen.length > 0 ? twin.daysOpen : place.daysOpen,
-    passRequired,
-    noPassNeeded,
-    passNote,
-    inferred,
-    groomingType: twin.groomingType ?? place.groomingType,
-    owner: twin.owner || place.owner,
-    manager: twin.manager || place.manager,
-    rulesText: twin.rulesText ?? place.rulesText,
-    links: [...place.links, ...twin.links.filter((link) => link.type !== 'web' || !hasWebPage)],
-    credit: twin.credit ?? place.credit,
-  };
-}
-
-function union<Value>(order: readonly Value[], some: Value[], others: Value[]): Value[] {
-  return order.filter((value) => some.includes(value) || others.includes(value));
 }

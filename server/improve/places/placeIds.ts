@@ -1,3 +1,4 @@
+import { bboxCenter, bboxOf } from '@/common/bbox';
 import type { Feature } from '@/common/feature';
 import type { Position } from '@/common/geometry';
 import { isAccessKind } from '@/common/vocabulary';
@@ -8,7 +9,7 @@ import { KINDS } from './placeRole';
 
 export type LocatedPlace = { listings: Listing[]; position: Position };
 /** A point that the last import published. */
-export type PublishedPoint = Pick<Feature, 'id' | 'kind' | 'name'> & { position: Position };
+export type PublishedPoint = Pick<Feature, 'id' | 'kind' | 'name' | 'geometry'>;
 
 const MAX_NAME_LENGTH = 24;
 /** The end of an id made here, and not by another source or the operator. */
@@ -62,7 +63,7 @@ function formerIds(
 ): { place: LocatedPlace; id: string }[] {
   const index = new PointIndex(
     published.filter(({ id }) => OWN_ID.test(id)),
-    (point) => point.position,
+    (point) => bboxCenter(bboxOf(point.geometry)),
   );
   const matches = places.flatMap((place) =>
     index

@@ -1,8 +1,8 @@
 import { bboxCenter, bboxOf } from '@/common/bbox';
-import type { LineGeometry, Position } from '@/common/geometry';
+import type { Position } from '@/common/geometry';
 import { LineIndex } from '@/common/lines/LineIndex';
 import { BUSINESS_SERVICES, isAccessKind } from '@/common/vocabulary';
-import type { Draft } from '@/server/improve/draft';
+import type { Draft, LineDraft } from '@/server/improve/draft';
 import { PointIndex } from '@/server/improve/geometry/PointIndex';
 import type { PlaceDraft } from './placeDraft';
 
@@ -15,29 +15,42 @@ const CAMPGROUND_M = 15_000;
 /** A short detour on foot. */
 const TRAILSIDE_M = 500;
 
-/** Tells the businesses, campgrounds, toilets and shelters that are of use on a winter trip. */
-export function winterServiceTest(
+/** Leaves out the businesses, campgrounds, toilets and shelters that no winter trip passes. */
+export function placesThatServeWinter(
   places: PlaceDraft[],
-  areas: Draft[],
-  lines: Draft<LineGeometry>[],
-): (place: PlaceDraft) => boolean {
-  const trails = lines.filter((line) => line.seasonLayer === 'winter');
+  { areas, lines }: { areas: Draft[]; lines: LineDraft[] },
+  tally: Tally,
+): PlaceDraft[] {
   const starts = [...places, ...areas].filter(isWinterStart).map(centerOf);
   const startIndex = new PointIndex(starts, (start) => start);
-  const trailIndex = new LineIndex(trails);
+  const trails = new LineIndex(lines.filter((line) => line.seasonLayer === 'winter'));
   const gatewayBusinesses = nearestBusinesses(places, starts);
-  const isNearSnow = (position: Position, radiusM: number): boolean =>
-    startIndex.near(position, radiusM).length > 0 ||
-    trailIndex.near(position, TRAILSIDE_M).length > 0;
 
-  return (place) => {
-    const { source, kind, facilities, activities } = place;
-    if (source === 'osm' && kind === 'business') return gatewayBusinesses.has(place);
-    if (source === 'curated' || kind !== 'facility' || facilities.includes('cabin')) return true;
-    if (source === 'osm') return isNearSnow(centerOf(place), TRAILSIDE_M);
-    const isCampground = facilities.includes('overnight_camping');
-    return !isCampground || activities.length > 0 || isNearSnow(centerOf(place), CAMPGROUND_M);
-  };
+  function servesWinter(place: PlaceDraft): boolean {
+    if (place.source === 'osm' && place.kind === 'business') return gatewayBusinesses.has(place);
+    const rangeM = usefulRangeM(place);
+    if (rangeM === null) return true;
+    const position = place.geometry.coordinates;
+    return (
+      startIndex.near(position, rangeM).length > 0 || trails.near(position, TRAILSIDE_M).length > 0
+    );
+  }
+
+  const kept: PlaceDraft[] = [];
+  for (const place of places) {
+    if (servesWinter(place)) kept.push(place);
+    else tally.drop(place.source, 'far from winter access');
+  }
+  return kept;
+}
+
+/** How near to winter access a facility must be. Null for a place that is a destination itself. */
+function usefulRangeM({ source, kind, facilities, activities }: PlaceDraft): number | null {
+  const isDestination =
+    kind !== 'facility' || facilities.includes('cabin') || activities.length > 0;
+  if (isDestination || source === 'curated') return null;
+  if (source === 'osm') return TRAILSIDE_M;
+  return facilities.includes('shelter') ? null : CAMPGROUND_M;
 }
 
 function nearestBusinesses(places: PlaceDraft[], starts: Position[]): Set<PlaceDraft> {

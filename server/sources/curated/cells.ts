@@ -11,7 +11,7 @@ export const LATITUDES = { least: 41.9, most: 49.1 };
 export const LONGITUDES = { least: -125, most: -111 };
 
 /** "44.05", "44,05" or "121.3° W". Excel's apostrophe before a minus sign is let through. */
-const DEGREES = /^'?(?<number>[-+]?\d+([.,]\d+)?) ?°? ?(?<side>[NW])?$/i;
+const DEGREES = /^'?(?<number>[-+]?\d+([.,]\d+)?(e\+\d+)?) ?°? ?(?<side>[NW])?$/i;
 /** A comma also stands inside addresses, so it parts two only before a space or a new address. */
 const BETWEEN_ADDRESSES = /[;,]?\s+|[;,](?=https?:|www\.|$)/i;
 

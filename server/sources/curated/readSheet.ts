@@ -32,7 +32,6 @@ export function readSheet(file: string, knownColumns: string[], tally: Tally): S
   const bytes = readFileSync(file);
   // Excel's plain "CSV" is Windows-1252. A byte-order mark overrules either.
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
-  if (text.trim() === '') return [];
 
   const records = parseRecords(file, text);
   const headerIndex = records.findIndex(isHeader);
