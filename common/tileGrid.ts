@@ -5,9 +5,6 @@ import type { TileAddress } from './tiles';
 /** The equator's length in Web Mercator metres. */
 export const WORLD_WIDTH_M = 2 * Math.PI * 6_378_137;
 
-/** The side of a vector tile, in its own units. */
-export const TILE_EXTENT = 4096;
-
 /** A place on the grid, counted in tiles from the north-west corner of the world. */
 type GridPoint = { x: number; y: number };
 

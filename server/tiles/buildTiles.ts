@@ -3,7 +3,7 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { BYTES_PER_MB } from '@/common/region';
 import { REGIONS, type RegionDefinition } from '@/server/regions';
-import { TileFolder } from './TileFolder';
+import { TileCutter } from './TileCutter';
 import { BaseMapIndex } from './basemap/BaseMapIndex';
 import { readBaseMap } from './basemap/readBaseMap';
 import {
@@ -14,7 +14,6 @@ import {
   publishBuild,
   readBuiltTiles,
 } from './builtTiles';
-import { cutRegion } from './cutRegion';
 import { findInputs, versionOf } from './inputs';
 import { readTerrain } from './terrain/readTerrain';
 import { writePack } from './writePack';
@@ -50,13 +49,16 @@ export async function buildTiles(options: BuildOptions): Promise<void> {
 
   const buildDir = buildDirOf(packsDir, version);
   await mkdir(buildDir, { recursive: true });
-  const folder = new TileFolder(buildDir);
+  const cutter = new TileCutter(baseMap, terrain, buildDir);
   const packs: Record<string, PackFacts> = {};
-  for (const [index, { id, name, bbox }] of regions.entries()) {
-    const tiles = await cutRegion(bbox, { baseMap, terrain }, folder);
-    packs[id] = await writePack(packPathOf(buildDir, id), id, tiles);
-    const size = `${tiles.length} tiles, ${(packs[id].bytes / BYTES_PER_MB).toFixed(1)} MB`;
-    onProgress(`Packed ${index + 1} of ${regions.length}: ${name} (${size})`);
+  try {
+    for (const [index, { id, name, bbox }] of regions.entries()) {
+      packs[id] = await writePack(packPathOf(buildDir, id), id, await cutter.tilesOf(bbox));
+      const megabytes = (packs[id].bytes / BYTES_PER_MB).toFixed(1);
+      onProgress(`Packed ${index + 1} of ${regions.length}: ${name}, ${megabytes} MB`);
+    }
+  } finally {
+    await cutter.stop();
   }
 
   await publishBuild(packsDir, { version, packs });

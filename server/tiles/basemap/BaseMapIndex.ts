@@ -1,8 +1,8 @@
 import { GeoJSONVT, type GeoJSONVTTile } from '@maplibre/geojson-vt';
 import { feature, featureCollection } from '@turf/helpers';
 import { groupBy } from '@/common/groupBy';
-import { TILE_EXTENT } from '@/common/tileGrid';
 import { MAP_MAX_ZOOM, type TileAddress } from '@/common/tiles';
+import { TILE_EXTENT } from '@/server/tiles/encodeLayers';
 import type { MapFeature } from './mapFeature';
 
 /** A coarser tolerance drops the short pieces that a highway is made of, and leaves gaps in it. */

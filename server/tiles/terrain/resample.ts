@@ -24,13 +24,13 @@ export function resample(grid: Grid, columns: number[], rows: number[]): Grid {
 function resampleRowsIntoColumns({ width, height, values }: Grid, places: number[]): Grid {
   const result = new Float32Array(places.length * height);
   const spread = Math.max(1, places[1] - places[0]);
-  places.forEach((place, line) => {
-    for (const { index, weight } of tapsAt(place, spread, width)) {
+  for (let line = 0; line < places.length; line++) {
+    for (const { index, weight } of tapsAt(places[line], spread, width)) {
       for (let row = 0; row < height; row++) {
         result[line * height + row] += weight * values[row * width + index];
       }
     }
-  });
+  }
   return { width: height, height: places.length, values: result };
 }
 

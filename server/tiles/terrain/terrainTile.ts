@@ -4,7 +4,7 @@ import { tileBox } from './HeightMap';
 import { readWithoutGaps } from './fillGaps';
 import type { Pyramid } from './pyramid';
 
-/** A Terrarium PNG, or null where there is no terrain. Whole metres halve its size. */
+/** A Terrarium PNG, or null where there is no terrain. */
 export async function terrainTile(
   pyramid: Pyramid,
   { z, x, y }: TileAddress,
@@ -12,13 +12,16 @@ export async function terrainTile(
   if (!pyramid[z].get(x, y)) return null;
 
   const { width, height, values } = readWithoutGaps(pyramid, z, tileBox(x, y));
-  const pixels = new Uint8Array(values.length * 3);
-  for (let index = 0; index < values.length; index++) {
-    const encoded = Math.round(values[index]) + TERRARIUM_OFFSET_M;
-    pixels[index * 3] = Math.floor(encoded / 256);
-    pixels[index * 3 + 1] = encoded % 256;
-  }
-  return sharp(pixels, { raw: { width, height, channels: 3 } })
+  return sharp(toTerrarium(values), { raw: { width, height, channels: 3 } })
     .png({ adaptiveFiltering: true })
     .toBuffer();
+}
+
+/** Red and green hold whole metres. Leaving blue at zero halves a tile's size. */
+function toTerrarium(heightsM: Float32Array): Uint8Array {
+  const pixels = new DataView(new ArrayBuffer(heightsM.length * 3));
+  for (let index = 0; index < heightsM.length; index++) {
+    pixels.setUint16(index * 3, Math.round(heightsM[index]) + TERRARIUM_OFFSET_M);
+  }
+  return new Uint8Array(pixels.buffer);
 }

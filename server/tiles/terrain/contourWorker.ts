@@ -1,0 +1,4 @@
+import { worker } from 'workerpool';
+import { contourLayer } from './contourLayer';
+
+worker({ contourLayer });
