@@ -4,6 +4,7 @@ import { LineIndex } from '@/common/lines/LineIndex';
 import { BUSINESS_SERVICES, isAccessKind } from '@/common/vocabulary';
 import type { Draft, LineDraft } from '@/server/improve/draft';
 import { PointIndex } from '@/server/improve/geometry/PointIndex';
+import type { Tally } from '@/server/sources/tally';
 import type { PlaceDraft } from './placeDraft';
 
 /** The last town on the way to the snow is seldom farther than this from it. */
