@@ -38,8 +38,8 @@ export async function buildDataset(
   let areas = areaDrafts(areaRows, coverage, folder.tally);
 
   onProgress('Reading trails and roads');
-  let lines = [...(await buildLines(folder, areaRows)), ...curated.trails].map(withLength);
-  lines = withWildernessRule(lines, areas);
+  let lines = withWildernessRule(await buildLines(folder, areaRows), areas);
+  lines = [...lines, ...curated.trails].map(withLength);
 
   onProgress('Reading places');
   let places = await buildPlaces(folder, { lines, areas, states, sheet, published });

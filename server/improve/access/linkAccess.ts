@@ -2,7 +2,7 @@ import type { LineDraft } from '@/server/improve/draft';
 import { groupsByMember } from '@/server/improve/groupsByMember';
 import { networksOf } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
-import { lotsByTrail } from './placesByTrail';
+import { lotsByTrail } from './lotsByTrail';
 import { servesTrail, sportNetworks } from './sportNetworks';
 import { withFacilitiesAlong } from './withFacilitiesAlong';
 import { withParking } from './withParking';

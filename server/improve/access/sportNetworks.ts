@@ -2,7 +2,7 @@ import { ACTIVITIES, type Activity } from '@/common/vocabulary';
 import type { LineDraft } from '@/server/improve/draft';
 import { networksOf } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
-import type { PlacesByTrail } from './placesByTrail';
+import type { LotsAt } from './lotsByTrail';
 
 /** Connected trails of one sport, and the lots from which that sport may start on them. */
 export type SportNetwork = {
@@ -12,7 +12,7 @@ export type SportNetwork = {
   lots: PlaceDraft[];
 };
 
-export function sportNetworks(trails: LineDraft[], lotsAt: PlacesByTrail): SportNetwork[] {
+export function sportNetworks(trails: LineDraft[], lotsAt: LotsAt): SportNetwork[] {
   return [...ACTIVITIES, null].flatMap((sport) => {
     const ofSport = trails.filter((trail) => sportsOf(trail).includes(sport));
     return networksOf(ofSport).map((network) => {

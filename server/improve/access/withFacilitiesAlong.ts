@@ -1,28 +1,29 @@
-import { FACILITIES, type Facility } from '@/common/vocabulary';
+import { LineIndex } from '@/common/lines/LineIndex';
+import type { Facility } from '@/common/vocabulary';
 import { type LineDraft, withInferred } from '@/server/improve/draft';
+import { groupsByMember } from '@/server/improve/groupsByMember';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
-import { winterPlacesByTrail } from './placesByTrail';
 
-/** About as far as a hut or an outhouse can be seen from the trail. */
-const ALONG_THE_TRAIL_M = 150;
+/** A few minutes off the trail, or from a lot's entrance to where its trails start. */
+const ALONG_THE_TRAIL_M = 300;
 const TRAILSIDE_FACILITIES: Facility[] = ['bathroom', 'shelter'];
 
 /** Trails with the bathrooms and shelters along them. */
 export function withFacilitiesAlong(trails: LineDraft[], places: PlaceDraft[]): LineDraft[] {
-  // A business keeps its bathroom for its customers.
-  const publicPlaces = places.filter((place) => place.kind !== 'business');
-  const placesAlong = winterPlacesByTrail(trails, publicPlaces, ALONG_THE_TRAIL_M);
+  const index = new LineIndex(trails);
+  const placesAlong = groupsByMember(places.filter(isOpenToAllInWinter), (place) =>
+    index.near(place.geometry.coordinates, ALONG_THE_TRAIL_M).map(({ line }) => line),
+  );
   return trails.map((trail) => {
-    const gained = placesAlong(trail)
-      .flatMap((place) => place.facilities)
-      .filter((facility) => TRAILSIDE_FACILITIES.includes(facility))
-      .filter((facility) => !trail.facilities.includes(facility));
-    if (gained.length === 0) return trail;
-    const all = [...trail.facilities, ...gained];
-    return withInferred(
-      trail,
-      'facilities',
-      FACILITIES.filter((facility) => all.includes(facility)),
+    const along = placesAlong(trail).flatMap((place) => place.facilities);
+    const gained = TRAILSIDE_FACILITIES.filter(
+      (facility) => along.includes(facility) && !trail.facilities.includes(facility),
     );
+    if (gained.length === 0) return trail;
+    return withInferred(trail, 'facilities', [...trail.facilities, ...gained]);
   });
+}
+
+function isOpenToAllInWinter(place: PlaceDraft): boolean {
+  return place.seasonLayer === 'winter' && place.kind !== 'business';
 }

@@ -8,5 +8,6 @@ export function polygonsOf(area: AreaGeometry): Polygon[] {
 }
 
 export function areaOf(polygons: Polygon[]): AreaGeometry {
+  if (polygons.length === 1) return { type: 'Polygon', coordinates: polygons[0] };
   return { type: 'MultiPolygon', coordinates: polygons };
 }

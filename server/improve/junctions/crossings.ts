@@ -1,15 +1,18 @@
+import { bboxesOverlap, bboxOf } from '@/common/bbox';
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import type { LineIndex } from '@/common/lines/LineIndex';
-import { endsOf } from '@/common/lines/parts';
+import { endsOf, lineOf } from '@/common/lines/parts';
 import { roundPosition } from '@/common/lines/roundPosition';
-import { crossingOf, segmentBbox } from '@/common/lines/segments';
+import { crossingOf, type Segment, segmentBbox } from '@/common/lines/segments';
 import { LINE_TOLERANCE_M } from '@/server/improve/geometry/tidyLine';
 import { compareAlongPart, type Meeting, NEAR_MISS_M } from './Junctions';
 
 /** A snow trail drawn over a road crosses it at every bend. A route needs far fewer ways across. */
 const SIDE_BY_SIDE_SPACING_M = 1000;
+/** Most of a line is far from any other, so a search for each segment would be wasted. */
+const SEGMENTS_PER_SEARCH = 16;
 
 /** Where a part crosses other parts, but for those whose crossings are known already. */
 export function findCrossings(
@@ -18,22 +21,41 @@ export function findCrossings(
   doneParts: Set<Position[]>,
 ): Meeting[] {
   const crossings: Meeting[] = [];
-  for (let index = 0; index < part.length - 1; index++) {
-    const segment = { part, index };
-    for (const other of lines.segmentsIn(segmentBbox(segment))) {
-      if (other.part === part || doneParts.has(other.part)) continue;
-      const crossing = crossingOf(segment, other);
-      if (!crossing || isAtAnEnd(crossing, part) || isAtAnEnd(crossing, other.part)) continue;
-      const position = roundPosition(crossing);
-      crossings.push({
-        spot: { part, index, position },
-        otherSpot: { part: other.part, index: other.index, position },
-      });
-    }
+  for (const [segment, other] of closePairs(part, lines, doneParts)) {
+    const crossing = crossingOf(segment, other);
+    if (!crossing || isAtAnEnd(crossing, part) || isAtAnEnd(crossing, other.part)) continue;
+    const position = roundPosition(crossing);
+    crossings.push({
+      spot: { part, index: segment.index, position },
+      otherSpot: { part: other.part, index: other.index, position },
+    });
   }
   crossings.sort((first, second) => compareAlongPart(first.spot, second.spot));
   const byOtherPart = groupBy(crossings, ({ otherSpot }) => otherSpot.part);
   return [...byOtherPart.values()].flatMap((pairCrossings) => thinOut(pairCrossings, lines));
+}
+
+/** Each segment of the part with each other segment that its box overlaps. */
+function closePairs(
+  part: Position[],
+  lines: LineIndex,
+  doneParts: Set<Position[]>,
+): [Segment, Segment][] {
+  const pairs: [Segment, Segment][] = [];
+  for (let first = 0; first < part.length - 1; first += SEGMENTS_PER_SEARCH) {
+    const stretch = part.slice(first, first + SEGMENTS_PER_SEARCH + 1);
+    const others = lines
+      .segmentsIn(bboxOf(lineOf([stretch])))
+      .filter((other) => other.part !== part && !doneParts.has(other.part));
+    for (const other of others) {
+      const otherBbox = segmentBbox(other);
+      for (let index = first; index < first + stretch.length - 1; index++) {
+        const segment = { part, index };
+        if (bboxesOverlap(otherBbox, segmentBbox(segment))) pairs.push([segment, other]);
+      }
+    }
+  }
+  return pairs;
 }
 
 /** Such a touch is joined at the end itself, which leaves no stub beyond the junction. */

@@ -1,19 +1,52 @@
 import type { Activity } from '@/common/vocabulary';
-import { lotsByTrail } from '@/server/improve/access/placesByTrail';
+import { lotsByTrail } from '@/server/improve/access/lotsByTrail';
+import { connectedGroups } from '@/server/improve/connectedGroups';
 import { type LineDraft, withInferred } from '@/server/improve/draft';
-import { neighboursAmong, networkLengthM, networksOf } from '@/server/improve/junctions/networks';
+import { neighboursWithin } from '@/server/improve/geometry/neighboursWithin';
+import { neighboursAmong, networkLengthM } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 
-/** Longer than any Nordic system here. Such a network that touches a ski trail only passes it. */
+/** A trail's record breaks off where it crosses a highway or a parcel of private land. */
+const LONGEST_BREAK_M = 300;
+/** A longer network that meets a ski trail or a skiers' lot may only be passing by. */
 const LONGEST_SKI_NETWORK_M = 20_000;
+
+type Evidence = {
+  neighboursOf: (trail: LineDraft) => LineDraft[];
+  sportsOfLotsAt: (trail: LineDraft) => Activity[];
+};
 
 /** Gives winter trails with no stated use the sport of the trails and lots to which they connect. */
 export function inferSports(trails: LineDraft[], places: PlaceDraft[]): LineDraft[] {
+  const firmlyInferred = inferFrom(firmEvidence(trails, places), trails);
+  return inferFrom(looseEvidence(firmlyInferred, places), firmlyInferred);
+}
+
+/** A shared junction, and a lot whose record speaks of snowmobile trails. */
+function firmEvidence(trails: LineDraft[], places: PlaceDraft[]): Evidence {
+  const lotsAt = lotsByTrail(
+    trails,
+    places.filter(({ lot }) => lot?.speaksOfSnowmobileTrails),
+  );
+  return {
+    neighboursOf: neighboursAmong(trails),
+    sportsOfLotsAt: (trail) => (lotsAt(trail).length > 0 ? ['snowmobile'] : []),
+  };
+}
+
+/** A trail across a short break, and whatever sports a lot lists. */
+function looseEvidence(trails: LineDraft[], places: PlaceDraft[]): Evidence {
   const lotsAt = lotsByTrail(trails, places);
-  const knownTrailsAt = neighboursAmong(trails.filter((trail) => trail.activities.length > 0));
+  return {
+    neighboursOf: neighboursWithin(LONGEST_BREAK_M, trails.filter(hasNoStatedUse), trails),
+    sportsOfLotsAt: (trail) => lotsAt(trail).flatMap((lot) => lot.activities),
+  };
+}
+
+function inferFrom(evidence: Evidence, trails: LineDraft[]): LineDraft[] {
   const inferred = new Map<LineDraft, LineDraft>();
-  for (const network of networksOf(trails.filter(hasNoStatedUse))) {
-    const sports = sportsOf(network, network.flatMap(knownTrailsAt), network.flatMap(lotsAt));
+  for (const network of connectedGroups(trails.filter(hasNoStatedUse), evidence.neighboursOf)) {
+    const sports = sportsOf(network, evidence);
     if (sports.length === 0) continue;
     for (const trail of network) inferred.set(trail, withInferred(trail, 'activities', sports));
   }
@@ -25,11 +58,12 @@ function hasNoStatedUse(trail: LineDraft): boolean {
   return trail.activities.length === 0 && trail.snowmobileRule === 'not_stated';
 }
 
-function sportsOf(network: LineDraft[], knownTrails: LineDraft[], lots: PlaceDraft[]): Activity[] {
-  const knownSports = knownTrails.flatMap((trail) => trail.activities);
-  const hasSnowmobileLot = lots.some((place) => place.lot?.speaksOfSnowmobileTrails);
-  if (knownSports.includes('snowmobile') || hasSnowmobileLot) return ['snowmobile'];
-
+function sportsOf(network: LineDraft[], evidence: Evidence): Activity[] {
+  const known = [
+    ...network.flatMap(evidence.neighboursOf).flatMap((trail) => trail.activities),
+    ...network.flatMap(evidence.sportsOfLotsAt),
+  ];
+  if (known.includes('snowmobile')) return ['snowmobile'];
   const isSkiSized = networkLengthM(network) <= LONGEST_SKI_NETWORK_M;
-  return isSkiSized && knownSports.includes('nordic_ski') ? ['nordic_ski', 'snowshoe'] : [];
+  return isSkiSized && known.includes('nordic_ski') ? ['nordic_ski', 'snowshoe'] : [];
 }

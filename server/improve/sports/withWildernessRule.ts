@@ -1,34 +1,48 @@
+import { LineIndex } from '@/common/lines/LineIndex';
+import { lineOf } from '@/common/lines/parts';
 import { samplePositions } from '@/common/lines/samplePositions';
 import type { AreaDraft, LineDraft } from '@/server/improve/draft';
 import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
+import { polygonsOf } from '@/server/improve/geometry/polygons';
 
-const SAMPLE_SPACING_M = 100;
-/** Outlines are coarse, so a trail along the boundary seems to dip in and out by a little. */
-const SURELY_INSIDE_M = 500;
+const SAMPLES_PER_TRAIL = 20;
+/** The coarsest outlines stray this far, so a trail along the boundary seems to dip in and out. */
+const OUTLINE_ERROR_M = 400;
+/** A trail with this much of its length inside is inside, however near the boundary it stays. */
+const INSIDE_SHARE = 0.4;
 
 /**
  * Prohibits snowmobiles on the trails that enter Wilderness. A road, and a trail whose record allows
  * snowmobiles, are taken to lie outside: their records are more exact than the outlines.
  */
 export function withWildernessRule(lines: LineDraft[], areas: AreaDraft[]): LineDraft[] {
-  const index = new AreaIndex(areas.filter((area) => area.subkind === 'wilderness'));
+  const wildernessEnteredBy = wildernessFinder(
+    areas.filter((area) => area.subkind === 'wilderness'),
+  );
   return lines.map((line) => {
     if (line.subkind === 'road' || line.snowmobileRule === 'allowed') return line;
-    const wilderness = wildernessEntered(line, index);
+    const wilderness = wildernessEnteredBy(line);
     if (!wilderness) return line;
     return {
       ...line,
       activities: line.activities.filter((sport) => sport !== 'snowmobile' && sport !== 'fat_bike'),
       snowmobileRule: 'prohibited',
-      rulesText: `Enters the ${wilderness.name}, where snowmobiles and bikes are prohibited.`,
+      rulesText: `As mapped, it enters the ${wilderness.name}, where snowmobiles and bikes are prohibited.`,
     };
   });
 }
 
-function wildernessEntered(line: LineDraft, index: AreaIndex<AreaDraft>): AreaDraft | undefined {
-  const sampleCount = Math.ceil((line.lengthM ?? 0) / SAMPLE_SPACING_M);
-  const holders = samplePositions(line.geometry, sampleCount).flatMap((at) => index.holding(at));
-  const isMostlyInside = holders.length > sampleCount / 2;
-  const isLongInside = holders.length * SAMPLE_SPACING_M >= SURELY_INSIDE_M;
-  return isMostlyInside || isLongInside ? holders[0] : undefined;
+function wildernessFinder(wilderness: AreaDraft[]): (line: LineDraft) => AreaDraft | undefined {
+  const index = new AreaIndex(wilderness);
+  const boundaries = new LineIndex(
+    wilderness.map((area) => ({ geometry: lineOf(polygonsOf(area.geometry).flat()) })),
+  );
+  return (line) => {
+    const samples = samplePositions(line.geometry, SAMPLES_PER_TRAIL);
+    const inside = samples.filter((position) => index.holding(position).length > 0);
+    const enters =
+      inside.length >= INSIDE_SHARE * SAMPLES_PER_TRAIL ||
+      inside.some((position) => boundaries.near(position, OUTLINE_ERROR_M).length === 0);
+    return enters ? index.holding(inside[0])[0] : undefined;
+  };
 }

@@ -9,7 +9,7 @@ const OFFICE_MARKS = /\(FDR\)|\bT\.?S\b\.?|\*/g;
 const SAYS_WHAT_IT_IS =
   /\b(roads?|highway|drive|lane|way|route|spur|loops?|access|campground|trailhead|trail|site|area|parking|sno-park)\b|[\d)]|\b[A-Z]$/i;
 
-/** Such as "Forest Road 4600-120" or "Mill Creek Road (FR 51)". */
+/** Such as "Forest Road 4600-120" or "Mill Creek Road". */
 export function roadName(name: string | null, number: string | null): string {
   const words = name?.replace(OFFICE_MARKS, '').replaceAll('_', ' ').trim() ?? '';
   if (CODE.test(words)) return `Forest Road ${signNumber(number ?? words)}`;
@@ -17,8 +17,7 @@ export function roadName(name: string | null, number: string | null): string {
     return number === null ? 'Forest Road' : `Forest Road ${signNumber(number)}`;
   }
   const signed = signName(words);
-  const title = SAYS_WHAT_IT_IS.test(signed) ? signed : `${signed} Road`;
-  return number === null ? title : `${title} (FR ${signNumber(number)})`;
+  return SAYS_WHAT_IT_IS.test(signed) ? signed : `${signed} Road`;
 }
 
 /** Seven digits are a main road and its spur, and spur 000 is the main road itself. */

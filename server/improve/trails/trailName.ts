@@ -7,17 +7,25 @@ const CODE = /^(?:(?:NFST|MTR|SNO-R|SNOW?|XC|T)[- ]?)?(\d[\dA-Z.-]*(?: \d+)?)$/;
 
 /** Applied in order to a Forest Service name, which is all capitals. */
 const REWRITES: [RegExp, string][] = [
-  [/^(\d{4}(?:-\d{3})?[A-Z]?) (?:ROAD|SPUR) SNOW$/, 'ROAD $1 SNOW TRAIL'],
+  // "2610-220 SPUR SNOW" and "3130066 ATV" are trails on the roads of those numbers.
+  [/^(\d{4}(?:-\d{3})?[A-Z]?) (?:ROAD|SPUR) SNOW$/, 'ROAD $1 SNOW'],
+  [/^(\d{4}) (?:SLED|SNOWMOBILE)$/, 'ROAD $1 SNOWMOBILE'],
+  [/^(\d{4})(\d{3}) ATV$/, 'ATV TRAIL $1-$2'],
   [/^SNO-(?!PARK)/, ''],
-  // A remark in brackets that was cut off at 30 characters, or that only says "winter".
-  [/ ?\([^)]*$| \((SNOW|WINTER TRAIL)\)$| WT$|\*/, ''],
+  [/^XC-/, 'TRAIL '],
+  // What is left of a remark that was cut off at 30 characters, and remarks that only say "winter".
+  [/ ?\([^)]*$| AND$|\*/, ''],
+  [/ \((SNOW|WINTER TRAIL)\)$| WT$/, ''],
+  [/ ROA?$/, ' ROAD'],
   [/\b(SNOMO|SNOMOBILE|SNOWMO|SNOWMOBIL|S\.MOBILE|SM(?= LOOP))\b/, 'SNOWMOBILE'],
   [/[ -]+(XC|X-COUNTRY)([ -]SKIE?)?\b/, ' SKI'],
-  [/^XC-/, ''],
   [/\bTR\b\.?/, 'TRAIL'],
   [/ ?# ?/g, ' '],
-  [/^(SNOWMOBILE|OHV) (?=\d)/, '$1 TRAIL '],
   [/ -(?=\S)|(?<=\S)- /g, ' - '],
+  // Offices put the use last, as in "CABIN LOOP SKI".
+  [/ (LOOP|TRAIL|TIE|CUTOFF|CONNECTOR|SPUR|ROUTE) (SKI|NORDIC|SNOWSHOE|SNOWMOBILE|ATV)$/, ' $2 $1'],
+  [/ (SKI|NORDIC|SNOWSHOE|SNOWMOBILE|SNOW)$/, ' $1 TRAIL'],
+  [/^(SNOWMOBILE|OHV) (?=\d)/, '$1 TRAIL '],
 ];
 
 const SAYS_WHAT_IT_IS =

@@ -3,7 +3,7 @@ import { numberedAsSkiTrails } from '@/server/improve/sports/sportsByNumber';
 import { groomingInName, sportsInName, statedSports } from '@/server/improve/sports/statedSports';
 import { SOURCES } from '@/server/sources/catalog';
 import type { Way } from './mergeRows';
-import { roadName } from './roadName';
+import { roadName, signNumber } from './roadName';
 import { trailName } from './trailName';
 
 /** Ways as features, with all that their fields, names and numbers tell. */
@@ -36,6 +36,7 @@ function toDraft(way: Way): LineDraft {
     kind: 'trail',
     subkind: type === 'road' || type === 'downhill_run' ? type : undefined,
     name: type === 'road' ? roadName(name, number) : trailName(name, number, activities),
+    roadNumber: type === 'road' && number !== null ? signNumber(number) : undefined,
     geometry: way.geometry,
     seasonLayer: isWinter ? 'winter' : 'summer',
     activities,
