@@ -1,10 +1,9 @@
-import { along } from '@turf/along';
-import { lineString } from '@turf/helpers';
 import { bboxOf, growBbox } from '@/common/bbox';
-import { lineLengthM } from '@/common/distance';
 import type { Feature } from '@/common/feature';
-import { isLine, type LineGeometry, partsOf, type Position } from '@/common/geometry';
+import { isLine, type LineGeometry } from '@/common/geometry';
 import { LineIndex } from '@/common/lines/LineIndex';
+import { totalLengthM } from '@/common/lines/parts';
+import { samplePositions } from '@/common/lines/samplePositions';
 
 /** Two drawings of one road lie this far apart at most. */
 const SAME_WAY_M = 25;
@@ -14,23 +13,13 @@ const SHARED_STRETCH_M = 200;
 const NEARLY_ALL = 0.9;
 const SAMPLE_STEP_M = 20;
 
-function samplesAlong(part: Position[]): Position[] {
-  const line = lineString(part);
-  const lengthM = lineLengthM(part);
-  const samples: Position[] = [];
-  for (let alongM = 0; alongM < lengthM; alongM += SAMPLE_STEP_M) {
-    samples.push(along(line, alongM, { units: 'metres' }).geometry.coordinates as Position);
-  }
-  return samples;
-}
-
 /** The trails and roads that run along a closed route. */
 export function closedByRoute(route: LineGeometry, features: Feature[]): Feature[] {
   const index = new LineIndex([{ geometry: route }]);
 
   function runsAlong(line: LineGeometry): boolean {
     if (index.segmentsIn(growBbox(bboxOf(line), SAME_WAY_M)).length === 0) return false;
-    const samples = partsOf(line).flatMap(samplesAlong);
+    const samples = samplePositions(line, Math.ceil(totalLengthM(line) / SAMPLE_STEP_M));
     const beside = samples.filter((sample) => index.near(sample, SAME_WAY_M).length > 0).length;
     return beside * SAMPLE_STEP_M >= SHARED_STRETCH_M || beside >= samples.length * NEARLY_ALL;
   }

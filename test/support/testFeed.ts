@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { Express } from 'express';
 import { pino } from 'pino';
 import { createFeedApp } from '@/server/api/createFeedApp';
+import type { Database } from '@/server/db/database';
 import type { RegionDefinition } from '@/server/regions';
 import { aRegion } from '@/test/builders/feed';
 import { listen } from './listen';
@@ -20,12 +21,16 @@ export type TestFeedOptions = {
 
 export type TestFeed = Awaited<ReturnType<typeof startTestFeed>>;
 
+export function quietFeedApp(db: Database, packsDir: string): Express {
+  return createFeedApp({ db, packsDir, logger: pino({ level: 'silent' }) });
+}
+
 /** The real feed on a free loopback port, over a database and a packs folder of its own. */
 export async function startTestFeed({ regions = [aRegion()], wrap }: TestFeedOptions = {}) {
   const database = await createTestDatabase();
   const { db } = database;
   const packsDir = await mkdtemp(path.join(tmpdir(), 'snowblaze-packs-'));
-  const app = createFeedApp({ db, packsDir, logger: pino({ level: 'silent' }) });
+  const app = quietFeedApp(db, packsDir);
   const server = await listen(wrap?.(app) ?? app);
   const removePacks = () => rm(packsDir, { recursive: true, force: true });
   const get = (route: string, headers = {}) => fetch(`${server.url}${route}`, { headers });

@@ -6,7 +6,8 @@ import { lastingId } from '@/server/improve/lastingId';
 import { webUrl } from '@/server/improve/text/links';
 import { plainText } from '@/server/improve/text/plainText';
 import type { SourceId } from '@/server/sources/catalog';
-import { readRows, type SourceFolder } from '@/server/sources/rows';
+import { readRows, type SourceFolder, type SourceRow } from '@/server/sources/rows';
+import type { Tally } from '@/server/sources/tally';
 import { timeZoneAt } from '@/server/timeZoneAt';
 import { closedToOf } from './closedToOf';
 import { FIRE_CLOSURES } from './fireClosures';
@@ -38,28 +39,46 @@ function toOrder(source: SourceId, row: OrderRow, geometry: Geometry): Order {
   };
 }
 
-async function readSource(folder: SourceFolder, format: OrderFormat, now: Date): Promise<Order[]> {
+/** What one row closes, or null when it closes nothing. The tally hears why. */
+function readRow(row: SourceRow, format: OrderFormat, tally: Tally, now: Date): Order | null {
   const { source } = format;
-  const rows: Order[] = [];
-  for await (const row of readRows(folder, source)) {
-    const reasonToDrop = format.reasonToDrop(row);
-    if (reasonToDrop || !row.geometry) {
-      folder.tally.drop(source, reasonToDrop ?? 'no geometry');
-      continue;
-    }
-    const fields = format.read(row);
-    for (const date of unreadableDates(fields)) {
-      folder.tally.reportProblem(source, `${fields.name}: the date "${date}" cannot be read.`);
-    }
-    // The dates decide, because rows stay marked "Active" long after their order has expired.
-    const order = toOrder(source, fields, row.geometry);
-    if (order.endsAt !== null && order.endsAt <= now) folder.tally.drop(source, 'has ended');
-    else rows.push(order);
+  const reasonToDrop = format.reasonToDrop(row);
+  if (reasonToDrop) {
+    tally.drop(source, reasonToDrop);
+    return null;
   }
 
-  return [...groupBy(rows, (row) => row.id).values()].flatMap((orderRows) => {
-    const order = mergeOrderRows(orderRows);
-    if (!order) folder.tally.drop(source, 'no geometry');
+  const fields = format.read(row);
+  if (!row.geometry) {
+    reportShapeless(tally, source, fields.name);
+    return null;
+  }
+  for (const date of unreadableDates(fields)) {
+    tally.reportProblem(source, `${fields.name}: the date "${date}" cannot be read.`);
+  }
+
+  // The dates decide, because rows stay marked "Active" long after their order has expired.
+  const order = toOrder(source, fields, row.geometry);
+  if (order.endsAt === null || order.endsAt > now) return order;
+  tally.drop(source, 'has ended');
+  return null;
+}
+
+function reportShapeless(tally: Tally, source: SourceId, name: string): void {
+  tally.drop(source, 'no geometry');
+  tally.reportProblem(source, `${name} has no shape. If it is in force, use "closure add".`);
+}
+
+async function readSource(folder: SourceFolder, format: OrderFormat, now: Date): Promise<Order[]> {
+  const rows: Order[] = [];
+  for await (const row of readRows(folder, format.source)) {
+    const order = readRow(row, format, folder.tally, now);
+    if (order) rows.push(order);
+  }
+
+  return [...groupBy(rows, (row) => row.id).values()].flatMap((rowsOfOneOrder) => {
+    const order = mergeOrderRows(rowsOfOneOrder);
+    if (!order) reportShapeless(folder.tally, format.source, rowsOfOneOrder[0].name);
     return order ?? [];
   });
 }

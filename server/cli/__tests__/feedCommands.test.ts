@@ -1,0 +1,100 @@
+import { once } from 'node:events';
+import { aTrail } from '@/test/builders/feed';
+import { aForestOrderRow, writeRows } from '@/test/builders/orders';
+import { startDatabaseRelay } from '@/test/support/databaseRelay';
+import { aRefusal, runFeedCommand, startFeedCommand } from '@/test/support/feedCommand';
+import { feedForEachTest } from '@/test/support/feedForEachTest';
+import { temporaryFolder } from '@/test/support/temporaryFolder';
+
+const SKI_TRAIL = {
+  type: 'Feature',
+  geometry: aTrail().geometry,
+  properties: { trail_name: 'ELK FLAT NORDIC', trail_no: 'XC-1', trail_type: 'SNOW' },
+};
+
+const feed = feedForEachTest();
+let settings;
+
+const run = (args, overrides = {}) => runFeedCommand(args, { ...settings, ...overrides });
+const servedFeatures = async () =>
+  (await feed.getJson('/regions/central-oregon/features')).features;
+
+beforeEach(() => {
+  settings = {
+    DATABASE_URL: feed.databaseUrl,
+    SOURCES_DIR: temporaryFolder(),
+    PACKS_DIR: feed.packsDir,
+  };
+  writeRows(settings.SOURCES_DIR, 'usfs-trails', [SKI_TRAIL]);
+});
+
+describe('import', () => {
+  it('migrates an empty database and publishes the sources', async () => {
+    await feed.db.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
+
+    await run(['import']);
+
+    expect(await servedFeatures()).toMatchObject([{ properties: { activities: ['nordic_ski'] } }]);
+  });
+
+  it('leaves a report of what it read and what each chip matches', async () => {
+    await run(['import']);
+
+    const { stdout } = await run(['report']);
+
+    expect(stdout).toMatch(/1 added.*usfs-trails: 1 rows read.*usfs-roads: absent.*Nordic ski 1/s);
+  });
+
+  it('takes an emptied source only when the operator confirms', async () => {
+    await run(['import']);
+    writeRows(settings.SOURCES_DIR, 'usfs-trails', []);
+
+    expect(await run(['import'])).toEqual(aRefusal('usfs-trails shrank'));
+    expect(await run(['import', '--confirm'])).toMatchObject({ exitCode: 0 });
+  });
+
+  it('can refresh the closures of the published features alone', async () => {
+    await feed.publishFeatures([aTrail({ id: 'published' })]);
+    writeRows(settings.SOURCES_DIR, 'usfs-forest-orders', [aForestOrderRow()]);
+
+    await run(['import', '--closures-only']);
+
+    expect(await feed.getJson('/closures')).toMatchObject([{}, { featureId: 'published' }]);
+  });
+
+  it('refuses a folder that holds no sources', async () => {
+    expect(await run(['import'], { SOURCES_DIR: temporaryFolder() })).toEqual(
+      aRefusal('SOURCES_DIR'),
+    );
+  });
+});
+
+describe('serve', () => {
+  it('answers on PORT until it is told to stop', async () => {
+    const server = startFeedCommand(['serve'], { ...settings, PORT: '0' });
+    const [, port] = String(await once(server.stdout, 'data')).match(/on port (\d+)/);
+
+    const { status } = await fetch(`http://127.0.0.1:${port}/health`).finally(() => server.kill());
+    const [exitCode] = await once(server, 'exit');
+
+    expect({ status, exitCode }).toEqual({ status: 200, exitCode: 0 });
+  });
+
+  it('refuses a PORT that is no number', async () => {
+    expect(await run(['serve'], { PORT: 'eighty' })).toEqual(aRefusal('PORT must be a number'));
+  });
+});
+
+it('has no default database', async () => {
+  expect(await run(['report'], { DATABASE_URL: '' })).toEqual(aRefusal('Set DATABASE_URL'));
+});
+
+it('says so when the database does not answer', async () => {
+  const relay = await startDatabaseRelay(feed.databaseUrl);
+  relay.cut();
+
+  const result = await run(['report'], { DATABASE_URL: relay.url });
+  await relay.stop();
+
+  expect(result).toEqual(aRefusal('Cannot connect to PostgreSQL'));
+});

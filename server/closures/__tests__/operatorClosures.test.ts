@@ -1,0 +1,125 @@
+import { inTransaction } from '@/server/db/database';
+import { lockFeatures } from '@/server/db/locks';
+import { aFeature, aTrail } from '@/test/builders/feed';
+import { aClosureRequest, aForestOrderRow, AROUND_THE_LOT } from '@/test/builders/orders';
+import { feedForEachTest } from '@/test/support/feedForEachTest';
+import { IMPORT_TIME, importsForEachTest } from '@/test/support/importsForEachTest';
+import { addClosure, liftClosure } from '../operatorClosures';
+
+const feed = feedForEachTest();
+const { runImport, writeOrders, closedIds } = importsForEachTest(feed);
+
+const lot = aFeature({ id: 'lot' });
+const closedLot = { ...lot, closedReason: 'Listed as closed' };
+const trail = aTrail({ id: 'trail' });
+
+const add = (values) => addClosure(feed.db, aClosureRequest(values), IMPORT_TIME);
+
+async function lift(isWanted) {
+  const { id } = (await feed.getJson('/closures')).find(isWanted);
+  await liftClosure(feed.db, id, IMPORT_TIME);
+}
+const liftFeature = (id) => lift((closure) => closure.featureId === id);
+const liftOrder = () => lift((closure) => closure.id === closure.orderId);
+
+describe("an operator's closure", () => {
+  beforeEach(() => runImport([lot, trail]));
+
+  it('closes only the trail that it names, through later imports', async () => {
+    await add({ featureId: 'trail' });
+    await runImport([lot, trail, aTrail({ id: 'road-along-it' })]);
+
+    expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it('follows its trail when an import renames it', async () => {
+    await add({ featureId: 'trail' });
+    await runImport([lot, { ...trail, name: 'Ridge Loop' }]);
+
+    expect(await feed.getJson('/closures')).toMatchObject([{ name: 'Ridge Loop' }]);
+  });
+
+  it('stays on the map when its trail leaves the sources', async () => {
+    await add({ featureId: 'trail' });
+    await runImport([lot], { isLossConfirmed: true });
+
+    const closures = await feed.getJson('/closures');
+    expect(closures).toMatchObject([{ endsAt: null, geometry: trail.geometry }]);
+  });
+
+  it('of an area closes a trail that a later import adds inside it', async () => {
+    await add({ featureId: null, geometry: AROUND_THE_LOT });
+    await runImport([lot, trail, aTrail({ id: 'new' })]);
+
+    expect(await closedIds()).toEqual(['lot', 'new', 'trail']);
+  });
+
+  it('of a park closes what lies in the park', async () => {
+    await runImport([lot, trail, aFeature({ id: 'park', kind: 'area', geometry: AROUND_THE_LOT })]);
+    await add({ featureId: 'park' });
+
+    expect(await closedIds()).toEqual(['lot', 'park', 'trail']);
+  });
+
+  it('is in force again when it is added after its lifting', async () => {
+    await add({ featureId: 'trail' });
+    await liftFeature('trail');
+    await add({ featureId: 'trail' });
+
+    expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it('does not wait for an import that is still writing features', async () => {
+    await inTransaction(feed.db, async (importing) => {
+      await lockFeatures(importing);
+      await add({ featureId: 'trail' });
+
+      expect(await closedIds()).toEqual(['trail']);
+    });
+  });
+});
+
+describe('a lifting', () => {
+  it('of an order holds through imports, even for a new trail inside it', async () => {
+    writeOrders([aForestOrderRow()]);
+    await runImport([lot]);
+    await liftOrder();
+    await runImport([lot, trail]);
+
+    expect(await closedIds()).toEqual([]);
+  });
+
+  it('of one feature leaves the rest of its order closed', async () => {
+    writeOrders([aForestOrderRow()]);
+    await runImport([lot, trail]);
+    await liftFeature('lot');
+    await runImport([lot, trail]);
+
+    expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it('of a site holds while its record still says closed', async () => {
+    await runImport([closedLot]);
+    await liftFeature('lot');
+    await runImport([closedLot], { now: new Date('2027-02-01') });
+
+    expect(await closedIds(new Date('2027-02-01'))).toEqual([]);
+  });
+
+  it('of a site does not cover the next time that it closes', async () => {
+    await runImport([closedLot]);
+    await liftFeature('lot');
+    await runImport([lot], { now: new Date('2027-02-01') });
+    await runImport([closedLot], { now: new Date('2027-03-01') });
+
+    expect(await closedIds(new Date('2027-03-01'))).toEqual(['lot']);
+  });
+
+  it('of a closure that has not begun leaves nothing still to come', async () => {
+    await add({ featureId: 'trail', startsAt: new Date('2027-06-01') });
+    await liftFeature('trail');
+
+    const now = IMPORT_TIME.toISOString();
+    expect(await feed.getJson('/closures')).toMatchObject([{ startsAt: now, endsAt: now }]);
+  });
+});

@@ -1,0 +1,127 @@
+import { aFeature, aTrail } from '@/test/builders/feed';
+import { aForestOrderRow, noonUtc, rectangle } from '@/test/builders/orders';
+import { feedForEachTest } from '@/test/support/feedForEachTest';
+import { IMPORT_TIME, importsForEachTest } from '@/test/support/importsForEachTest';
+
+const feed = feedForEachTest();
+const { runImport, refresh, writeOrders, closedIds } = importsForEachTest(feed);
+
+const NEXT_WEEK = new Date('2027-01-14T20:00:00Z');
+const TOP_OF_THE_TRAIL = rectangle([-121.58, 43.995, -121.56, 44.01]);
+const lot = aFeature({ id: 'lot' });
+const trail = aTrail({ id: 'trail' });
+const road = {
+  ...aTrail({ id: 'road', seasonLayer: 'summer' }),
+  seasons: [{ dates: '04/01-11/30', datesAre: 'open', closedTo: 'wheeled_vehicles' }],
+};
+
+describe('an order over an area', () => {
+  beforeEach(async () => {
+    writeOrders([aForestOrderRow()]);
+    await runImport([lot, trail]);
+  });
+
+  it('yields a record for the area and one for each feature, all ready to draw', async () => {
+    const closures = await feed.getJson('/closures');
+
+    const orderId = closures[0].id;
+    expect(closures).toMatchObject([
+      { orderId, featureId: orderId, name: 'Slide Creek Closure', geometry: { type: 'Polygon' } },
+      { orderId, featureId: 'lot', name: lot.name, geometry: lot.geometry },
+      { orderId, featureId: 'trail', name: trail.name, geometry: trail.geometry },
+    ]);
+  });
+
+  it('closes a trail that a later import adds inside it', async () => {
+    await runImport([lot, trail, aTrail({ id: 'new' })]);
+
+    expect(await closedIds()).toContain('new');
+  });
+
+  it('reopens what it shrinks away from', async () => {
+    writeOrders([aForestOrderRow({ geometry: TOP_OF_THE_TRAIL })]);
+    await refresh();
+
+    expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it('passes a new end on to every feature', async () => {
+    writeOrders([aForestOrderRow({ enddate: noonUtc('2027-01-10') })]);
+    await refresh();
+
+    expect(await closedIds(NEXT_WEEK)).toEqual([]);
+  });
+
+  it('ends, and is not deleted, when it leaves the source', async () => {
+    writeOrders([]);
+    await refresh();
+
+    const ended = { endsAt: IMPORT_TIME.toISOString() };
+    expect(await feed.getJson('/closures')).toMatchObject([ended, ended, ended]);
+  });
+
+  it('closes again when it returns to the source', async () => {
+    writeOrders([]);
+    await refresh();
+    writeOrders([aForestOrderRow()]);
+    await refresh();
+
+    expect(await closedIds()).toEqual(['lot', 'trail']);
+  });
+
+  it("moves no region's version", async () => {
+    writeOrders([]);
+
+    expect((await runImport([lot, trail])).newVersions).toEqual({});
+  });
+});
+
+it.each([
+  ['route', trail],
+  ['site', lot],
+])('closes only what an order on a %s lies on', async (_shape, { id, geometry }) => {
+  writeOrders([aForestOrderRow({ geometry })]);
+  await runImport([lot, trail]);
+
+  expect(await closedIds()).toEqual([id]);
+});
+
+it('closes a road out of season and leaves the ski trail along it open', async () => {
+  await runImport([road, trail]);
+
+  expect(await closedIds()).toEqual(['road']);
+});
+
+it('takes back the coming closures of a road that loses its season', async () => {
+  await runImport([road]);
+  await runImport([{ ...road, seasons: [] }]);
+
+  expect(await closedIds(new Date('2027-12-15'))).toEqual([]);
+});
+
+it('keeps seasons a year ahead when only closures are refreshed', async () => {
+  await runImport([road]);
+  await refresh({ now: new Date('2029-01-07') });
+
+  expect(await closedIds(new Date('2030-01-07'))).toEqual(['road']);
+});
+
+it('closes a site for as long as its record says so', async () => {
+  await runImport([{ ...lot, closedReason: 'Listed as closed' }]);
+  await runImport([lot], { now: NEXT_WEEK });
+
+  expect(await feed.getJson('/closures')).toMatchObject([
+    { featureId: 'lot', startsAt: IMPORT_TIME.toISOString(), endsAt: NEXT_WEEK.toISOString() },
+  ]);
+});
+
+it('publishes nothing again when the same input is imported a week later', async () => {
+  const features = [road, { ...lot, closedReason: 'Listed as closed' }];
+  writeOrders([aForestOrderRow({ startdate: null })]);
+  await runImport(features);
+  const before = await feed.getJson('/closures');
+
+  await runImport(features, { now: NEXT_WEEK });
+
+  expect(await feed.getJson('/closures')).toEqual(before);
+});
