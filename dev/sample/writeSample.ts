@@ -6,7 +6,7 @@ import { DateTime } from 'luxon';
 import { COVERED_BBOX } from '@/server/regions';
 import type { SourceId } from '@/server/sources/catalog';
 import { replaceFile, writeRows } from '@/server/sources/writeRows';
-import { countryLand } from '@/server/tiles/basemap/countries';
+import { atlasLand } from '@/server/tiles/basemap/atlasLand';
 import type { SampleArea } from './SampleArea';
 import { SAMPLE_AREAS } from './areas';
 import { CITIES, baseMap } from './baseMap';
@@ -57,6 +57,6 @@ function rowsBySource(today: DateTime): Partial<Record<SourceId, Feature[]>> {
     'census-states': stateOutlines(),
     osm: [...inEachArea(pistes), ...inEachArea(osmPlaces)],
     basemap: [...inEachArea(baseMap), ...CITIES, ...borders()],
-    land: countryLand(COVERED_BBOX).map((outline) => feature(outline)),
+    land: atlasLand(COVERED_BBOX).map((outline) => feature(outline)),
   };
 }

@@ -5,18 +5,18 @@ import OverlayOp from 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js'
 import UnaryUnionOp from 'jsts/org/locationtech/jts/operation/union/UnaryUnionOp.js';
 import type { AreaGeometry, Bbox } from '@/common/geometry';
 import { toArea, toShape } from '@/server/improve/geometry/shapes';
-import { countryLand, rectangle } from './countries';
+import { atlasLand, rectangle } from './atlasLand';
 import type { MapFeature } from './mapFeature';
 
 /** All that a screen shows around the three states when zoomed out. */
-const SURROUNDINGS: Bbox = [-145, 28, -105, 58];
+const SURROUNDINGS: Bbox = [-145, 33, -105, 58];
 
 /**
  * The land, and the sea that it leaves out. Beyond the rectangle that the given land spans, a world
  * atlas carries the coast on, so that the Pacific does not end in a straight line.
  */
 export function coastFeatures(land: AreaGeometry[]): MapFeature[] {
-  let sea = seaAround(countryLand(SURROUNDINGS), SURROUNDINGS);
+  let sea = seaAround(atlasLand(SURROUNDINGS), SURROUNDINGS);
   if (land.length > 0) {
     const spanned = bbox({ type: 'GeometryCollection', geometries: land }) as Bbox;
     const farSea = OverlayOp.difference(sea, rectangle(spanned));

@@ -1,6 +1,11 @@
 import { groupBy } from '@/common/groupBy';
 import { fromGridPoint, tilesCovering } from '@/common/tileGrid';
-import { TERRAIN_MAX_ZOOM as ZOOM, TERRAIN_TILE_SIZE as TILE_SIZE } from '@/common/tiles';
+import {
+  TERRAIN_MAX_ZOOM as ZOOM,
+  TERRAIN_TILE_SIZE as TILE_SIZE,
+  type TileAddress,
+} from '@/common/tiles';
+import { COVERED_BBOX } from '@/server/regions';
 import { HeightMap, type PixelBox } from './HeightMap';
 import { REACH_PX, evenSteps, resample } from './resample';
 import type { TerrainFile } from './terrainFile';
@@ -8,7 +13,7 @@ import type { TerrainFile } from './terrainFile';
 /** A file's heights on the finest tile grid. It reads a strip at a time, so any size of file fits. */
 export async function reproject(file: TerrainFile): Promise<HeightMap> {
   const heights = new HeightMap();
-  const rowsOfTiles = groupBy(tilesCovering(file.bbox, ZOOM), (tile) => tile.y);
+  const rowsOfTiles = groupBy(tilesWanted(file), (tile) => tile.y);
   const pixelAt = (x: number, y: number): { column: number; row: number } =>
     file.pixelAt(fromGridPoint({ x, y }, ZOOM));
 
@@ -23,6 +28,13 @@ export async function reproject(file: TerrainFile): Promise<HeightMap> {
     }
   }
   return heights;
+}
+
+/** A file may reach far beyond the map, and every tile kept takes memory. */
+function tilesWanted(file: TerrainFile): TileAddress[] {
+  const keyOf = ({ x, y }: TileAddress): string => `${x}/${y}`;
+  const onTheMap = new Set(tilesCovering(COVERED_BBOX, ZOOM, 1).map(keyOf));
+  return tilesCovering(file.bbox, ZOOM).filter((tile) => onTheMap.has(keyOf(tile)));
 }
 
 function pixelCentres(tile: number): number[] {

@@ -12,12 +12,11 @@ import type { AreaGeometry, Bbox } from '@/common/geometry';
 import { toArea, toShape } from '@/server/improve/geometry/shapes';
 
 /** The atlas knows countries by their ISO 3166 numbers. */
-export const CANADA = '124';
-const MEXICO = '484';
-const UNITED_STATES = '840';
+const COUNTRY_IDS = { canada: '124', unitedStates: '840' };
 
-/** The land that some countries have in a rectangle, from Natural Earth: good to a kilometre. */
-export function countryLand(bbox: Bbox, ids = [CANADA, MEXICO, UNITED_STATES]): AreaGeometry[] {
+/** The land in a rectangle, from Natural Earth: good to about a kilometre. */
+export function atlasLand(bbox: Bbox): AreaGeometry[] {
+  const ids = Object.values(COUNTRY_IDS);
   const file = require.resolve('world-atlas/countries-10m.json');
   const atlas: Topology<{ countries: GeometryCollection }> = JSON.parse(readFileSync(file, 'utf8'));
   const geometries = atlas.objects.countries.geometries.filter(({ id }) => ids.includes(`${id}`));
