@@ -18,6 +18,15 @@ export function withDatabaseName(url: string, name: string): string {
   return other.href;
 }
 
+/** The address of a database whose name is this one's with a suffix. */
+export function withNameSuffix(url: string, suffix: string): string {
+  return withDatabaseName(url, `${new URL(url).pathname.slice(1)}_${suffix}`);
+}
+
+function quotedName(url: string): string {
+  return escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+}
+
 async function run(url: string, sql: string): Promise<void> {
   const client = new Client({ connectionString: url });
   await client.connect();
@@ -45,6 +54,13 @@ async function databaseExists(url: string): Promise<boolean> {
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   if (await databaseExists(url)) return;
-  const name = decodeURIComponent(new URL(url).pathname.slice(1));
-  await runOnServer(url, `CREATE DATABASE ${escapeIdentifier(name)}`);
+  await runOnServer(url, `CREATE DATABASE ${quotedName(url)}`);
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return runOnServer(url, `DROP DATABASE IF EXISTS ${quotedName(url)} WITH (FORCE)`);
+}
+
+export function copyDatabase(url: string, copyUrl: string): Promise<void> {
+  return runOnServer(url, `CREATE DATABASE ${quotedName(copyUrl)} TEMPLATE ${quotedName(url)}`);
 }

@@ -1,7 +1,7 @@
 import { type Switches, switches } from './switches';
 
-/** The browser checks serve the preview and the feed from one address, and set nothing. */
-const feedOrigin = process.env.EXPO_PUBLIC_FEED_URL ?? location.origin;
+/** The browser checks serve an export of the preview and the feed from one address. */
+const feedOrigin = __DEV__ ? process.env.EXPO_PUBLIC_FEED_URL : location.origin;
 
 /** This page's own way into the dev feed, with a fault switch that no other page shares. */
 export const feedUrl = `${feedOrigin}/phones/${crypto.randomUUID()}`;
