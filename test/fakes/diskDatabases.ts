@@ -8,6 +8,8 @@ import type { DatabaseName, DatabaseService, SqlConnection, SqlValue } from '@/s
 export class DiskDatabases implements DatabaseService {
   /** Each would be a round trip to native code on a phone. */
   calls = 0;
+  /** The time spent inside SQLite. */
+  busyMs = 0;
 
   constructor(private readonly folder: string) {}
 
@@ -34,6 +36,9 @@ export class DiskDatabases implements DatabaseService {
   private async call<Result>(work: () => Result): Promise<Result> {
     this.calls++;
     await setImmediate();
-    return work();
+    const startMs = performance.now();
+    const result = work();
+    this.busyMs += performance.now() - startMs;
+    return result;
   }
 }
