@@ -4,6 +4,8 @@ import { PhoneMap } from './phoneMap';
 
 /** The preview, handled as a person handles a phone. */
 export class Phone {
+  /** Applied by `launch`, under its own. */
+  startingSwitches: Partial<Switches> = {};
   constructor(
     readonly page: Page,
     private readonly url: string,
@@ -15,9 +17,12 @@ export class Phone {
 
   /** Opens the app for the first time, on a phone whose switches are set as given. */
   async launch(switches: Partial<Switches> = {}) {
-    await this.page.addInitScript((state) => {
-      localStorage['preview-switches'] ??= JSON.stringify({ state, version: 0 });
-    }, switches);
+    await this.page.addInitScript(
+      (state) => {
+        localStorage['preview-switches'] ??= JSON.stringify({ state, version: 0 });
+      },
+      { ...this.startingSwitches, ...switches },
+    );
     await this.addSafeAreas();
     await this.page.goto(this.url);
     await this.firstScreen();
