@@ -46,6 +46,7 @@ module.exports = {
     {
       displayName: 'react-native',
       preset: 'jest-expo',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/**/__tests__/**/*.test.tsx', '<rootDir>/native/**/*.test.ts'],
       modulePathIgnorePatterns: ['<rootDir>/var/'],

@@ -15,6 +15,7 @@ import { createMapLayersStore, type MapLayersStore } from './mapLayersStore';
 import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { openFeed } from './openFeed';
 import { createPlannerStore, type PlannerStore } from './plannerStore';
+import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTabBarStore, type TabBarStore } from './tabBarStore';
@@ -40,6 +41,7 @@ export type Stores = {
   selection: SelectionStore;
   planner: PlannerStore;
   navigation: NavigationStore;
+  savedPlaces: SavedPlacesStore;
 };
 
 /** Opens what the phone has stored. Nothing here waits for the network. */
@@ -72,6 +74,7 @@ export async function createStores(services: Services): Promise<Stores> {
     time,
     toasts,
     filter: await createFilterStore(services),
+    savedPlaces: await createSavedPlacesStore(userDatabase, toasts),
     selection: createSelectionStore(),
     planner: await createPlannerStore(services, toasts),
     navigation: createNavigationStore(),

@@ -12,7 +12,7 @@ type PlaceRowProps = {
   caption: string;
   badge?: ReactNode;
   distanceM?: number;
-  onPress(): void;
+  onPress?(): void;
   /** More lines under the caption. */
   children?: ReactNode;
 };
@@ -43,8 +43,8 @@ export function PlaceRow({
       )}
     </View>
   );
-  return (
-    <Tappable onPress={onPress} style={styles.row}>
+  const row = (
+    <View style={styles.row}>
       {marker}
       <View style={styles.words}>
         <AppText variant="rowTitle">{name}</AppText>
@@ -55,8 +55,9 @@ export function PlaceRow({
         {!hasTwoColumns && badgeAndDistance}
       </View>
       {hasTwoColumns && badgeAndDistance}
-    </Tappable>
+    </View>
   );
+  return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
 }
 
 const styles = StyleSheet.create({

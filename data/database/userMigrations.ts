@@ -1,4 +1,14 @@
 const CREATE_TABLES = `
+  CREATE TABLE saved_places (
+    feature_id TEXT PRIMARY KEY,
+    note TEXT NOT NULL,
+    saved_at TEXT NOT NULL,
+    name TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    region_id TEXT NOT NULL,
+    season TEXT NOT NULL
+  );
+
   -- Downloads and updates that have been asked for and have not finished. The region is JSON.
   CREATE TABLE download_queue (
     position INTEGER PRIMARY KEY,

@@ -1,5 +1,5 @@
 import type { Closure } from '@/common/closure';
-import type { Feature } from '@/common/feature';
+import type { Feature, FeatureEvent } from '@/common/feature';
 import type { Region } from '@/common/region';
 import { EVERY_DAY } from '@/common/vocabulary';
 
@@ -76,4 +76,21 @@ export function aRegion(values: Partial<Region> = {}): Region {
     tileChecksum: null,
     ...values,
   };
+}
+
+/** An event from 9 am to 1 pm Pacific time on Saturday, January 16, 2027. */
+export function anEvent({
+  startsAt = '2027-01-16T17:00:00Z',
+  endsAt = '2027-01-16T21:00:00Z',
+  organizer = 'Test Nordic Club',
+  ...values
+}: Partial<Feature & FeatureEvent> = {}): Feature {
+  const id = values.id ?? `event-${startsAt}`;
+  return aFeature({
+    id,
+    kind: 'event',
+    name: 'Test Loppet',
+    event: { featureId: id, startsAt, endsAt, organizer },
+    ...values,
+  });
 }
