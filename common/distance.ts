@@ -1,9 +1,14 @@
 import { distance } from '@turf/distance';
-import { earthRadius } from '@turf/helpers';
+import { degreesToRadians, earthRadius } from '@turf/helpers';
 import type { Position } from './geometry';
 
 /** The length of a degree of latitude. */
 export const METRES_PER_DEGREE = (earthRadius * Math.PI) / 180;
+
+/** How long a degree of longitude is there, as a share of a degree of latitude. */
+export function lonScaleAt(position: Position): number {
+  return Math.cos(degreesToRadians(position[1]));
+}
 
 /** The haversine distance between two positions. */
 export function distanceM(from: Position, to: Position): number {

@@ -1,5 +1,4 @@
 import { bboxAround, bboxesOverlap, bboxOf } from '@/common/bbox';
-import { distanceM } from '@/common/distance';
 import { type Bbox, type LineGeometry, partsOf, type Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { BoxIndex } from './BoxIndex';
@@ -42,8 +41,8 @@ export class LineIndex<Line extends HasLine = HasLine> {
   segmentsNear(from: Position, radiusM: number): NearPoint<Line>[] {
     return this.segmentsIn(bboxAround(from, radiusM))
       .map(({ line, part, index }) => {
-        const position = nearestOnSegment({ part, index }, from);
-        return { line, part, index, position, distanceM: distanceM(from, position) };
+        const { position, distanceM } = nearestOnSegment({ part, index }, from);
+        return { line, part, index, position, distanceM };
       })
       .filter((point) => point.distanceM <= radiusM)
       .sort((a, b) => a.distanceM - b.distanceM);

@@ -1,6 +1,6 @@
-import { degreesToRadians } from '@turf/helpers';
 import Coordinate from 'jsts/org/locationtech/jts/geom/Coordinate.js';
 import LineSegment from 'jsts/org/locationtech/jts/geom/LineSegment.js';
+import { lonScaleAt, METRES_PER_DEGREE } from '@/common/distance';
 import type { Bbox, Position } from '@/common/geometry';
 import { toCoordinate, toPosition } from './coordinates';
 
@@ -18,13 +18,26 @@ export function segmentBbox({ part, index }: Segment): Bbox {
   ];
 }
 
-export function nearestOnSegment({ part, index }: Segment, position: Position): Position {
-  // JSTS measures on a plane, where a degree of longitude must first be narrowed to its true width.
-  const lonScale = Math.cos(degreesToRadians(position[1]));
-  const onPlane = ([lon, lat]: Position): Coordinate => new Coordinate(lon * lonScale, lat);
-  const segment = new LineSegment(onPlane(part[index]), onPlane(part[index + 1]));
-  const { x, y } = segment.closestPoint(onPlane(position));
-  return [x / lonScale, y];
+export function nearestOnSegment(
+  { part, index }: Segment,
+  from: Position,
+): { position: Position; distanceM: number } {
+  const lonScale = lonScaleAt(from);
+  const target = onPlane(from, lonScale);
+  const segment = new LineSegment(
+    onPlane(part[index], lonScale),
+    onPlane(part[index + 1], lonScale),
+  );
+  const nearest = segment.closestPoint(target);
+  return {
+    position: [nearest.x / lonScale, nearest.y],
+    distanceM: nearest.distance(target) * METRES_PER_DEGREE,
+  };
+}
+
+/** JSTS measures on a plane, where a degree of longitude must first be narrowed to its true width. */
+function onPlane(position: Position, lonScale: number): Coordinate {
+  return new Coordinate(position[0] * lonScale, position[1]);
 }
 
 /** The position at a fraction, from 0 to 1, of the way along a segment. */

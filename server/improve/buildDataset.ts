@@ -19,6 +19,7 @@ import { withSnowmobileRule } from './sports/withSnowmobileRule';
 import { withWildernessRule } from './sports/withWildernessRule';
 import { buildLines } from './trails/buildLines';
 import { withLength } from './trails/withLength';
+import { withOwnCredits } from './withOwnCredits';
 
 /** Reads the source files and improves them. The same files always give the same dataset. */
 export async function buildDataset(
@@ -62,6 +63,7 @@ export async function buildDataset(
   onProgress('Adding owners, forecasts, snow stations and towns');
   const landmarks = await readLandmarks(folder, states);
   drafts = await addContext(folder, [...drafts, ...curated.events], landmarks);
+  drafts = withOwnCredits(drafts, folder.dir);
 
   return { drafts: applyCorrections(drafts, sheet), landmarks, states: coarseStates, coverage };
 }
