@@ -16,6 +16,7 @@ import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { openFeed } from './openFeed';
 import { createPlannerStore, type PlannerStore } from './plannerStore';
 import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
+import { createRecentSearchesStore, type RecentSearchesStore } from './recentSearchesStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTabBarStore, type TabBarStore } from './tabBarStore';
@@ -39,6 +40,7 @@ export type Stores = {
   toasts: ToastStore;
   filter: FilterStore;
   selection: SelectionStore;
+  recentSearches: RecentSearchesStore;
   planner: PlannerStore;
   navigation: NavigationStore;
   savedPlaces: SavedPlacesStore;
@@ -76,6 +78,7 @@ export async function createStores(services: Services): Promise<Stores> {
     filter: await createFilterStore(services),
     savedPlaces: await createSavedPlacesStore(userDatabase, toasts),
     selection: createSelectionStore(),
+    recentSearches: await createRecentSearchesStore(services),
     planner: await createPlannerStore(services, toasts),
     navigation: createNavigationStore(),
   };

@@ -9,10 +9,18 @@ type SheetHeaderProps = {
   subtitle?: string;
   /** Adds an arrow that returns to the sheet before this one. */
   onBack?(): void;
+  /** A button before Close. */
+  action?: ReactNode;
   onClose(): void;
 };
 
-export function SheetHeader({ title, subtitle, onBack, onClose }: SheetHeaderProps): ReactNode {
+export function SheetHeader({
+  title,
+  subtitle,
+  onBack,
+  action,
+  onClose,
+}: SheetHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
@@ -26,6 +34,7 @@ export function SheetHeader({ title, subtitle, onBack, onClose }: SheetHeaderPro
           </AppText>
         ) : null}
       </View>
+      {action}
       <IconButton icon="close" label="Close" onPress={onClose} />
     </View>
   );

@@ -4,6 +4,7 @@ import type { Queryable } from '@/data/database/database';
 import { readSummaries } from '@/data/database/featureSummaries';
 import { nearestFirst } from '@/data/database/nearestFirst';
 import type { FeatureSummary } from '@/utils/features/featureSummary';
+import type { Find } from '@/utils/search/find';
 import { searchKeyOf, wordsOf } from '@/utils/search/searchText';
 import { type Spot, spotAt, spotOfLandmark } from '@/utils/search/spot';
 import { typedCoordinates } from '@/utils/search/typedCoordinates';
@@ -42,15 +43,23 @@ export async function search(
   if (position) return [{ spot: spotAt(position) }];
 
   const rows = await findRows(db, typed, from);
-  const summaries = await readSummaries(
-    db,
-    rows.flatMap(({ id }) => id ?? []),
-  );
-  return rows.flatMap<SearchResult>(({ id, lon, lat, ...landmark }) => {
-    if (id === null) return { spot: spotOfLandmark({ ...landmark, position: [lon, lat] }) };
-    const summary = summaries.find((found) => found.id === id);
+  return readResults(db, rows.map(toFind));
+}
+
+/** Fills in the features, leaving out any that are no longer on the phone. */
+export async function readResults(db: Queryable, finds: Find[]): Promise<SearchResult[]> {
+  const featureIds = finds.flatMap((find) => (find.type === 'feature' ? find.featureId : []));
+  const summaries = await readSummaries(db, featureIds);
+  return finds.flatMap<SearchResult>((find) => {
+    if (find.type === 'spot') return { spot: find.spot };
+    const summary = summaries.find(({ id }) => id === find.featureId);
     return summary ? { summary } : [];
   });
+}
+
+function toFind({ id, lon, lat, ...landmark }: FoundRow): Find {
+  if (id !== null) return { type: 'feature', featureId: id };
+  return { type: 'spot', spot: spotOfLandmark({ ...landmark, position: [lon, lat] }) };
 }
 
 async function findRows(db: Queryable, typed: string, from: Position): Promise<FoundRow[]> {

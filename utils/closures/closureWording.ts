@@ -1,7 +1,15 @@
 import type { ClosedTo, Closure, ClosureType } from '@/common/closure';
 import { DAY_MS } from '@/common/time';
 import type { Tone } from '@/constants/colors/types';
-import { calendarDaysUntil, formatAgo, formatDay, formatTime, formatWeekday } from '@/utils/format/dates';
+import {
+  calendarDaysUntil,
+  formatAgo,
+  formatDay,
+  formatTime,
+  formatWeekday,
+  isMidnight,
+  justBefore,
+} from '@/utils/format/dates';
 import type { ClosureStatus } from './closureStatus';
 
 export const CLOSED_LABELS: Record<ClosureType, string> = {
@@ -24,7 +32,8 @@ export function shortStatus(
   timeZone?: string,
 ): { label: string; tone: Tone } {
   if (inForce.length > 0) return { label: 'Closed', tone: 'closed' };
-  if (upcoming.length > 0) return { label: closesLabel(upcoming[0], now, timeZone), tone: 'caution' };
+  if (upcoming.length > 0)
+    return { label: closesLabel(upcoming[0], now, timeZone), tone: 'caution' };
   return { label: 'Open', tone: 'open' };
 }
 
@@ -38,23 +47,28 @@ export function closesLabel({ startsAt }: Closure, now: Date, timeZone?: string)
 
 /** "Since Jan 5, until further notice" or "From Dec 1, through Mar 31", in the place's own zone. */
 export function closurePeriod({ startsAt, endsAt }: Closure, now: Date, timeZone?: string): string {
-  const isMidnight = (instant: string): boolean => formatTime(instant, timeZone) === '12:00 am';
   function moment(instant: string): string {
     const day = formatDay(instant, now, timeZone);
-    return isMidnight(instant) ? day : `${day} at ${formatTime(instant, timeZone)}`;
+    return isMidnight(instant, timeZone) ? day : `${day} at ${formatTime(instant, timeZone)}`;
   }
 
   const start = `${new Date(startsAt) > now ? 'From' : 'Since'} ${moment(startsAt)}`;
   if (endsAt === null) return `${start}, until further notice`;
-  if (!isMidnight(endsAt)) return `${start}, until ${moment(endsAt)}`;
-  // The end is exclusive, so one at midnight closes the whole day before it.
-  const dayBefore = new Date(Date.parse(endsAt) - DAY_MS / 2);
-  return `${start}, through ${formatDay(dayBefore, now, timeZone)}`;
+  if (!isMidnight(endsAt, timeZone)) return `${start}, until ${moment(endsAt)}`;
+  return `${start}, through ${formatDay(justBefore(endsAt), now, timeZone)}`;
 }
 
 /** When closures were last checked. After a day that is no longer fresh enough to rely on. */
-export function lastChecked(checkedAt: Date | string | null, now: Date): { text: string; isStale: boolean } {
+export function lastChecked(
+  checkedAt: Date | string | null,
+  now: Date,
+): { text: string; isStale: boolean } {
   if (checkedAt === null) return { text: 'Closures not checked yet', isStale: true };
   const isStale = now.getTime() - new Date(checkedAt).getTime() > DAY_MS;
   return { text: `Closures checked ${formatAgo(checkedAt, now)}`, isStale };
+}
+
+/** The name of what these closures close, for when its feature is not on the phone. */
+export function nameOfClosed(closures: Closure[]): string {
+  return closures.find((closure) => closure.name)?.name ?? 'Closure';
 }

@@ -32,6 +32,15 @@ export function formatTime(instant: Instant, timeZone?: string): string {
   return time.replace(/\s/, ' ').toLowerCase();
 }
 
+export function isMidnight(instant: Instant, timeZone?: string): boolean {
+  return formatTime(instant, timeZone) === '12:00 am';
+}
+
+/** The last moment of a period, whose end is exclusive. */
+export function justBefore(end: Instant): Date {
+  return new Date(new Date(end).getTime() - 1);
+}
+
 /** How many midnights in the zone lie between now and the instant: 0 today, 1 tomorrow. */
 export function calendarDaysUntil(instant: Instant, now: Date, timeZone?: string): number {
   const dayNumber = (moment: Instant): number => {

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
-import { LayersButton } from '@/components/map/LayersButton';
-import { MapControls } from '@/components/map/MapControls';
-import { MapTopBar } from '@/components/map/MapTopBar';
+import { FinderOverlay } from '@/components/screens/finder/FinderOverlay';
 
 /** The bars, buttons and sheets of whatever the user is doing on the map. */
 export function ModeOverlay(): ReactNode {
-  return (
-    <>
-      <MapTopBar>
-        <LayersButton />
-      </MapTopBar>
-      <MapControls />
-    </>
-  );
+  return <FinderOverlay />;
 }

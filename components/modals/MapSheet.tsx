@@ -1,0 +1,61 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactNode, type Ref, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/context/ThemeContext';
+import { SheetHandle } from './SheetHandle';
+import { sheetLook } from './sheetLook';
+
+type MapSheetProps = {
+  /** What a screen reader calls the sheet. */
+  label: string;
+  /** Where it can rest below full height, lowest first. It opens at the last of these. */
+  heights: number[];
+  /** Lets it be dragged away. */
+  onClose?(): void;
+  /** Reports the index into `heights` at which it came to rest. One past the last is full height. */
+  onRest?(index: number): void;
+  ref?: Ref<BottomSheet>;
+  children: ReactNode;
+};
+
+/** A sheet that opens part-way, leaves the map above it in use, and drags to full height. */
+export function MapSheet({
+  label,
+  heights,
+  onClose,
+  onRest,
+  ref,
+  children,
+}: MapSheetProps): ReactNode {
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  const snapPoints = useMemo(() => [...heights, '100%'], [heights]);
+  const restingIndex = heights.length - 1;
+  const renderHandle = useCallback(
+    () => <SheetHandle restingIndex={restingIndex} />,
+    [restingIndex],
+  );
+  return (
+    <BottomSheet
+      ref={ref}
+      index={restingIndex}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enablePanDownToClose={onClose !== undefined}
+      topInset={top}
+      handleComponent={renderHandle}
+      onChange={onRest}
+      onClose={onClose}
+      {...sheetLook(colors)}
+    >
+      <View role="region" aria-label={label} style={styles.sheet}>
+        {children}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '@/components/buttons/Tappable';
+import { RADIUS, SPACE } from '@/constants/spacing';
+import { useColors } from '@/context/ThemeContext';
+import { sheetLook } from './sheetLook';
+
+/** A sheet's grabber. A tap does what a drag does, for gloves and for screen readers. */
+export function SheetHandle({ restingIndex }: { restingIndex: number }): ReactNode {
+  const { handleStyle, handleIndicatorStyle } = sheetLook(useColors());
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+
+  function resize(): void {
+    const isResting = Math.round(animatedIndex.get()) === restingIndex;
+    snapToIndex(isResting ? restingIndex + 1 : restingIndex);
+  }
+
+  return (
+    <Tappable
+      aria-label="Resize sheet"
+      hitSlop={SPACE.lg}
+      onPress={resize}
+      style={[styles.handle, handleStyle]}
+    >
+      <View style={[styles.grabber, handleIndicatorStyle]} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { alignSelf: 'center', paddingHorizontal: SPACE.xxl },
+  grabber: { height: SPACE.xs, borderRadius: RADIUS.pill },
+});

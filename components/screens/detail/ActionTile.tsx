@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Tappable } from '@/components/buttons/Tappable';
+import { Icon } from '@/components/icons/Icon';
+import { AppText } from '@/components/text/AppText';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACE } from '@/constants/spacing';
+import { MAX_FONT_SCALE } from '@/constants/text/variants';
+import { useColors } from '@/context/ThemeContext';
+
+/** Room for the longest word, "Directions", at the normal text size. */
+const NARROWEST = 74;
+
+type ActionTileProps = { icon: IconName; label: string; isOn?: boolean; onPress(): void };
+
+export function ActionTile({ icon, label, isOn, onPress }: ActionTileProps): ReactNode {
+  const { primary, onStrong } = useColors();
+  const { fontScale } = useWindowDimensions();
+  const color = isOn ? onStrong : primary.strong;
+  const backgroundColor = isOn ? primary.strong : primary.soft;
+  const flexBasis = NARROWEST * Math.min(fontScale, MAX_FONT_SCALE);
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor, flexBasis }]}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <AppText variant="captionStrong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.button,
+  },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Position } from '@/common/geometry';
+import { Button } from '@/components/buttons/Button';
+import { FeatureRow } from '@/components/features/FeatureRow';
+import { SectionTitle } from '@/components/text/SectionTitle';
+import { useStores } from '@/context/AppContext';
+import { readSummaries } from '@/data/database/featureSummaries';
+import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
+import { formatNumber } from '@/utils/format/numbers';
+
+const ROWS_IN_DETAIL = 3;
+
+type RelatedPlacesProps = {
+  title: string;
+  ids: string[];
+  from?: Position;
+  /** Shown between the title and the rows. */
+  children?: ReactNode;
+};
+
+/** The first few of a list of features, with a way to the rest. */
+export function RelatedPlaces({ title, ids, from, children }: RelatedPlacesProps): ReactNode {
+  const { follow } = useStores().selection.getState();
+  const firstIds = ids.slice(0, ROWS_IN_DETAIL);
+  const { data: summaries = [] } = useFeedQuery(
+    ['summaries', firstIds],
+    (db) => readSummaries(db, firstIds),
+    { enabled: ids.length > 0 },
+  );
+  if (summaries.length === 0) return null;
+
+  return (
+    <View>
+      <SectionTitle>{title}</SectionTitle>
+      {children}
+      {summaries.map((summary) => (
+        <FeatureRow
+          key={summary.id}
+          summary={summary}
+          from={from}
+          onPress={() => follow({ type: 'feature', featureId: summary.id })}
+        />
+      ))}
+      {ids.length > ROWS_IN_DETAIL && (
+        <Button
+          label={`Show ${formatNumber(ids.length - ROWS_IN_DETAIL)} more`}
+          emphasis="soft"
+          onPress={() => follow({ type: 'shortList', title, featureIds: ids, from })}
+        />
+      )}
+    </View>
+  );
+}

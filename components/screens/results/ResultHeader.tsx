@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/buttons/Button';
+import { AppText } from '@/components/text/AppText';
+import { SPACE } from '@/constants/spacing';
+import { useStores } from '@/context/AppContext';
+import { useToast } from '@/hooks/app/useToast';
+import { useMatchCount } from '@/hooks/finder/useMatchCount';
+import type { Origin } from '@/hooks/map/useOrigin';
+import { type FilterState, NO_FILTER } from '@/utils/filter/filterState';
+import { formatInView, formatMatches } from '@/utils/filter/filterWording';
+import { joinFacts } from '@/utils/format/phrases';
+
+export function ResultHeader({
+  filter,
+  origin,
+}: {
+  filter: FilterState;
+  origin: Origin;
+}): ReactNode {
+  const { apply } = useStores().filter.getState();
+  const toast = useToast();
+  const count = useMatchCount(filter);
+  const order = origin.isGps ? 'Nearest first' : 'Nearest to map center first';
+
+  function clear(): void {
+    apply(NO_FILTER);
+    toast('Filters cleared', { label: 'Undo', onPress: () => apply(filter) });
+  }
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        <AppText variant="sheetTitle" role="heading">
+          {count ? formatMatches(count.total) : 'Matches'}
+        </AppText>
+        {count && count.total > 0 && (
+          <AppText variant="caption" muted numberOfLines={1}>
+            {joinFacts([formatInView(count.inView), order])}
+          </AppText>
+        )}
+      </View>
+      <Button label="Clear" spokenLabel="Clear filters" emphasis="plain" onPress={clear} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { Position } from '@/common/geometry';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { Loaded } from '@/components/layout/Loaded';
+import { search } from '@/data/finder/search';
+import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
+import { RoadsNote } from './RoadsNote';
+import { SearchList } from './SearchList';
+
+export function SearchResults({ text, from }: { text: string; from: Position }): ReactNode {
+  const query = useFeedQuery(['search', text, from], (db) => search(db, text, from), {
+    keepsPrevious: true,
+  });
+  const nothingFound = (
+    <EmptyState
+      icon="magnify"
+      title="Nothing found"
+      message="Check the spelling, or try fewer words."
+    />
+  );
+  return (
+    <Loaded query={query}>
+      {(results) => (
+        <SearchList results={results} from={from} footer={<RoadsNote />} whenEmpty={nothingFound} />
+      )}
+    </Loaded>
+  );
+}
