@@ -9,18 +9,10 @@ type SheetHeaderProps = {
   subtitle?: string;
   /** Adds an arrow that returns to the sheet before this one. */
   onBack?(): void;
-  /** A button before Close. */
-  action?: ReactNode;
   onClose(): void;
 };
 
-export function SheetHeader({
-  title,
-  subtitle,
-  onBack,
-  action,
-  onClose,
-}: SheetHeaderProps): ReactNode {
+export function SheetHeader({ title, subtitle, onBack, onClose }: SheetHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
@@ -34,14 +26,18 @@ export function SheetHeader({
           </AppText>
         ) : null}
       </View>
-      {action}
       <IconButton icon="close" label="Close" onPress={onClose} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: SPACE.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACE.xs,
+    paddingBottom: SPACE.xs,
+  },
   words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   wordsAtMargin: { marginLeft: SPACE.md },
 });

@@ -1,7 +1,12 @@
 import type { FeatureEvent } from '@/common/feature';
-import { calendarDaysUntil, formatDay, formatInstant, formatTime } from '@/utils/format/dates';
-
-const MIDNIGHT = '12:00 am';
+import {
+  calendarDaysUntil,
+  formatDay,
+  formatInstant,
+  formatTime,
+  isMidnight,
+  justBefore,
+} from '@/utils/format/dates';
 
 /** "Sat, Jan 16, 9:00 am – 1:00 pm PST", or the days alone for an event that has no hours. */
 export function formatEventTime(
@@ -14,10 +19,10 @@ export function formatEventTime(
   const [startTime, endTime] = [formatTime(startsAt, timeZone), formatTime(endsAt, timeZone)];
 
   // The end is exclusive, so an event that ends at midnight does not reach the next day.
-  const lastMoment = new Date(new Date(endsAt).getTime() - 1);
+  const lastMoment = justBefore(endsAt);
   const isOneDay = calendarDaysUntil(lastMoment, new Date(startsAt), timeZone) === 0;
 
-  if (startTime === MIDNIGHT && endTime === MIDNIGHT) {
+  if (isMidnight(startsAt, timeZone) && isMidnight(endsAt, timeZone)) {
     return isOneDay ? dayOf(startsAt) : `${dayOf(startsAt)} – ${dayOf(lastMoment)}`;
   }
   const end = isOneDay ? endTime : `${dayOf(endsAt)}, ${endTime}`;

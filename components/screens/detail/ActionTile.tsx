@@ -8,17 +8,23 @@ import { RADIUS, SPACE } from '@/constants/spacing';
 import { MAX_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
 
-/** Room for the longest word, "Directions", at the normal text size. */
-const NARROWEST = 74;
+/** Room for a label's longest word at the normal text size. Five tiles then fit the smallest phone. */
+const WIDTHS = { narrow: 45, wide: 76 };
 
-type ActionTileProps = { icon: IconName; label: string; isOn?: boolean; onPress(): void };
+type ActionTileProps = {
+  icon: IconName;
+  label: string;
+  isOn?: boolean;
+  isWide?: boolean;
+  onPress(): void;
+};
 
-export function ActionTile({ icon, label, isOn, onPress }: ActionTileProps): ReactNode {
+export function ActionTile({ icon, label, isOn, isWide, onPress }: ActionTileProps): ReactNode {
   const { primary, onStrong } = useColors();
   const { fontScale } = useWindowDimensions();
   const color = isOn ? onStrong : primary.strong;
   const backgroundColor = isOn ? primary.strong : primary.soft;
-  const flexBasis = NARROWEST * Math.min(fontScale, MAX_FONT_SCALE);
+  const flexBasis = (isWide ? WIDTHS.wide : WIDTHS.narrow) * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Tappable
       aria-label={label}
@@ -37,8 +43,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.xs / 2,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },

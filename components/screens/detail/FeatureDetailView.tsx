@@ -22,7 +22,7 @@ import { PassRow } from './PassRow';
 import { PlaceActions } from './PlaceActions';
 import { ReachBySport } from './ReachBySport';
 import { RelatedPlaces } from './RelatedPlaces';
-import { ShareButton } from './ShareButton';
+import { SaveTile } from './SaveTile';
 import { StatusNotices } from './StatusNotices';
 
 type FeatureDetailViewProps = { detail: FeatureDetail; tappedAt?: Position };
@@ -37,18 +37,13 @@ export function FeatureDetailView({ detail, tappedAt }: FeatureDetailViewProps):
 
   return (
     <>
-      <SelectionHeader
-        title={name}
-        subtitle={describeKindAndPlace(feature)}
-        action={<ShareButton name={name} position={position} />}
-      />
+      <SelectionHeader title={name} subtitle={describeKindAndPlace(feature)} />
       <DetailBody>
         {feature.kind === 'station' && <ConditionsButton station={feature} />}
         <StatusNotices closures={feature.closures} feature={feature} />
-        <PlaceActions
-          place={{ name, geometry }}
-          driveTo={isDrivenTo(feature) ? position : undefined}
-        ></PlaceActions>
+        <PlaceActions place={{ name, geometry, position }} isDrivenTo={isDrivenTo(feature)}>
+          <SaveTile feature={feature} />
+        </PlaceActions>
         <View>
           <FactRows facts={leadingFacts(feature, units, now)} />
           <PassRow feature={feature} />

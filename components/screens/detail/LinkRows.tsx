@@ -12,6 +12,13 @@ const ROWS = {
 export function LinkRows({ feature }: { feature: FeatureProperties }): ReactNode {
   return feature.links.map(({ type, label, url }) => {
     if (type === 'avalanche' || (type === 'conditions' && feature.kind === 'station')) return null;
-    return <LinkRow key={`${type} ${url}`} {...ROWS[type]} value={label} url={url} />;
+    const value = label === ROWS[type].label ? siteOf(url) : label;
+    return <LinkRow key={`${type} ${url}`} {...ROWS[type]} value={value} url={url} />;
   });
+}
+
+/** "fs.usda.gov". */
+function siteOf(url: string): string {
+  const [, , host] = url.split(/[/?#]/);
+  return host.replace(/^www\./, '');
 }

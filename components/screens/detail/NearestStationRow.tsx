@@ -16,7 +16,7 @@ export function NearestStationRow({ feature, station }: NearestStationRowProps):
   if (!url || !feature.nearestStation) return null;
 
   const value = joinFacts([
-    station.name,
+    station.name.replace(/ SNOTEL$/, ''),
     station.elevationM !== undefined && formatHeight(station.elevationM, units),
     formatDistance(feature.nearestStation.distanceM, units),
   ]);

@@ -1,30 +1,36 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Feature } from '@/common/feature';
-import type { Position } from '@/common/geometry';
+import type { Geometry, Position } from '@/common/geometry';
 import { SPACE } from '@/constants/spacing';
 import { useServices } from '@/context/AppContext';
 import { useToast } from '@/hooks/app/useToast';
 import { useTourActions } from '@/hooks/tours/useTourActions';
+import { formatCoordinates } from '@/utils/format/phrases';
 import { ActionTile } from './ActionTile';
 
 type PlaceActionsProps = {
-  place: Pick<Feature, 'name' | 'geometry'>;
-  /** Adds "Drive here". */
-  driveTo?: Position;
+  place: { name: string; geometry: Geometry; position: Position };
+  isDrivenTo: boolean;
   /** A tile to put first. */
   children?: ReactNode;
 };
 
-export function PlaceActions({ place, driveTo, children }: PlaceActionsProps): ReactNode {
-  const { links } = useServices();
+export function PlaceActions({ place, isDrivenTo, children }: PlaceActionsProps): ReactNode {
+  const { links, sharing } = useServices();
   const { addToTour, directionsFrom } = useTourActions();
   const toast = useToast();
 
-  function drive(destination: Position): void {
+  function drive(): void {
     links
-      .openDrivingDirections(destination, place.name)
+      .openDrivingDirections(place.position, place.name)
       .catch(() => toast('No maps app could be opened.'));
+  }
+
+  /** Plain text gets through on one bar of signal, and any maps app reads the coordinates. */
+  function share(): void {
+    const coordinates = formatCoordinates(place.position);
+    const text = place.name === coordinates ? coordinates : `${place.name}\n${coordinates}`;
+    sharing.shareText(text).catch(() => toast('This could not be shared.'));
   }
 
   return (
@@ -38,9 +44,11 @@ export function PlaceActions({ place, driveTo, children }: PlaceActionsProps): R
       <ActionTile
         icon="directions"
         label="Directions from here"
+        isWide
         onPress={() => directionsFrom(place)}
       />
-      {driveTo && <ActionTile icon="car" label="Drive here" onPress={() => drive(driveTo)} />}
+      {isDrivenTo && <ActionTile icon="car" label="Drive here" onPress={drive} />}
+      <ActionTile icon="share-variant-outline" label="Share" onPress={share} />
     </View>
   );
 }

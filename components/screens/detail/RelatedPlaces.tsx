@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { FeatureProperties } from '@/common/feature';
 import type { Position } from '@/common/geometry';
 import { Button } from '@/components/buttons/Button';
 import { FeatureRow } from '@/components/features/FeatureRow';
@@ -7,7 +8,11 @@ import { SectionTitle } from '@/components/text/SectionTitle';
 import { useStores } from '@/context/AppContext';
 import { readSummaries } from '@/data/database/featureSummaries';
 import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
+import { useUnits } from '@/hooks/settings/useUnits';
+import { describeForRow, describeKind } from '@/utils/features/featureWording';
 import { formatNumber } from '@/utils/format/numbers';
+import { joinFacts } from '@/utils/format/phrases';
+import { formatDistance, type Units } from '@/utils/format/units';
 
 const ROWS_IN_DETAIL = 3;
 
@@ -22,6 +27,7 @@ type RelatedPlacesProps = {
 /** The first few of a list of features, with a way to the rest. */
 export function RelatedPlaces({ title, ids, from, children }: RelatedPlacesProps): ReactNode {
   const { follow } = useStores().selection.getState();
+  const units = useUnits();
   const firstIds = ids.slice(0, ROWS_IN_DETAIL);
   const { data: summaries = [] } = useFeedQuery(
     ['summaries', firstIds],
@@ -38,6 +44,7 @@ export function RelatedPlaces({ title, ids, from, children }: RelatedPlacesProps
         <FeatureRow
           key={summary.id}
           summary={summary}
+          caption={captionOf(summary, units)}
           from={from}
           onPress={() => follow({ type: 'feature', featureId: summary.id })}
         />
@@ -51,4 +58,10 @@ export function RelatedPlaces({ title, ids, from, children }: RelatedPlacesProps
       )}
     </View>
   );
+}
+
+/** A trail needs the pass of its lot, which the sheet has given already. Its length says more. */
+function captionOf(feature: FeatureProperties, units: Units): string {
+  if (feature.lengthM === undefined) return describeForRow(feature);
+  return joinFacts([describeKind(feature), `${formatDistance(feature.lengthM, units)} long`]);
 }

@@ -8,7 +8,6 @@ import type { Spot } from '@/utils/search/spot';
 import { DetailBody } from './DetailBody';
 import { PlaceActions } from './PlaceActions';
 import { RelatedPlaces } from './RelatedPlaces';
-import { ShareButton } from './ShareButton';
 
 /** A town, a peak, a pass or typed coordinates, and where to start an outing near it. */
 export function SpotSheet({ spot }: { spot: Spot }): ReactNode {
@@ -24,16 +23,9 @@ export function SpotSheet({ spot }: { spot: Spot }): ReactNode {
 
   return (
     <>
-      <SelectionHeader
-        title={name}
-        subtitle={description}
-        action={<ShareButton name={name} position={position} />}
-      />
+      <SelectionHeader title={name} subtitle={description} />
       <DetailBody>
-        <PlaceActions
-          place={{ name, geometry }}
-          driveTo={spot.type === 'town' ? position : undefined}
-        />
+        <PlaceActions place={{ name, geometry, position }} isDrivenTo={spot.type === 'town'} />
         <RelatedPlaces title="Places to start nearby" ids={starts.data ?? []} from={position} />
       </DetailBody>
     </>

@@ -4,7 +4,7 @@ import { SheetHeader } from '@/components/modals/SheetHeader';
 import { useStores } from '@/context/AppContext';
 import { isFiltering } from '@/utils/filter/filterState';
 
-type SelectionHeaderProps = { title: string; subtitle?: string; action?: ReactNode };
+type SelectionHeaderProps = { title: string; subtitle?: string };
 
 /** It has a Back arrow when another sheet, or the result list, lies underneath. */
 export function SelectionHeader(props: SelectionHeaderProps): ReactNode {
