@@ -4,6 +4,7 @@ import { openUserDatabase } from '@/data/database/userDatabase';
 import { RegionInstaller } from '@/data/downloads/RegionInstaller';
 import type { Services } from '@/services/services';
 import { type CameraStore, createCameraStore } from './cameraStore';
+import { createTourStores, type TourStores } from './createTourStores';
 import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import type { FeedStore } from './feedStore';
 import { createFilterStore, type FilterStore } from './filterStore';
@@ -12,9 +13,7 @@ import { keepFeedQueriesFresh } from './keepFeedQueriesFresh';
 import { keepInSync } from './keepInSync';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapLayersStore, type MapLayersStore } from './mapLayersStore';
-import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { openFeed } from './openFeed';
-import { createPlannerStore, type PlannerStore } from './plannerStore';
 import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
 import { createRecentSearchesStore, type RecentSearchesStore } from './recentSearchesStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
@@ -23,7 +22,7 @@ import { createTabBarStore, type TabBarStore } from './tabBarStore';
 import { createTimeStore, type TimeStore } from './timeStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
-export type Stores = {
+export type Stores = TourStores & {
   /** Caches what screens have read from the phone's databases. */
   queries: QueryClient;
   /** The phone's copy of the feed. Read it with `useFeedQuery`. */
@@ -41,8 +40,6 @@ export type Stores = {
   filter: FilterStore;
   selection: SelectionStore;
   recentSearches: RecentSearchesStore;
-  planner: PlannerStore;
-  navigation: NavigationStore;
   savedPlaces: SavedPlacesStore;
 };
 
@@ -79,8 +76,14 @@ export async function createStores(services: Services): Promise<Stores> {
     savedPlaces: await createSavedPlacesStore(userDatabase, toasts),
     selection: createSelectionStore(),
     recentSearches: await createRecentSearchesStore(services),
-    planner: await createPlannerStore(services, toasts),
-    navigation: createNavigationStore(),
+    ...(await createTourStores(services, {
+      feedDatabase,
+      userDatabase,
+      feed,
+      downloads,
+      location,
+      toasts,
+    })),
   };
 }
 

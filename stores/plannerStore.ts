@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ACTIVITIES, type Activity } from '@/common/vocabulary';
 import type { Services } from '@/services/services';
-import { isSamePlace, MAX_WAYPOINTS, type Waypoint, waypointSchema } from '@/utils/tours/tour';
+import { MAX_WAYPOINTS, type Plan, type Waypoint, waypointSchema } from '@/utils/tours/tour';
 import {
   isFull,
   withInserted,
+  withoutRepeats,
   withRemoved,
   withReordered,
   withReplaced,
@@ -29,10 +30,8 @@ const keptSchema = z.object({
   lastSport: z.enum(ACTIVITIES),
 });
 
-/** What Undo takes back. */
-type Plan = Pick<Draft, 'sport' | 'waypoints'>;
-
 type PlannerState = z.infer<typeof keptSchema> & {
+  /** What Undo goes back to, the latest last. */
   earlierPlans: Plan[];
   /** The waypoint that the next tap on the map moves. */
   selectedIndex: number | null;
@@ -44,6 +43,8 @@ type PlannerState = z.infer<typeof keptSchema> & {
   add(waypoint: Waypoint): void;
   addFirst(waypoint: Waypoint): void;
   move(index: number, waypoint: Waypoint): void;
+  /** Puts a new waypoint on the trail or place that it was aimed at. This is no step to undo. */
+  settle(tapped: Waypoint, settled: Waypoint): void;
   reorder(from: number, to: number): void;
   remove(index: number): void;
   reverse(): void;
@@ -72,6 +73,7 @@ export async function createPlannerStore(
     add: (waypoint) => insert(waypoints().length, waypoint),
     addFirst: (waypoint) => insert(0, waypoint),
     move: (index, waypoint) => change({ waypoints: withReplaced(waypoints(), index, waypoint) }),
+    settle,
     reorder: (from, to) => change({ waypoints: withReordered(waypoints(), from, to) }),
     remove: (index) => change({ waypoints: withRemoved(waypoints(), index) }),
     reverse: () => change({ waypoints: waypoints().toReversed() }),
@@ -82,24 +84,30 @@ export async function createPlannerStore(
     return store.getState().draft?.waypoints ?? [];
   }
 
-  function change(plan: Partial<Plan>): void {
+  function change(changes: Partial<Plan>): void {
     const { draft, earlierPlans } = store.getState();
     if (draft === null) return;
+    const changed = { ...draft, ...changes };
     store.setState({
-      draft: { ...draft, ...plan },
+      draft: { ...changed, waypoints: withoutRepeats(changed.waypoints) },
       earlierPlans: [...earlierPlans, { sport: draft.sport, waypoints: draft.waypoints }],
       selectedIndex: null,
     });
   }
 
   function insert(index: number, waypoint: Waypoint): void {
-    const neighbours = waypoints().slice(Math.max(index - 1, 0), index + 1);
-    if (neighbours.some((neighbour) => isSamePlace(neighbour, waypoint))) return;
     if (isFull(waypoints())) {
       toasts.getState().show(`A tour holds up to ${MAX_WAYPOINTS} waypoints`);
       return;
     }
     change({ waypoints: withInserted(waypoints(), index, waypoint) });
+  }
+
+  function settle(tapped: Waypoint, settled: Waypoint): void {
+    const all = withReplaced(waypoints(), waypoints().indexOf(tapped), settled);
+    store.setState(({ draft }) => ({
+      draft: draft && { ...draft, waypoints: withoutRepeats(all) },
+    }));
   }
 
   function undo(): void {

@@ -9,6 +9,19 @@ const CREATE_TABLES = `
     season TEXT NOT NULL
   );
 
+  CREATE TABLE tours (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    sport TEXT NOT NULL,
+    waypoints TEXT NOT NULL, -- this and the next two are JSON
+    legs TEXT NOT NULL,
+    heights_m TEXT NOT NULL,
+    distance_m REAL NOT NULL,
+    climb_m REAL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  );
+
   -- Downloads and updates that have been asked for and have not finished. The region is JSON.
   CREATE TABLE download_queue (
     position INTEGER PRIMARY KEY,

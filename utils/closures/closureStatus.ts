@@ -2,7 +2,7 @@ import { CLOSED_TO, type Closure, isInForce } from '@/common/closure';
 import { DAY_MS } from '@/common/time';
 
 /** A trip is planned about a week ahead. */
-const NOTICE_MS = 7 * DAY_MS;
+export const NOTICE_MS = 7 * DAY_MS;
 
 export type ClosureStatus = {
   /** The strictest first: that one gives the status. With none, the feature is open. */
@@ -29,7 +29,8 @@ function startsSoon(closure: Closure, now: Date): boolean {
 /** An emergency overrides a season. Then comes the one that shuts out more, then the longer one. */
 function strictestFirst(a: Closure, b: Closure): number {
   if (a.type !== b.type) return a.type === 'emergency' ? -1 : 1;
-  if (a.closedTo !== b.closedTo) return CLOSED_TO.indexOf(a.closedTo) - CLOSED_TO.indexOf(b.closedTo);
+  if (a.closedTo !== b.closedTo)
+    return CLOSED_TO.indexOf(a.closedTo) - CLOSED_TO.indexOf(b.closedTo);
   return endMs(b) - endMs(a);
 }
 

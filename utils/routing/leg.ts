@@ -1,6 +1,8 @@
 import { lineLengthM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 
+export type LineString = { type: 'LineString'; coordinates: Position[] };
+
 /** A piece of a route that keeps to one trail or road. With no trail it is straight, off-trail. */
 export type Stretch = { trail: { id: string; name: string } | null; line: Position[] };
 
@@ -12,8 +14,11 @@ export function straightLeg(from: Position, to: Position): Leg {
 }
 
 /** The legs as one unbroken line. */
-export function lineOf(legs: Leg[]): Position[] {
-  return legs.flat().flatMap(({ line }, index) => (index === 0 ? line : line.slice(1)));
+export function joinLegs(legs: Leg[]): LineString {
+  const coordinates = legs
+    .flat()
+    .flatMap(({ line }, index) => (index === 0 ? line : line.slice(1)));
+  return { type: 'LineString', coordinates };
 }
 
 export function lengthOfM(stretches: Stretch[]): number {
@@ -26,4 +31,8 @@ export function offTrailM(stretches: Stretch[]): number {
 
 export function isOffTrail(leg: Leg): boolean {
   return leg.every(({ trail }) => trail === null);
+}
+
+export function usesAny(leg: Leg, trailIds: ReadonlySet<string>): boolean {
+  return leg.some(({ trail }) => trail !== null && trailIds.has(trail.id));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Position } from '@/common/geometry';
 import type { Activity } from '@/common/vocabulary';
-import type { Leg } from '@/utils/routing/leg';
+import type { Leg, LineString } from '@/utils/routing/leg';
 
 export const MIN_WAYPOINTS = 2;
 export const MAX_WAYPOINTS = 50;
@@ -15,22 +15,23 @@ export const waypointSchema = z.object({
 });
 export type Waypoint = z.infer<typeof waypointSchema>;
 
-/** A tour holds all that showing and following it takes, so it outlasts its region's data. */
-export type Tour = {
-  id: string;
-  name: string;
-  sport: Activity;
-  waypoints: Waypoint[];
+/** What the user chooses. */
+export type Plan = { sport: Activity; waypoints: Waypoint[] };
+
+/** What the router makes of a plan. */
+export type Route = {
   legs: Leg[];
   /** The legs, joined. */
-  geometry: { type: 'LineString'; coordinates: Position[] };
+  geometry: LineString;
   distanceM: number;
-  /** At even steps from start to end. Null, like `climbM`, when the terrain was not on the phone. */
+  /** At even steps from start to end. Null, like `climbM`, when the terrain is not on the phone. */
   heightsM: number[] | null;
   climbM: number | null;
-  createdAt: string;
-  updatedAt: string;
 };
+
+/** A tour holds all that showing and following it takes, so it outlasts its region's data. */
+export type Tour = Plan &
+  Route & { id: string; name: string; createdAt: string; updatedAt: string };
 
 export function waypointAt([lon, lat]: Position, name?: string): Waypoint {
   return { lat, lon, name };
@@ -38,6 +39,10 @@ export function waypointAt([lon, lat]: Position, name?: string): Waypoint {
 
 export function positionOf({ lat, lon }: Waypoint): Position {
   return [lon, lat];
+}
+
+export function waypointName({ name }: Waypoint, index: number): string {
+  return name ?? `Waypoint ${index + 1}`;
 }
 
 export function isSamePlace(first: Waypoint, second: Waypoint): boolean {

@@ -1,12 +1,13 @@
-import { isSamePlace, MAX_WAYPOINTS, MIN_WAYPOINTS, type Waypoint } from './tour';
+import { isSamePlace, MAX_WAYPOINTS, type Waypoint } from './tour';
 
 export function isFull(waypoints: Waypoint[]): boolean {
   return waypoints.length >= MAX_WAYPOINTS;
 }
 
-export function canReturnToStart(waypoints: Waypoint[]): boolean {
-  if (waypoints.length < MIN_WAYPOINTS) return false;
-  return !isSamePlace(waypoints[0], waypoints[waypoints.length - 1]);
+/** A tour can come back to any of its waypoints but the one where it already ends. */
+export function canReturnTo(waypoints: Waypoint[], index: number): boolean {
+  const last = waypoints.at(-1);
+  return last !== undefined && !isSamePlace(waypoints[index], last);
 }
 
 export function withInserted(waypoints: Waypoint[], index: number, added: Waypoint): Waypoint[] {
@@ -23,4 +24,11 @@ export function withRemoved(waypoints: Waypoint[], index: number): Waypoint[] {
 
 export function withReordered(waypoints: Waypoint[], from: number, to: number): Waypoint[] {
   return withInserted(withRemoved(waypoints, from), to, waypoints[from]);
+}
+
+/** Two waypoints in a row at one place would make a leg that goes nowhere. */
+export function withoutRepeats(waypoints: Waypoint[]): Waypoint[] {
+  return waypoints.filter(
+    (waypoint, index) => index === 0 || !isSamePlace(waypoint, waypoints[index - 1]),
+  );
 }

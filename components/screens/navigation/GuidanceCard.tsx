@@ -1,0 +1,57 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/icons/Icon';
+import { floatingSurface } from '@/components/layout/floatingSurface';
+import { AppText } from '@/components/text/AppText';
+import { RADIUS, SPACE } from '@/constants/spacing';
+import { useColors } from '@/context/ThemeContext';
+import { useUnits } from '@/hooks/settings/useUnits';
+import { guidanceFor, type Situation } from '@/utils/navigation/guidance';
+
+/** The trip's name, and where the user stands on it. */
+export function GuidanceCard({ situation }: { situation: Situation }): ReactNode {
+  const colors = useColors();
+  const { text, icon, tone } = guidanceFor(situation, useUnits());
+  const isUrgent = tone === 'caution';
+  const isOffRoute = situation.progress.stage === 'offRoute';
+
+  useEffect(() => {
+    if (isOffRoute) AccessibilityInfo.announceForAccessibility('Off route');
+  }, [isOffRoute]);
+
+  return (
+    <View
+      accessible
+      style={[
+        styles.card,
+        floatingSurface(colors),
+        isUrgent && { backgroundColor: colors.caution.soft },
+      ]}
+    >
+      <Icon name={icon} size={28} color={colors[tone].strong} />
+      <View style={styles.words}>
+        <AppText variant="rowTitle" numberOfLines={1}>
+          {situation.course.trip.name}
+        </AppText>
+        <AppText
+          variant={isUrgent ? 'bodyStrong' : 'caption'}
+          color={isUrgent ? colors.caution.strong : colors.mutedText}
+        >
+          {text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useServices } from '@/context/AppContext';
+
+/** Keeps the screen on while the component's screen is in front. A tab stays mounted behind others. */
+export function useScreenKeptOn(): void {
+  const { keepAwake } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.hold('navigation');
+      return () => keepAwake.release('navigation');
+    }, [keepAwake]),
+  );
+}

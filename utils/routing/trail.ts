@@ -1,0 +1,15 @@
+import type { FeatureProperties } from '@/common/feature';
+import type { Bbox, LineGeometry } from '@/common/geometry';
+
+/** What the router knows of a trail or a road. */
+export type Trail = Pick<
+  FeatureProperties,
+  'id' | 'name' | 'subkind' | 'seasonLayer' | 'activities' | 'snowmobileRule'
+> & { geometry: LineGeometry; bbox: Bbox };
+
+/** Where the router reads trails and roads from. */
+export type TrailSource = {
+  /** The ids of those whose boxes overlap this one. */
+  idsIn(bbox: Bbox): Promise<string[]>;
+  read(ids: string[]): Promise<Trail[]>;
+};

@@ -1,0 +1,82 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { bboxOf, growBbox } from '@/common/bbox';
+import { distanceM } from '@/common/distance';
+import {
+  type AreaGeometry,
+  type Bbox,
+  type Geometry,
+  isLine,
+  type LineGeometry,
+  partsOf,
+  type Position,
+} from '@/common/geometry';
+import { groupBy } from '@/common/groupBy';
+import { LineIndex } from '@/common/lines/LineIndex';
+import { endsOf } from '@/common/lines/parts';
+import { crossingOf, segmentBbox } from '@/common/lines/segments';
+import { joinLegs, type Leg } from '@/utils/routing/leg';
+
+/** A route that comes this close to a sno-park or a shelter passes through it. */
+const AT_PLACE_M = 50;
+/** A way round a closed trail must pass its mouth, and that is not crossing it. */
+const TRAIL_MOUTH_M = 20;
+
+/** The ground that a route covers, off-trail stretches included. */
+export class RouteTrack {
+  readonly bbox: Bbox;
+  private readonly start: Position;
+  private readonly index: LineIndex;
+  private readonly usedIds: Set<string | undefined>;
+
+  constructor(legs: Leg[]) {
+    const geometry = joinLegs(legs);
+    this.bbox = growBbox(bboxOf(geometry), AT_PLACE_M);
+    this.start = geometry.coordinates[0];
+    this.index = new LineIndex([{ geometry }]);
+    this.usedIds = new Set(legs.flat().map(({ trail }) => trail?.id));
+  }
+
+  /** A quick first test, which needs no geometry. */
+  comesNear(bbox: Bbox): boolean {
+    return this.index.segmentsIn(growBbox(bbox, AT_PLACE_M)).length > 0;
+  }
+
+  /** Whether the route uses or crosses a line, enters an area or passes through a place. */
+  touches({ id, geometry }: { id: string; geometry: Geometry }): boolean {
+    if (this.usedIds.has(id)) return true;
+    if (geometry.type === 'Point')
+      return this.index.near(geometry.coordinates, AT_PLACE_M).length > 0;
+    return isLine(geometry) ? this.crosses(geometry) : this.enters(geometry);
+  }
+
+  private crosses(line: LineGeometry): boolean {
+    const mouths = looseEnds(line);
+    const isPastMouths = (crossing: Position): boolean =>
+      mouths.every((mouth) => distanceM(mouth, crossing) > TRAIL_MOUTH_M);
+    return partsOf(line).some((part) => this.crossingsWith(part).some(isPastMouths));
+  }
+
+  /** A route that crosses no edge of an area lies all inside it or all outside. */
+  private enters(area: AreaGeometry): boolean {
+    if (booleanPointInPolygon(this.start, area)) return true;
+    const rings = area.type === 'Polygon' ? area.coordinates : area.coordinates.flat();
+    return rings.some((ring) => this.crossingsWith(ring).length > 0);
+  }
+
+  private crossingsWith(part: Position[]): Position[] {
+    const crossings: Position[] = [];
+    for (let index = 0; index < part.length - 1; index++) {
+      for (const routeSegment of this.index.segmentsIn(segmentBbox({ part, index }))) {
+        const crossing = crossingOf({ part, index }, routeSegment);
+        if (crossing) crossings.push(crossing);
+      }
+    }
+    return crossings;
+  }
+}
+
+/** The ends at which a line does not go on in another of its parts. */
+function looseEnds(line: LineGeometry): Position[] {
+  const endsByPlace = groupBy(partsOf(line).flatMap(endsOf), (end) => end.join());
+  return [...endsByPlace.values()].filter((ends) => ends.length === 1).flat();
+}
