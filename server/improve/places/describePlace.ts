@@ -6,7 +6,6 @@ import { passStatementsIn } from '@/server/improve/prose/passStatements';
 import { speaksOfSnowmobileTrails } from '@/server/improve/prose/sports';
 import { summaryOf } from '@/server/improve/prose/summary';
 import { webPageLinks } from '@/server/improve/text/links';
-import { sentencesIn } from '@/server/improve/text/sentences';
 import { signName } from '@/server/improve/text/signName';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import { type Dossier, dossierOf, firstGiven } from './dossier';
@@ -60,7 +59,7 @@ function servicesOf({ role, description }: Dossier): BusinessService[] {
 }
 
 function publishedFacts(records: RecreationRecord[]): Partial<PlaceDraft> {
-  const summaries = records.map((record) => summaryOf(sentencesIn(record.descriptionHtml)));
+  const summaries = records.map((record) => summaryOf(record.descriptionHtml));
   return {
     description: summaries.find((summary) => summary !== undefined),
     owner: 'US Forest Service',

@@ -16,7 +16,7 @@ const SAME_LOT_M = 250;
 /** Different lots lie as little as 75 m apart. */
 export const SAME_SPOT_M = 60;
 /** Two sno-parks this near, each missing from the other's list, are one under two names. */
-const RENAMED_SNO_PARK_M = 1000;
+export const RENAMED_SNO_PARK_M = 1000;
 
 /** Only roles of one family can be the same place. */
 const FAMILIES: Role[][] = [
@@ -28,7 +28,7 @@ const FAMILIES: Role[][] = [
 export function groupListings(listings: Listing[]): Listing[][] {
   const byName = groupTwins([...listings].sort(byPrecedence), {
     positionOf: ({ record }) => record.position,
-    reachM: ({ role }) => (role === 'snopark' ? SAME_SNO_PARK_NAME_M : SAME_NAME_M),
+    reachM: sameNameReachM,
     areTwins,
   });
   const withRenamed = groupTwins(byName, {
@@ -37,6 +37,10 @@ export function groupListings(listings: Listing[]): Listing[][] {
     areTwins: isRenamedSnoPark,
   });
   return withRenamed.map((groups) => groups.flat());
+}
+
+export function sameNameReachM({ role }: Listing): number {
+  return role === 'snopark' ? SAME_SNO_PARK_NAME_M : SAME_NAME_M;
 }
 
 function areTwins(listing: Listing, lead: Listing, distanceM: number): boolean {
@@ -66,11 +70,10 @@ function isRenamedSnoPark(group: Listing[], other: Listing[]): boolean {
 
 /** The recreation areas come before the sites: theirs are the names meant for the public. */
 function byPrecedence(a: Listing, b: Listing): number {
-  const textOf = ({ record }: Listing): string => `${record.name} ${record.position}`;
   return (
     ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
     a.record.source.localeCompare(b.record.source, 'en') ||
     b.record.descriptionHtml.length - a.record.descriptionHtml.length ||
-    textOf(a).localeCompare(textOf(b), 'en')
+    JSON.stringify(a.record).localeCompare(JSON.stringify(b.record), 'en')
   );
 }

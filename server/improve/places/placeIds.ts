@@ -3,7 +3,7 @@ import type { Feature } from '@/common/feature';
 import type { Position } from '@/common/geometry';
 import { isAccessKind } from '@/common/vocabulary';
 import { PointIndex } from '@/server/improve/geometry/PointIndex';
-import { type Listing, SAME_NAME_M, SAME_SPOT_M } from './listings';
+import { type Listing, RENAMED_SNO_PARK_M, SAME_SPOT_M, sameNameReachM } from './listings';
 import { coreWords, isLikeName, isSameName, nameWords } from './nameWords';
 import { KINDS } from './placeRole';
 
@@ -67,7 +67,7 @@ function formerIds(
   );
   const matches = places.flatMap((place) =>
     index
-      .near(place.position, SAME_NAME_M)
+      .near(place.position, sameNameReachM(place.listings[0]))
       .filter(({ item, distanceM }) => couldBe(place, item, distanceM))
       .map(({ item, distanceM }) => ({
         place,
@@ -83,7 +83,8 @@ function formerIds(
 
 function couldBe({ listings }: LocatedPlace, point: PublishedPoint, distanceM: number): boolean {
   const kind = KINDS[listings[0].role];
-  const isSameSpot = distanceM <= SAME_SPOT_M;
+  const areSnoParks = kind === 'snopark' && point.kind === 'snopark';
+  const isSameSpot = distanceM <= (areSnoParks ? RENAMED_SNO_PARK_M : SAME_SPOT_M);
   if (kind === point.kind)
     return isSameSpot || listings.some(({ name }) => isSameName(name, point.name));
   // One list's sno-park is the other's trailhead.

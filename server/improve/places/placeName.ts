@@ -22,12 +22,12 @@ const TYPE_WORDS: Partial<Record<Role, { suffix: string; unless: RegExp }>> = {
 const BUILDING = /cabin|lookout|station|house|lodge|frame|yurt/i;
 
 /** The name that the sign at the place would show, such as "Koshko Sno-Park". */
-export function placeName(record: Pick<RecreationRecord, 'name' | 'source'>, role: Role): string {
+export function placeName(record: RecreationRecord, role: Role): string {
   const name = typeLast(signName(record.name));
   if (role === 'snopark') return lotName(name, PARK_N_SKI.test(name) ? "Park N' Ski" : 'Sno-Park');
   if (role === 'snow_play') return lotName(name, 'Snow Play Area');
   if (role === 'shelter') return name.replace(/(?<=Shelter|Hut) .*/, '');
-  if (role === 'rental_cabin') return cabinName(name.replace(FOR_RENT, ''));
+  if (role === 'rental_cabin') return cabinName(name.replace(FOR_RENT, ''), record.descriptionHtml);
   const type = TYPE_WORDS[role];
   const lacksType = type && record.source === 'usfs-sites' && !type.unless.test(name);
   return lacksType ? withSuffix(name, type.suffix) : name;
@@ -51,8 +51,9 @@ function lotName(name: string, suffix: string): string {
   return withSuffix(words.join(' ') + remark, suffix);
 }
 
-function cabinName(name: string): string {
-  return BUILDING.test(name) ? name : withSuffix(name, 'Cabin');
+function cabinName(name: string, description: string): string {
+  if (BUILDING.test(name)) return name;
+  return withSuffix(name, description.includes(`${name} Lookout`) ? 'Lookout' : 'Cabin');
 }
 
 function withSuffix(name: string, suffix: string): string {

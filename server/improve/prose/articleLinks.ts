@@ -1,5 +1,6 @@
 import type { Link } from '@/common/feature';
 import { linksIn } from '@/server/improve/text/links';
+import { signName } from '@/server/improve/text/signName';
 
 /** More would bury the forecast and the web page on the Detail sheet. */
 const MAX_ARTICLES = 4;
@@ -7,15 +8,16 @@ const MAX_LABEL_LENGTH = 70;
 
 /** Words that say nothing once the link is lifted out of its sentence. */
 const EMPTY_LABEL = /^\W*$|\b(here|this link|website)\W*$|^click|^https?:|^www\./i;
-const PICTURE = /photogallery|\.(jpe?g|png|gif)$/i;
+/** A link pasted from Outlook carries its sender's mail address. */
+const PICTURE_OR_MAIL_WRAPPER = /photogallery|\.(jpe?g|png|gif)$|safelinks\./i;
 
 /** The maps, club pages and guides that a record's prose links to. */
 export function articleLinksIn(html: string): Link[] {
   const byUrl = new Map<string, Link>();
   for (const { label, url } of linksIn(html)) {
-    if (PICTURE.test(url) || label === '' || byUrl.has(url)) continue;
+    if (PICTURE_OR_MAIL_WRAPPER.test(url) || label === '' || byUrl.has(url)) continue;
     const isTelling = !EMPTY_LABEL.test(label) && label.length <= MAX_LABEL_LENGTH;
-    byUrl.set(url, articleLink(url, isTelling ? label.replace(/[.,:]$/, '') : undefined));
+    byUrl.set(url, articleLink(url, isTelling ? signName(label.replace(/[.,:]$/, '')) : undefined));
   }
   return [...byUrl.values()].slice(0, MAX_ARTICLES);
 }

@@ -11,7 +11,7 @@ export function sentencesIn(html: string): string[] {
   return plainText(html).split('\n').flatMap(splitParagraph);
 }
 
-function splitParagraph(paragraph: string): string[] {
+export function splitParagraph(paragraph: string): string[] {
   const sentences: string[] = [];
   let start = 0;
   for (const gap of paragraph.matchAll(SENTENCE_BREAK)) {

@@ -7,7 +7,7 @@ const INITIALS = new Set(
 /** Lower case, unless they start the name. */
 const SMALL_WORDS = new Set(['AND', 'AT', 'BY', 'OF', 'ON', 'THE', 'TO', 'VIA']);
 
-/** What the agencies shorten to fit 30 characters, and the winter words that they misspell. */
+/** What the agencies shorten to fit 30 characters, and the words that they misspell. */
 const SPELLED_OUT = new Map(
   Object.entries({
     CG: 'Campground',
@@ -34,6 +34,7 @@ const SPELLED_OUT = new Map(
     SNOWSHOW: 'Snowshoe',
     SPRS: 'Springs',
     TH: 'Trailhead',
+    TRAIHEAD: 'Trailhead',
   }),
 );
 
@@ -41,6 +42,9 @@ const SPELLED_OUT = new Map(
 const WORD = /([\p{L}\d'’]+)(\.?)/gu;
 /** "C.G." and "T. H.", for campground and trailhead. */
 const DOTTED_PAIR = /\b(C\. ?G|T\. ?H)\b\.?/g;
+const CAPITALISED_SMALL_WORD = /(?<=\w )(Of|And|The)(?= )/g;
+/** The K of McKenzie and the B of O'Brien. */
+const AFTER_SURNAME_PREFIX = /(?<=\b(?:Mc|O'|D'))[a-z](?=[a-z]{2})/g;
 /** "Snopark", "Sno Park" and "Snow-Parks". */
 const SNO_PARK = /\bsnow?[- ]?park(s?)\b/gi;
 const SNO_PLAY = /\bsno[- ]?play\b/gi;
@@ -57,7 +61,8 @@ export function signName(raw: string): string {
       if (spelledOut) return spelledOut;
       return isAllCapitals ? signCase(word, offset === 0) + stop : whole;
     })
-    .replace(/(?<=\w )(Of|And|The)(?= )/g, (word) => word.toLowerCase())
+    .replace(CAPITALISED_SMALL_WORD, (word) => word.toLowerCase())
+    .replace(AFTER_SURNAME_PREFIX, (letter) => letter.toUpperCase())
     .replace(SNO_PARK, 'Sno-Park$1')
     .replace(SNO_PLAY, 'Sno-Play');
 }
@@ -66,11 +71,5 @@ function signCase(word: string, isFirst: boolean): string {
   const isOrdinal = /^\d+(ST|ND|RD|TH)$/.test(word);
   if (isOrdinal || (SMALL_WORDS.has(word) && !isFirst)) return word.toLowerCase();
   if (INITIALS.has(word) || /\d/.test(word)) return word;
-  const hasSurnamePrefix = /^(MC|O'|D')\p{L}{3}/u.test(word);
-  if (hasSurnamePrefix) return capitalize(word.slice(0, 2)) + capitalize(word.slice(2));
-  return capitalize(word);
-}
-
-function capitalize(word: string): string {
   return word.charAt(0) + word.slice(1).toLowerCase();
 }
