@@ -10,8 +10,8 @@ import { SOURCES } from '@/server/sources/catalog';
 import { readBuiltTiles } from '@/server/tiles/builtTiles';
 import type { DocumentSender } from './documentSender';
 
-function toCredit({ id, date }: SourceCopy): SourceCredit {
-  return { id, date, givesClosures: false, ...SOURCES[id] };
+function toCredit({ id, date, ownCredit }: SourceCopy): SourceCredit {
+  return { id, date, givesClosures: false, ...SOURCES[id], ...ownCredit };
 }
 
 async function describeFeed(db: Database, packsDir: string): Promise<About> {

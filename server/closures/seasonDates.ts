@@ -18,6 +18,10 @@ export function monthDayOf(date: DateTime): MonthDay {
   return date.toFormat('MM/dd', { locale: 'en-US' });
 }
 
+export const EVERY_MONTH_DAY: MonthDay[] = Array.from({ length: 366 }, (_day, days) =>
+  monthDayOf(DateTime.utc(LEAP_YEAR).plus({ days })),
+);
+
 function toMonthDay(month: number, day: number): MonthDay | null {
   const firstOfMonth = DateTime.utc(LEAP_YEAR, month);
   if (!firstOfMonth.isValid || day < 1 || day > LONGEST_MONTH_DAYS) return null;

@@ -1,13 +1,19 @@
+import type { SourceCredit } from '@/common/about';
 import type { SourceId } from '@/server/sources/catalog';
 import type { SourceTally } from '@/server/sources/tally';
 import type { Queryable, Transaction } from './database';
 
 /** What was read from one source, and the day on which its files were copied. */
-export type SourceCopy = SourceTally & { id: SourceId; date: string };
+export type SourceCopy = SourceTally & {
+  id: SourceId;
+  date: string;
+  ownCredit: Pick<SourceCredit, 'credit' | 'licence'> | null;
+};
 
 export async function publishedSources(db: Queryable): Promise<SourceCopy[]> {
   const { rows } = await db.query<SourceCopy>(
-    `SELECT id, to_char(copied_on, 'YYYY-MM-DD') AS date, rows_read AS read, dropped, problems
+    `SELECT id, to_char(copied_on, 'YYYY-MM-DD') AS date, rows_read AS read, dropped, problems,
+       own_credit AS "ownCredit"
      FROM sources ORDER BY id`,
   );
   return rows;
@@ -20,10 +26,11 @@ export async function replaceSources(
   copies: SourceCopy[],
 ): Promise<void> {
   await tx.query('DELETE FROM sources WHERE id = ANY($1)', [lookedFor]);
-  for (const { id, date, read, dropped, problems } of copies) {
+  for (const { id, date, read, dropped, problems, ownCredit } of copies) {
     await tx.query(
-      'INSERT INTO sources (id, copied_on, rows_read, dropped, problems) VALUES ($1, $2, $3, $4, $5)',
-      [id, date, read, JSON.stringify(dropped), JSON.stringify(problems)],
+      `INSERT INTO sources (id, copied_on, rows_read, dropped, problems, own_credit)
+       VALUES ($1, $2, $3, $4, $5, $6)`,
+      [id, date, read, JSON.stringify(dropped), JSON.stringify(problems), ownCredit],
     );
   }
 }

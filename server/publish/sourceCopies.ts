@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import type { SourceCopy } from '@/server/db/sources';
 import type { SourceId } from '@/server/sources/catalog';
+import { ownCreditOf } from '@/server/sources/ownCredit';
 import { filesOf, type SourceFolder } from '@/server/sources/rows';
 
 const ANY_FILE = /./;
@@ -11,6 +12,7 @@ export function sourceCopies({ dir, tally }: SourceFolder, sourceIds: SourceId[]
     const modifiedTimes = filesOf(dir, id, ANY_FILE).map((file) => statSync(file).mtimeMs);
     if (modifiedTimes.length === 0) return [];
     const [date] = new Date(Math.max(...modifiedTimes)).toISOString().split('T');
-    return { id, date, read: 0, dropped: {}, problems: [], ...tally.sources[id] };
+    const ownCredit = ownCreditOf(dir, id);
+    return { id, date, ownCredit, read: 0, dropped: {}, problems: [], ...tally.sources[id] };
   });
 }

@@ -35,6 +35,14 @@ it.each(['01/01-12/31', '10/01-09/30'])('never closes a road that is open %s', (
   expect(closedTimes([open(dates)], JANUARY)).toEqual([]);
 });
 
+it('closes a road that is open through February 29 on March 1, in any year', () => {
+  const [inCommonYear] = closedTimes([open('07/01-02/29')], JANUARY);
+  const [inLeapYear] = closedTimes([open('07/01-02/29')], JANUARY.set({ year: 2028 }));
+
+  expect(inCommonYear.startsAt).toBe('2027-03-01T08:00:00.000Z');
+  expect(inLeapYear.startsAt).toBe('2028-03-01T08:00:00.000Z');
+});
+
 it('takes restricted dates as the closed ones', () => {
   const [current] = closedTimes([closed('12/01-03/31')], JANUARY);
 

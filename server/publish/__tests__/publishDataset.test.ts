@@ -1,10 +1,12 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { publishedSources } from '@/server/db/sources';
 import { aFeature, aTrail } from '@/test/builders/feed';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
 import { IMPORT_TIME, importsForEachTest } from '@/test/support/importsForEachTest';
 
 const feed = feedForEachTest();
-const { runImport } = importsForEachTest(feed);
+const { runImport, sourcesDir } = importsForEachTest(feed);
 
 const NEXT_MONTH = new Date('2027-02-07T20:00:00Z');
 const BEND = [-121.31, 44.06];
@@ -79,6 +81,15 @@ it('credits the sources that it read', async () => {
   expect(sources).toMatchObject([
     { id: 'usfs-trails', credit: 'US Forest Service', givesClosures: true },
   ]);
+});
+
+it("gives a source's own credit in place of the catalog's", async () => {
+  writeFileSync(path.join(sourcesDir(), 'usfs-trails', 'credit.txt'), 'Elk Flat Ski Club\nCC0');
+  await runImport([aTrail()]);
+
+  const { sources } = await feed.getJson('/about');
+
+  expect(sources).toMatchObject([{ credit: 'Elk Flat Ski Club', licence: 'CC0' }]);
 });
 
 describe('a later import', () => {
