@@ -66,6 +66,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withBackupRules.ts',
+    './plugins/withMapAssets.ts',
   ],
 };
 

@@ -12,6 +12,7 @@ import { keepDownloading } from './keepDownloading';
 import { keepFeedQueriesFresh } from './keepFeedQueriesFresh';
 import { keepInSync } from './keepInSync';
 import { createLocationStore, type LocationStore } from './locationStore';
+import { createMapDataStore, type MapDataStore } from './mapDataStore';
 import { createMapLayersStore, type MapLayersStore } from './mapLayersStore';
 import { openFeed } from './openFeed';
 import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
@@ -34,6 +35,7 @@ export type Stores = TourStores & {
   location: LocationStore;
   camera: CameraStore;
   mapLayers: MapLayersStore;
+  mapData: MapDataStore;
   tabBar: TabBarStore;
   time: TimeStore;
   toasts: ToastStore;
@@ -54,11 +56,15 @@ export async function createStores(services: Services): Promise<Stores> {
   const feedDatabase = feedCopy.db;
   const installer = new RegionInstaller(services, feedCopy, userDatabase);
   const downloads = await createDownloadsStore(installer);
+  const location = await createLocationStore(services);
+  const camera = await createCameraStore(services, location);
+  const mapLayers = await createMapLayersStore(services, settings);
+  const filter = await createFilterStore(services);
 
+  feed.setState({ origin: camera.getState().viewport.center });
   keepFeedQueriesFresh({ feed, feedDatabase, time, queries });
   keepInSync(services, feed);
   keepDownloading(services, { downloads, feed, installer });
-  const location = await createLocationStore(services);
   return {
     queries,
     feedDatabase,
@@ -67,13 +73,14 @@ export async function createStores(services: Services): Promise<Stores> {
     downloads,
     settings,
     location,
-    camera: await createCameraStore(services, location),
-    mapLayers: await createMapLayersStore(services, settings),
+    camera,
+    mapLayers,
+    mapData: createMapDataStore(services, { feedDatabase, feed, filter, mapLayers, camera, time }),
     tabBar: createTabBarStore(),
     time,
     toasts,
-    filter: await createFilterStore(services),
     savedPlaces: await createSavedPlacesStore(userDatabase, toasts),
+    filter,
     selection: createSelectionStore(),
     recentSearches: await createRecentSearchesStore(services),
     ...(await createTourStores(services, {

@@ -1,6 +1,7 @@
 import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { layOutMapAssets } from '@/plugins/mapAssets';
 
 const PUBLIC_DIR = path.join(__dirname, 'public');
 
@@ -17,7 +18,5 @@ export async function fillPublicFolder(): Promise<void> {
     require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
     path.join(PUBLIC_DIR, 'sqlite3.wasm'),
   );
-  await cp(path.join(__dirname, '../../assets/map'), path.join(PUBLIC_DIR, 'map'), {
-    recursive: true,
-  });
+  await layOutMapAssets(path.join(PUBLIC_DIR, 'map'));
 }

@@ -23,3 +23,18 @@ export function isSet(flag: string): Expression {
 export function isShape(type: 'Point' | 'LineString' | 'Polygon'): Expression {
   return ['==', ['geometry-type'], type];
 }
+
+/** Looks a text property up in a table. */
+export function lookUp<Value extends string | number>(
+  property: string,
+  table: Partial<Record<string, Value>>,
+  otherwise: Value,
+): Expression {
+  const lookup: unknown[] = [
+    'match',
+    ['get', property],
+    ...Object.entries(table).flat(),
+    otherwise,
+  ];
+  return lookup as Expression;
+}

@@ -1,3 +1,5 @@
+import type { MarkedKind } from './markers';
+
 /** The layers that the user can switch off, in the order of the layers sheet. */
 export const LAYER_LABELS = {
   winterTrails: 'Winter trails',
@@ -12,3 +14,13 @@ export const LAYER_LABELS = {
 
 export type LayerSwitch = keyof typeof LAYER_LABELS;
 export type ShownLayers = Record<LayerSwitch, boolean>;
+
+export const SWITCH_OF_KIND: Record<MarkedKind, LayerSwitch> = {
+  snopark: 'access',
+  trailhead: 'access',
+  area: 'areas',
+  facility: 'facilities',
+  station: 'stations',
+  business: 'businesses',
+  event: 'events',
+};

@@ -8,12 +8,16 @@ export const LEVELS_UNDER_NAMES = [
   'summer-lines',
   'winter-lines',
   'closed-shapes',
-  'line-names',
+  'area-names',
+  'trail-names',
 ] as const;
 
 /** Where layers go above the base map's names. A higher label wins when two collide. */
 export const LEVELS_OVER_NAMES = [
   'coverage',
+  'business-names',
+  'amenity-names',
+  'destination-names',
   'businesses',
   'amenities',
   'destinations',

@@ -1,20 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CoverageVeil } from '@/components/map/CoverageVeil';
+import { FeatureLayers } from '@/components/map/FeatureLayers';
+import { GpsDot } from '@/components/map/GpsDot';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { MapThemeContext } from '@/context/MapThemeContext';
-import { useColors } from '@/context/ThemeContext';
-import { useGps } from '@/hooks/map/useGps';
+import { useMapEdition } from '@/hooks/map/useMapEdition';
 import { useMeasuredScreen } from '@/hooks/map/useMeasuredScreen';
+import { useOpenClusters } from '@/hooks/map/useOpenClusters';
 import { ModeOverlay } from './ModeOverlay';
 
+/** Each part watches its own store, so no pan, GPS fix or download renders this screen again. */
 export function MapScreen(): ReactNode {
-  const colors = useColors();
+  const edition = useMapEdition();
   const onLayout = useMeasuredScreen();
-  useGps();
+  useOpenClusters();
   return (
-    <MapThemeContext value={colors}>
+    <MapThemeContext value={edition.colors}>
       <View style={styles.screen} onLayout={onLayout}>
-        <MapCanvas />
+        <MapCanvas edition={edition} />
+        <CoverageVeil />
+        <FeatureLayers />
+        <GpsDot />
         <ModeOverlay />
       </View>
     </MapThemeContext>

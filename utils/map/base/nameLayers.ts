@@ -1,8 +1,9 @@
 import type { Palette } from '@/constants/colors/types';
 import { METRES_PER_FOOT, type Units } from '@/utils/format/units';
-import { byZoom, type Expression, isOneOf, isSet, isShape } from '@/utils/map/expressions';
+import { byZoom, type Expression, isOneOf, isSet, isShape, lookUp } from '@/utils/map/expressions';
 import { MAP_FONTS } from '@/utils/map/fonts';
 import { haloedText, nameAlongLine } from '@/utils/map/labels';
+import { themedImage } from '@/utils/map/themedImages';
 import type { TileLayer } from './tileSets';
 
 const CONTOUR_LABELS: Record<Units, Expression> = {
@@ -61,7 +62,7 @@ export function placeNameLayers(colors: Palette): TileLayer[] {
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 420,
-        'icon-image': `route-plate-${colors.scheme}`,
+        'icon-image': themedImage('route-plate', colors),
         'icon-text-fit': 'both',
         'icon-text-fit-padding': [1, 4, 1, 4],
         'icon-rotation-alignment': 'viewport',
@@ -94,7 +95,11 @@ export function placeNameLayers(colors: Palette): TileLayer[] {
       filter: isOneOf('class', ['peak', 'pass']),
       layout: {
         'symbol-sort-key': rank,
-        'icon-image': ['concat', ['get', 'class'], `-${colors.scheme}`],
+        'icon-image': lookUp(
+          'class',
+          { pass: themedImage('pass', colors) },
+          themedImage('peak', colors),
+        ),
         'text-field': name,
         'text-font': MAP_FONTS.regular,
         'text-size': byZoom({ 9: 11, 14: 13 }),

@@ -1,0 +1,117 @@
+import { inForceCondition } from '@/data/database/closureInForce';
+import type { FilterState } from '@/utils/filter/filterState';
+import type { MarkedKind } from '@/utils/map/markers';
+import { brightFlag, closedFlag, MARKER, matchFlag, SPORT } from './featureProperties';
+import { ANCHOR_POINT, type GeoJsonQuery } from './geoJsonQuery';
+
+/** What decides the flags. */
+export type Moment = { filter: FilterState; now: Date };
+
+/** The width of a degree at zoom 0, in points, and the room that an area's name needs. */
+const POINTS_PER_DEGREE = 512 / 360;
+const NAME_WIDTH = 80;
+
+function shapes(
+  { filter, now }: Moment,
+  where: GeoJsonQuery['where'],
+  properties: GeoJsonQuery['properties'] = {},
+): GeoJsonQuery {
+  return {
+    table: 'features',
+    properties: {
+      featureId: 'id',
+      name: 'name',
+      subkind: `coalesce(subkind, '')`,
+      bright: brightFlag(filter, now),
+      seasonal: closedFlag('seasonal', now),
+      ...properties,
+    },
+    geometry: '(SELECT geometry FROM feature_details WHERE key = features.key)',
+    where,
+  };
+}
+
+export function areaShapes(moment: Moment): GeoJsonQuery {
+  return shapes(moment, { sql: `shape = 'area'`, params: [] });
+}
+
+/** A ski area is left out, since its marker names it. */
+export function areaNames({ filter, now }: Moment): GeoJsonQuery {
+  return {
+    table: 'features',
+    properties: {
+      name: 'name',
+      bright: brightFlag(filter, now),
+      labelZoom: `round(log2(${NAME_WIDTH} / ((east - west) * ${POINTS_PER_DEGREE})))`,
+    },
+    geometry: ANCHOR_POINT,
+    where: { sql: `shape = 'area' AND subkind IS NOT 'ski_area' AND east > west`, params: [] },
+  };
+}
+
+export function winterLines(moment: Moment): GeoJsonQuery {
+  return shapes(
+    moment,
+    { sql: `season = 'winter' AND shape = 'line'`, params: [] },
+    { sport: SPORT, grooming: `coalesce(grooming_type, 'not_stated')` },
+  );
+}
+
+export function summerLines(moment: Moment, regionIds: string[]): GeoJsonQuery {
+  return shapes(moment, {
+    sql: `shape = 'line' AND key IN (
+            SELECT key FROM feature_set_members
+            WHERE season = 'summer' AND region_id IN (SELECT value FROM json_each(?)))`,
+    params: [JSON.stringify(regionIds)],
+  });
+}
+
+type Kinds = { all: MarkedKind[]; shown: MarkedKind[] };
+
+/** A place under an emergency closure is drawn even when its layer is off. A past event never is. */
+export function places({ filter, now }: Moment, kinds: Kinds): GeoJsonQuery {
+  const emergency = closedFlag('emergency', now);
+  return {
+    table: 'features',
+    properties: {
+      featureId: 'id',
+      // The marker says that it is one.
+      name: `iif(kind = 'snopark', replace(name, ' Sno-Park', ''), name)`,
+      marker: MARKER,
+      bright: brightFlag(filter, now),
+      match: matchFlag(filter, now),
+      seasonal: closedFlag('seasonal', now),
+      emergency,
+    },
+    geometry: ANCHOR_POINT,
+    where: {
+      sql: `(shape = 'point' OR subkind = 'ski_area')
+            AND kind IN (SELECT value FROM json_each(?))
+            AND (kind IN (SELECT value FROM json_each(?)) OR ${emergency.sql})
+            AND (event_ends_ms IS NULL OR event_ends_ms > ?)`,
+      params: [
+        JSON.stringify(kinds.all),
+        JSON.stringify(kinds.shown),
+        ...emergency.params,
+        now.getTime(),
+      ],
+    },
+  };
+}
+
+/** The shapes of the emergency closures in force, and a badge for each but those that a marker wears. */
+export function emergencyClosures(now: Date): GeoJsonQuery[] {
+  const inForce = inForceCondition(now);
+  const select = (geometry: string, condition: string): GeoJsonQuery => ({
+    table: 'closures',
+    properties: { featureId: 'feature_id', isOrder: 'id = feature_id' },
+    geometry,
+    where: {
+      sql: `type = 'emergency' AND geometry IS NOT NULL AND ${inForce.sql} AND ${condition}`,
+      params: inForce.params,
+    },
+  });
+  const isMoreThanAPoint = '(west < east OR south < north)';
+  const hasNoMarker = `NOT EXISTS (SELECT 1 FROM features WHERE id = feature_id AND shape = 'point')`;
+  return [select('geometry', isMoreThanAPoint), select(ANCHOR_POINT, hasNoMarker)];
+}

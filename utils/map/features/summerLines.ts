@@ -1,0 +1,59 @@
+import type { Palette } from '@/constants/colors/types';
+import { byZoom, type Expression, isOneOf, isSet } from '@/utils/map/expressions';
+import { MAP_FONTS } from '@/utils/map/fonts';
+import { haloedText, nameAlongLine } from '@/utils/map/labels';
+import type { MapOverlay, OverlayLayer } from '@/utils/map/overlay';
+import { DASHES } from '@/utils/map/strokes';
+import { dimmable, DIMMABLE_TEXT } from './dimming';
+import { seasonalHatch } from './hatching';
+
+/** From further out, forest roads are a brown haze, and too many regions are in view. */
+export const SUMMER_MIN_ZOOM = 9;
+
+const level = 'summer-lines';
+const isRoad = isOneOf('subkind', ['road']);
+
+function dashed(id: string, filter: Expression, dashes: number[], { map }: Palette): OverlayLayer {
+  return {
+    id,
+    type: 'line',
+    level,
+    filter: ['all', filter, ['!', isSet('seasonal')]],
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': map.summerLine,
+      'line-width': byZoom({ 9: 0.7, 11: 1.1, 14: 1.7 }),
+      'line-dasharray': dashes,
+      'line-opacity': dimmable(),
+    },
+  };
+}
+
+export const SUMMER_LINES: MapOverlay = {
+  id: 'summer-lines',
+  layers: (colors) => [
+    {
+      id: 'summer-casings',
+      type: 'line',
+      level,
+      minzoom: 11,
+      layout: { 'line-join': 'round' },
+      paint: {
+        'line-color': colors.map.casing,
+        'line-width': byZoom({ 11: 2.4, 14: 4.4 }),
+        'line-opacity': dimmable(0.6),
+      },
+    },
+    dashed('summer-roads', isRoad, DASHES.summerRoad, colors),
+    dashed('summer-trails', ['!', isRoad], DASHES.summerTrail, colors),
+    ...seasonalHatch(level, colors),
+    {
+      id: 'summer-names',
+      type: 'symbol',
+      level,
+      minzoom: 12,
+      layout: nameAlongLine(MAP_FONTS.regular, 11.5),
+      paint: { ...haloedText(colors.map.summerLabel, colors), 'text-opacity': DIMMABLE_TEXT },
+    },
+  ],
+};
