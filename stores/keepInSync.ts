@@ -13,15 +13,17 @@ export function keepInSync({ clock, network, appState }: Services, feed: FeedSto
   const { refresh } = feed.getState();
   let cancelNextSync: Unsubscribe | undefined;
 
-  function syncIfOwed(): void {
+  async function syncIfOwed(): Promise<void> {
+    // One that began before the app was left, or before the signal went, is likely to fail.
+    if (feed.getState().isSyncing) await refresh();
     const { failure, lastSyncAt } = feed.getState();
     const isOld = isDue(lastSyncAt?.getTime() ?? null, SYNC_INTERVAL_MS, clock.now());
-    if (isOld || failure !== null) void refresh();
+    if (isOld || failure !== null) await refresh();
   }
 
   function noteNetwork(hasNetwork: boolean): void {
     feed.setState({ hasNetwork });
-    if (hasNetwork) syncIfOwed();
+    if (hasNetwork) void syncIfOwed();
   }
 
   feed.subscribe(({ isSyncing, failure }, before) => {

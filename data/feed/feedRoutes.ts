@@ -5,8 +5,9 @@ import { type Feature, featureSchema } from '@/common/feature';
 import { type Landmark, landmarkSchema } from '@/common/landmark';
 import { type Region, regionSchema } from '@/common/region';
 import type { FeatureSetName } from '@/data/database/featureSets';
+import { FeedError } from './feedError';
 import { type FeedAccess, requestFeed } from './feedRequest';
-import { type LongAnswer, readLongAnswer, readShortAnswer } from './readAnswer';
+import { idOf, type LongAnswer, readLongAnswer, readShortAnswer } from './readAnswer';
 
 const NOT_MODIFIED = 304;
 
@@ -16,10 +17,15 @@ const versionSchema = regionSchema.pick({ dataVersion: true, dataChecksum: true 
 type List<Item> = LongAnswer<unknown, Item>;
 type TaggedList<Item> = List<Item> & { etag: string | null };
 
-export async function fetchRegions(feed: FeedAccess): Promise<Region[]> {
+/** A region that cannot be read stays as it was known. A feed with none has not been filled yet. */
+export async function fetchRegions(feed: FeedAccess, known: Region[] = []): Promise<Region[]> {
   const { data } = await requestFeed(feed, '/regions');
-  const records = readShortAnswer(data, listSchema);
-  return records.flatMap((record) => regionSchema.safeParse(record).data ?? []);
+  const regions = readShortAnswer(data, listSchema).flatMap(
+    (record) =>
+      regionSchema.safeParse(record).data ?? known.filter(({ id }) => id === idOf(record)),
+  );
+  if (regions.length === 0) throw new FeedError('refused');
+  return regions;
 }
 
 export async function fetchAbout(feed: FeedAccess): Promise<About> {

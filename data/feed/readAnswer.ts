@@ -62,7 +62,11 @@ function addRecord<Item>(slice: Slice<Item>, record: string, schema: z.ZodType<I
     json = JSON.parse(record);
     slice.items.push(schema.parse(json));
   } catch {
-    const identified = identifiedSchema.safeParse(json);
-    if (identified.success) slice.unreadableIds.push(identified.data.id);
+    const id = idOf(json);
+    if (id !== undefined) slice.unreadableIds.push(id);
   }
+}
+
+export function idOf(record: unknown): string | undefined {
+  return identifiedSchema.safeParse(record).data?.id;
 }

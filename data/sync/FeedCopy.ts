@@ -55,7 +55,7 @@ export class FeedCopy {
   }
 
   async refreshRegions(): Promise<void> {
-    const regions = await fetchRegions(this.feed);
+    const regions = await fetchRegions(this.feed, this.catalog.regions);
     await saveFeedFact(this.db, 'regions', regions);
     this.announce({ regions });
   }

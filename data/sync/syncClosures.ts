@@ -4,7 +4,7 @@ import { readFeedFact, saveFeedFact } from '@/data/database/feedFacts';
 import { newestClosureStamp } from '@/data/database/readClosures';
 import { mergeClosures, replaceClosures } from '@/data/database/writeClosures';
 import type { FeedAccess } from '@/data/feed/feedRequest';
-import { fetchAllClosures, fetchClosuresSince } from '@/data/feed/feedRoutes';
+import { fetchAllClosures, fetchClosuresSince, fetchRegions } from '@/data/feed/feedRoutes';
 import { isDue } from './isDue';
 
 /** Changes alone never tell of a closure that a restored server has forgotten. The whole set does. */
@@ -34,6 +34,8 @@ async function syncChanges(feed: FeedAccess, db: Database, cursor: Date): Promis
 async function syncWholeSet(feed: FeedAccess, db: Database): Promise<boolean> {
   const answer = await fetchAllClosures(feed, await readFeedFact(db, 'closuresEtag'));
   if (answer === 'unchanged') return false;
+  // A server that is being rebuilt has no closures either. This rejects for one, so that none is lost.
+  if (answer.isEmpty) await fetchRegions(feed);
   await replaceClosures(db, answer.slices, answer.etag);
   return true;
 }

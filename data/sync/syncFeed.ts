@@ -1,5 +1,6 @@
 import type { Position } from '@/common/geometry';
 import { isConnectionFailure } from '@/data/feed/feedError';
+import { findById } from '@/utils/byId';
 import { nearestFirst } from '@/utils/regions/regionsNear';
 import type { FeedCopy } from './FeedCopy';
 
@@ -26,4 +27,14 @@ export async function syncFeed(copy: FeedCopy, origin: Position | null): Promise
   await copy.refreshLandmarks().catch(goOnIfConnected);
 
   if (errors.length > 0) throw errors[0];
+  await forgetDroppedRegions(copy);
+}
+
+/** Safe only once the regions that took their place have all arrived. */
+async function forgetDroppedRegions(copy: FeedCopy): Promise<void> {
+  const { featureSets, regions } = copy.catalog;
+  for (const { regionId, season } of featureSets) {
+    if (season === 'winter' && !findById(regions, regionId))
+      await copy.deleteFeatures(regionId, season);
+  }
 }
