@@ -1,7 +1,6 @@
 // Each of these libraries has native parts, and ships its own mock of them.
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,6 +11,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// Answers from SQLite arrive in their own time, and React wants to be told that they are expected.
-notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 15_000 });
+
+// Real SQLite answers in its own time, outside any `act`, so tests wait for what they expect to see.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

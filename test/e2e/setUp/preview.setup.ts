@@ -5,7 +5,8 @@ import { fillPublicFolder } from '@/dev/preview/publicFolder';
 
 setUp('export the preview', async () => {
   await fillPublicFolder();
-  execFileSync('npx', ['expo', 'export', 'dev/preview', '--platform', 'web', '--no-minify'], {
+  execFileSync('npx', ['expo', 'export', '--no-minify'], {
+    cwd: 'dev/preview',
     env: { ...process.env, ...EXPO_ENV },
   });
 });
