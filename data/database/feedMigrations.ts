@@ -8,6 +8,7 @@ const CREATE_TABLES = `
     name TEXT NOT NULL,
     search_text TEXT NOT NULL,
     search_key TEXT NOT NULL,
+    road_key TEXT, -- the search key of a named road's number
     kind TEXT NOT NULL,
     subkind TEXT,
     season TEXT NOT NULL,

@@ -5,7 +5,7 @@ import { readSummaries } from '@/data/database/featureSummaries';
 import { nearestFirst } from '@/data/database/nearestFirst';
 import type { FeatureSummary } from '@/utils/features/featureSummary';
 import type { Find } from '@/utils/search/find';
-import { searchKeyOf, wordsOf } from '@/utils/search/searchText';
+import { essentialWords, searchKeyOf, wordsOf } from '@/utils/search/searchText';
 import { type Spot, spotAt, spotOfLandmark } from '@/utils/search/spot';
 import { typedCoordinates } from '@/utils/search/typedCoordinates';
 
@@ -19,19 +19,21 @@ type FoundRow = { id: string | null; lon: number; lat: number } & Omit<Landmark,
 
 /** Each row has an `obscurity`: how unlikely its kind of place is to be the one that is meant. */
 const FOUND = `
-  SELECT id, NULL AS name, NULL AS type, NULL AS "where", lon, lat, search_key,
+  SELECT id, NULL AS name, NULL AS type, NULL AS "where", lon, lat, search_key, road_key,
          CASE WHEN season = 'summer' THEN 5
               WHEN kind IN ('snopark', 'trailhead') OR subkind = 'ski_area' THEN 1
               WHEN kind = 'business' OR subkind = 'downhill_run' THEN 3
               ELSE 2 END AS obscurity
   FROM features_search(?) JOIN features ON key = features_search.rowid
   UNION ALL
-  SELECT NULL, name, type, whereabouts, lon, lat, search_key,
+  SELECT NULL, name, type, whereabouts, lon, lat, search_key, NULL,
          CASE WHEN type IN ('city', 'town') THEN 0 ELSE 2 END
   FROM landmarks_search(?) JOIN landmarks ON key = landmarks_search.rowid`;
 
 /** How far a name is from what was typed: the same, starting with it, or only holding its words. */
-const MISFIT = 'CASE WHEN search_key = ? THEN 0 WHEN instr(search_key, ?) = 1 THEN 2 ELSE 4 END';
+const MISFIT = `CASE WHEN ? IN (search_key, road_key) THEN 0
+                     WHEN instr(search_key, ?) = 1 THEN 2
+                     ELSE 4 END`;
 
 /** Finds features, towns, peaks and passes on the phone. The best fit is first, then the nearest. */
 export async function search(
@@ -42,7 +44,9 @@ export async function search(
   const position = typedCoordinates(typed);
   if (position) return [{ spot: spotAt(position) }];
 
-  const rows = await findRows(db, typed, from);
+  const words = wordsOf(typed);
+  let rows = await findRows(db, words, from);
+  if (rows.length === 0) rows = await findRows(db, essentialWords(words), from);
   return readResults(db, rows.map(toFind));
 }
 
@@ -62,14 +66,12 @@ function toFind({ id, lon, lat, ...landmark }: FoundRow): Find {
   return { type: 'spot', spot: spotOfLandmark({ ...landmark, position: [lon, lat] }) };
 }
 
-async function findRows(db: Queryable, typed: string, from: Position): Promise<FoundRow[]> {
-  // Words hold only letters and digits, so nothing that is typed can act as query syntax.
-  const everyWordAsPrefix = wordsOf(typed)
-    .map((word) => `"${word}"*`)
-    .join(' ');
-  if (everyWordAsPrefix === '') return [];
+async function findRows(db: Queryable, words: string[], from: Position): Promise<FoundRow[]> {
+  if (words.length === 0) return [];
 
-  const key = searchKeyOf(typed);
+  // Words hold only letters and digits, so nothing that is typed can act as query syntax.
+  const everyWordAsPrefix = words.map((word) => `"${word}"*`).join(' ');
+  const key = searchKeyOf(words.join(' '));
   const distance = nearestFirst(from);
   return db.all(
     `SELECT id, name, type, "where", lon, lat FROM (${FOUND})

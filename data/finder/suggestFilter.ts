@@ -51,7 +51,10 @@ async function dropOneGroup(filter: FilterState, count: Count): Promise<Suggesti
   const choices = `“${describeChoices(filter, best.group)}”`;
   return {
     filter: withoutGroup(filter, best.group),
-    reason: `No place has all of these. Without ${choices} you get ${formatMatches(best.gain)}.`,
+    reason:
+      groupsInUse(filter).length === 1
+        ? `Nothing is listed under ${choices}.`
+        : `No place has all of these. Without ${choices} you get ${formatMatches(best.gain)}.`,
     action: `Drop ${choices}`,
   };
 }

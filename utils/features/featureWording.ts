@@ -59,10 +59,7 @@ export function describeForRow(feature: FeatureProperties): string {
 
 /** What it is and where, which tells two Bear Creeks apart. */
 export function describeKindAndPlace(feature: FeatureProperties): string {
-  return joinFacts([
-    describeKind(feature),
-    feature.near ? `near ${feature.near}` : feature.manager,
-  ]);
+  return joinFacts([describeKind(feature), feature.near ? `near ${feature.near}` : feature.owner]);
 }
 
 /** "Open" beside these would be read as their opening hours, which the closures do not give. */

@@ -14,7 +14,7 @@ const SPELLINGS = [
 ];
 const SPELLINGS_OF = new Map(SPELLINGS.flatMap((group) => group.map((word) => [word, group])));
 
-const SNO_PARK = /\bsnow?[- ]?park\b/g;
+const SNO_PARK = /\bsnow?[- ]?parks?\b/g;
 /** So that a sno-park is still found halfway through typing "snow park". */
 const SNO_PARK_PARTS = ['snowpark', 'park'];
 /** What signs and other maps put before a forest road's number. */
@@ -24,11 +24,26 @@ const MAIN_ROAD_NUMBER = /^(\d\d)00\b/;
 /** Words that say what a place is, not which one it is. */
 const KIND_WORDS = new Set([
   'snopark',
+  'mount',
   'trail',
   'trailhead',
   'forest',
   'road',
   ...FOREST_ROAD_PREFIXES,
+]);
+
+/** What people add to a name, as in "Bend, OR" or "Hoodoo ski resort". */
+const ADDED_WORDS = new Set([
+  'washington',
+  'wa',
+  'oregon',
+  'or',
+  'idaho',
+  'id',
+  'ski',
+  'area',
+  'resort',
+  'the',
 ]);
 
 /** Lower-case words and numbers, without accents or punctuation: "Coeur d'Alene" is coeur, dalene. */
@@ -54,6 +69,11 @@ export function searchTextOf(name: string, roadNumber?: string): string {
   const afterApostrophe = /['’]([a-z]{3,})/i.exec(name);
   if (afterApostrophe) words.push(afterApostrophe[1].toLowerCase());
   return words.join(' ');
+}
+
+/** The words to try again with when a name is not found under all that was typed. */
+export function essentialWords(words: string[]): string[] {
+  return words.filter((word) => !KIND_WORDS.has(word) && !ADDED_WORDS.has(word));
 }
 
 /** What tells a name from others, for ranking: "Mt. Hood Trail" and "mount hood" have one key. */

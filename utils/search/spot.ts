@@ -12,11 +12,18 @@ export const spotSchema = z.object({
 });
 export type Spot = z.infer<typeof spotSchema>;
 
-const LANDMARK_LABELS = { town: 'Town', peak: 'Peak', pass: 'Mountain pass' };
+const LANDMARK_LABELS: Record<Landmark['type'], string> = {
+  city: 'City',
+  town: 'Town',
+  village: 'Town',
+  hamlet: 'Community',
+  peak: 'Peak',
+  pass: 'Mountain pass',
+};
 
 export function spotOfLandmark({ type: landmarkType, name, where, position }: Landmark): Spot {
   const type = landmarkType === 'peak' || landmarkType === 'pass' ? landmarkType : 'town';
-  return { type, name, description: joinFacts([LANDMARK_LABELS[type], where]), position };
+  return { type, name, description: joinFacts([LANDMARK_LABELS[landmarkType], where]), position };
 }
 
 export function spotAt(position: Position): Spot {

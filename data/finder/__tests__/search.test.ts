@@ -1,0 +1,141 @@
+import type { Feature } from '@/common/feature';
+import type { Landmark } from '@/common/landmark';
+import type { Queryable } from '@/data/database/database';
+import { aFeature, aTrail } from '@/test/builders/feed';
+import { at, eastward, point } from '@/test/builders/shapes';
+import { feedDatabaseWith } from '@/test/support/feedDatabaseWith';
+import { fillFeed } from '@/test/support/fillFeed';
+import { search } from '../search';
+
+const aPlace = (name: string, values: Partial<Feature> = {}) =>
+  aFeature({ id: name, name, ...values });
+const aRoad = (name: string, values: Partial<Feature> = {}) =>
+  aTrail({ id: name, name, subkind: 'road', seasonLayer: 'summer', ...values });
+const aLandmark = (name: string, type: Landmark['type']): Landmark => ({
+  name,
+  type,
+  position: at(90_000, 0),
+  where: 'Oregon',
+});
+
+async function namesFound(db: Queryable, typed: string) {
+  const results = await search(db, typed, at(0, 0));
+  return results.map((result) => ('spot' in result ? result.spot : result.summary).name);
+}
+
+describe('what is typed', () => {
+  const contents = {
+    features: [
+      aPlace('Otter Lakes Sno-Park'),
+      aPlace('Café 100%'),
+      aRoad('Forest Road 4600-370'),
+      aRoad('Cinder Road', { roadNumber: '1800' }),
+    ],
+    landmarks: [aLandmark('Mount Saint Helens', 'peak'), aLandmark("Coeur d'Alene", 'city')],
+  };
+
+  it.each([
+    ['ott', 'Otter Lakes Sno-Park'],
+    ['  LAKES otter ', 'Otter Lakes Sno-Park'],
+    ['snopark', 'Otter Lakes Sno-Park'],
+    ['snow park', 'Otter Lakes Sno-Park'],
+    ['snow pa', 'Otter Lakes Sno-Park'],
+    ['sno-parks', 'Otter Lakes Sno-Park'],
+    ['otter lake trailhead', 'Otter Lakes Sno-Park'],
+    ['mt st helens', 'Mount Saint Helens'],
+    ['Mt. St. Helen’s', 'Mount Saint Helens'],
+    ['coeur dalene', "Coeur d'Alene"],
+    ['coeur d alene', "Coeur d'Alene"],
+    ['Coeur d’Alene, ID', "Coeur d'Alene"],
+    ['4600-370', 'Forest Road 4600-370'],
+    ['4600370', 'Forest Road 4600-370'],
+    ['NF4600', 'Forest Road 4600-370'],
+    ['rd 18', 'Cinder Road'],
+    ['cafe', 'Café 100%'],
+    ['"100%"*', 'Café 100%'],
+  ])('as %j finds %s', async (typed, name) => {
+    expect(await namesFound(await feedDatabaseWith(contents), typed)).toEqual([name]);
+  });
+
+  it.each([
+    '"',
+    "'",
+    '%',
+    '*',
+    '_',
+    'otter NOT lakes',
+    'search_text:otter',
+    "x'; DROP TABLE features; --",
+  ])('as %j is only text, and finds nothing', async (typed) => {
+    expect(await namesFound(await feedDatabaseWith(contents), typed)).toEqual([]);
+  });
+
+  it('as coordinates finds that spot', async () => {
+    expect(await namesFound(await feedDatabaseWith({}), '43.99, -121.57')).toEqual([
+      '43.99000, -121.57000',
+    ]);
+  });
+});
+
+describe('the order', () => {
+  it('puts a town before nearer places that are named after it', async () => {
+    const db = await feedDatabaseWith({
+      features: [aPlace('Bend Ice Rink')],
+      landmarks: [aLandmark('Bend', 'city')],
+    });
+
+    expect(await namesFound(db, 'bend')).toEqual(['Bend', 'Bend Ice Rink']);
+  });
+
+  it('puts a sno-park before a nearer summer road of the same name', async () => {
+    const db = await feedDatabaseWith({
+      features: [aRoad('Otter Road', { geometry: eastward(0, 100) }), aPlace('Otter Sno-Park')],
+    });
+
+    expect(await namesFound(db, 'otter')).toEqual(['Otter Sno-Park', 'Otter Road']);
+  });
+
+  it('puts a named road before its nearer spurs when its number is typed', async () => {
+    const db = await feedDatabaseWith({
+      features: [
+        aRoad('Forest Road 1800-100', { geometry: eastward(0, 100) }),
+        aRoad('Cinder Road', { roadNumber: '1800' }),
+      ],
+    });
+
+    expect(await namesFound(db, 'fr 18')).toEqual(['Cinder Road', 'Forest Road 1800-100']);
+  });
+
+  it('puts the nearer of two namesakes first', async () => {
+    const db = await feedDatabaseWith({
+      features: [
+        aPlace('Bear Creek', { id: 'far', geometry: point(9000, 0) }),
+        aPlace('Bear Creek', { id: 'near', geometry: point(100, 0) }),
+      ],
+    });
+
+    expect(await search(db, 'bear creek', at(0, 0))).toMatchObject([
+      { summary: { id: 'near' } },
+      { summary: { id: 'far' } },
+    ]);
+  });
+});
+
+describe('after an update', () => {
+  it('finds a renamed place only by its new name', async () => {
+    const db = await feedDatabaseWith({ features: [aFeature({ name: 'Otter' })] });
+
+    await fillFeed(db, { features: [aFeature({ name: 'Marten' })] });
+
+    expect(await namesFound(db, 'otter')).toEqual([]);
+    expect(await namesFound(db, 'marten')).toEqual(['Marten']);
+  });
+
+  it('does not find a new landmark by the name of a removed one', async () => {
+    const db = await feedDatabaseWith({ landmarks: [aLandmark('Otter', 'town')] });
+
+    await fillFeed(db, { landmarks: [aLandmark('Marten', 'town')] });
+
+    expect(await namesFound(db, 'otter')).toEqual([]);
+  });
+});
