@@ -8,6 +8,7 @@ import { createTourStores, type TourStores } from './createTourStores';
 import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import type { FeedStore } from './feedStore';
 import { createFilterStore, type FilterStore } from './filterStore';
+import { createHintsStore, type HintsStore } from './hintsStore';
 import { keepDownloading } from './keepDownloading';
 import { keepFeedQueriesFresh } from './keepFeedQueriesFresh';
 import { keepInSync } from './keepInSync';
@@ -15,8 +16,8 @@ import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapDataStore, type MapDataStore } from './mapDataStore';
 import { createMapLayersStore, type MapLayersStore } from './mapLayersStore';
 import { openFeed } from './openFeed';
-import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
 import { createRecentSearchesStore, type RecentSearchesStore } from './recentSearchesStore';
+import { createSavedPlacesStore, type SavedPlacesStore } from './savedPlacesStore';
 import { createSelectionStore, type SelectionStore } from './selectionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTabBarStore, type TabBarStore } from './tabBarStore';
@@ -37,6 +38,7 @@ export type Stores = TourStores & {
   mapLayers: MapLayersStore;
   mapData: MapDataStore;
   tabBar: TabBarStore;
+  hints: HintsStore;
   time: TimeStore;
   toasts: ToastStore;
   filter: FilterStore;
@@ -77,6 +79,7 @@ export async function createStores(services: Services): Promise<Stores> {
     mapLayers,
     mapData: createMapDataStore(services, { feedDatabase, feed, filter, mapLayers, camera, time }),
     tabBar: createTabBarStore(),
+    hints: createHintsStore(),
     time,
     toasts,
     savedPlaces: await createSavedPlacesStore(userDatabase, toasts),

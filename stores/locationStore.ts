@@ -1,7 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { MINUTE_MS } from '@/common/time';
 import type { LocationAccess, LocationFix } from '@/services/location';
 import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/subscription';
+
+/** After the GPS has been off for this long, the user may be anywhere. */
+const STALE_FIX_MS = 5 * MINUTE_MS;
+
+const NOT_ASKED: LocationAccess = {
+  permission: 'undetermined',
+  canAskAgain: true,
+  isApproximate: false,
+  isSwitchedOn: true,
+};
 
 export type LocationStore = StoreApi<{
   access: LocationAccess;
@@ -21,7 +32,7 @@ export function canLocate({ permission, isSwitchedOn }: LocationAccess): boolean
 }
 
 export async function createLocationStore(services: Services): Promise<LocationStore> {
-  const { location, appState } = services;
+  const { location, appState, clock } = services;
   let holders = 0;
   let isInForeground = true;
   let watching: Promise<Unsubscribe | void> | null = null;
@@ -58,12 +69,26 @@ export async function createLocationStore(services: Services): Promise<LocationS
 
   function switchGps(): void {
     const isNeeded = holders > 0 && isInForeground && canLocate(store.getState().access);
-    if (isNeeded) {
-      watching ??= location.watch((fix) => store.setState({ fix })).catch(warn);
-    } else {
-      void watching?.then((stop) => stop?.());
-      watching = null;
-    }
+    if (isNeeded && !watching) startGps();
+    if (!isNeeded) stopGps();
+  }
+
+  function startGps(): void {
+    const lastFixMs = store.getState().fix?.timeMs ?? Infinity;
+    if (clock.now().getTime() - lastFixMs > STALE_FIX_MS) store.setState({ fix: null });
+
+    const attempt = location
+      .watch((fix) => store.setState({ fix }))
+      .catch((error) => {
+        warn(error);
+        if (watching === attempt) watching = null;
+      });
+    watching = attempt;
+  }
+
+  function stopGps(): void {
+    void watching?.then((stop) => stop?.());
+    watching = null;
   }
 
   appState.onChange((isInFront) => {
@@ -75,13 +100,6 @@ export async function createLocationStore(services: Services): Promise<LocationS
   await learnAccess(location.checkAccess());
   return store;
 }
-
-const NOT_ASKED: LocationAccess = {
-  permission: 'undetermined',
-  canAskAgain: true,
-  isApproximate: false,
-  isSwitchedOn: true,
-};
 
 /** The map works without location, so a fault here must not stop it. */
 function warn(error: unknown): void {

@@ -5,8 +5,7 @@ import { FEATURE_SOURCES, type FeatureSource, type MapInputs } from '@/data/map/
 import { readGeoJson } from '@/data/map/geoJsonQuery';
 import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/subscription';
-import { SUMMER_MIN_ZOOM } from '@/utils/map/features/summerLines';
-import { regionsTouching } from '@/utils/regions/regionsNear';
+import { summerRegionsIn } from '@/utils/map/features/summerLines';
 import type { CameraStore } from './cameraStore';
 import type { FeedStore } from './feedStore';
 import type { FilterStore } from './filterStore';
@@ -99,8 +98,7 @@ export function createMapDataStore(services: Services, watched: Watched): MapDat
 
 function inputsOf({ feed, filter, mapLayers, camera }: Watched): MapInputs {
   const { revisions, regions } = feed.getState();
-  const { zoom, bounds } = camera.getState().viewport;
-  const summerRegions = zoom >= SUMMER_MIN_ZOOM ? regionsTouching(regions, bounds) : [];
+  const summerRegions = summerRegionsIn(camera.getState().viewport, regions);
   return {
     revisions,
     filter: filter.getState().filter,

@@ -5,11 +5,13 @@ import { brightFlag, closedFlag, MARKER, matchFlag, SPORT } from './featurePrope
 import { ANCHOR_POINT, type GeoJsonQuery } from './geoJsonQuery';
 
 /** What decides the flags. */
-export type Moment = { filter: FilterState; now: Date };
+type Moment = { filter: FilterState; now: Date };
 
 /** The width of a degree at zoom 0, in points, and the room that an area's name needs. */
 const POINTS_PER_DEGREE = 512 / 360;
 const NAME_WIDTH = 80;
+
+const HAS_MARKER = `(shape = 'point' OR subkind = 'ski_area')`;
 
 function shapes(
   { filter, now }: Moment,
@@ -85,7 +87,7 @@ export function places({ filter, now }: Moment, kinds: Kinds): GeoJsonQuery {
     },
     geometry: ANCHOR_POINT,
     where: {
-      sql: `(shape = 'point' OR subkind = 'ski_area')
+      sql: `${HAS_MARKER}
             AND kind IN (SELECT value FROM json_each(?))
             AND (kind IN (SELECT value FROM json_each(?)) OR ${emergency.sql})
             AND (event_ends_ms IS NULL OR event_ends_ms > ?)`,
@@ -99,7 +101,13 @@ export function places({ filter, now }: Moment, kinds: Kinds): GeoJsonQuery {
   };
 }
 
-/** The shapes of the emergency closures in force, and a badge for each but those that a marker wears. */
+/** What a closure brings, or else the same of its feature. */
+function ownOrFeatures(expression: string): string {
+  return `coalesce(${expression}, (
+    SELECT ${expression} FROM features JOIN feature_details USING (key) WHERE id = feature_id))`;
+}
+
+/** The lines and areas under an emergency closure, and the badges that no marker wears. */
 export function emergencyClosures(now: Date): GeoJsonQuery[] {
   const inForce = inForceCondition(now);
   const select = (geometry: string, condition: string): GeoJsonQuery => ({
@@ -107,11 +115,16 @@ export function emergencyClosures(now: Date): GeoJsonQuery[] {
     properties: { featureId: 'feature_id', isOrder: 'id = feature_id' },
     geometry,
     where: {
-      sql: `type = 'emergency' AND geometry IS NOT NULL AND ${inForce.sql} AND ${condition}`,
+      sql: `type = 'emergency' AND ${inForce.sql} AND ${condition}`,
       params: inForce.params,
     },
   });
-  const isMoreThanAPoint = '(west < east OR south < north)';
-  const hasNoMarker = `NOT EXISTS (SELECT 1 FROM features WHERE id = feature_id AND shape = 'point')`;
-  return [select('geometry', isMoreThanAPoint), select(ANCHOR_POINT, hasNoMarker)];
+
+  const shape = ownOrFeatures('geometry');
+  const anchor = ownOrFeatures(ANCHOR_POINT);
+  const hasMarker = `EXISTS (SELECT 1 FROM features WHERE id = feature_id AND ${HAS_MARKER})`;
+  return [
+    select(shape, `${shape} ->> 'type' != 'Point'`),
+    select(anchor, `${anchor} IS NOT NULL AND NOT ${hasMarker}`),
+  ];
 }

@@ -39,12 +39,8 @@ export class FakeMap extends MapScene implements MapService {
     this.comeToRest(camera);
   }
 
-  /** What a source holds, whether it was sent as text or as a file. */
-  featuresOf(sourceId: string): GeoJSON.Feature[] {
-    const data = this.sources.getState()[sourceId]?.data;
-    if (data === undefined) return [];
-    const text = data.startsWith('{') ? data : readFileSync(data.replace('file://', ''), 'utf8');
-    return JSON.parse(text).features;
+  featuresOf(sourceId: string) {
+    return featuresIn(this.sources.getState()[sourceId]?.data);
   }
 
   /** A tap on what is given: features by id, or whole hits. */
@@ -83,4 +79,11 @@ function recordingView(map: FakeMap) {
     useEffect(() => void map.mounts++, []);
     return null;
   };
+}
+
+/** What a source's data holds, whether it was sent as text or as a file. */
+export function featuresIn(data: string | undefined): GeoJSON.Feature[] {
+  if (data === undefined) return [];
+  const text = data.startsWith('{') ? data : readFileSync(data.replace('file://', ''), 'utf8');
+  return JSON.parse(text).features;
 }

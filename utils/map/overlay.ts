@@ -15,6 +15,7 @@ export const LEVELS_UNDER_NAMES = [
 /** Where layers go above the base map's names. A higher label wins when two collide. */
 export const LEVELS_OVER_NAMES = [
   'coverage',
+  'selection',
   'business-names',
   'amenity-names',
   'destination-names',
@@ -22,7 +23,6 @@ export const LEVELS_OVER_NAMES = [
   'amenities',
   'destinations',
   'closure-badges',
-  'selection',
   'pins',
   'location',
 ] as const;

@@ -18,7 +18,7 @@ export const SELECTION_OVERLAY: MapOverlay = {
     },
     {
       id: 'selected-ring',
-      level: 'line-names',
+      level: 'selection',
       type: 'circle',
       filter: isShape('Point'),
       paint: {
@@ -32,7 +32,7 @@ export const SELECTION_OVERLAY: MapOverlay = {
     {
       // Marks the place where no marker covers it: a town, or a point that a cluster has taken in.
       id: 'selected-dot',
-      level: 'line-names',
+      level: 'selection',
       type: 'circle',
       filter: isShape('Point'),
       paint: { 'circle-radius': 5, 'circle-color': primary.strong },

@@ -2,26 +2,26 @@ import type { Activity, GroomingType } from '@/common/vocabulary';
 import type { MapPalette } from '@/constants/colors/types';
 
 /** The stroke of a trail tells its grooming. Widths are multiples of a thin line's. */
-export type Stroke = {
+type Stroke = {
   width: number;
   /** A pale stripe down the middle. A broad one leaves two rails. */
   centre: number;
-  isDotted: boolean;
+  /** A dash and a gap, as multiples of the width. A round cap makes a dot of a short dash. */
+  dashes?: number[];
 };
 
 export type Grooming = GroomingType | 'not_stated';
 
 export const STROKES: Record<Grooming, Stroke> = {
-  groomed_classic: { width: 2.1, centre: 1.1, isDotted: false },
-  groomed_skate: { width: 2, centre: 0, isDotted: false },
-  multi: { width: 2.4, centre: 0.45, isDotted: false },
-  groomed_snowmobile: { width: 1.9, centre: 0, isDotted: false },
-  not_stated: { width: 1, centre: 0, isDotted: false },
-  ungroomed: { width: 1.3, centre: 0, isDotted: true },
+  groomed_classic: { width: 2.1, centre: 1.1 },
+  groomed_skate: { width: 2, centre: 0 },
+  multi: { width: 2.4, centre: 0.45 },
+  groomed_snowmobile: { width: 1.9, centre: 0 },
+  not_stated: { width: 1, centre: 0 },
+  ungroomed: { width: 1.3, centre: 0, dashes: [0.1, 1.7] },
 };
 
-/** Dashes and gaps, as multiples of the line's width. A round cap makes a dot of a short dash. */
-export const DASHES = { ungroomed: [0.1, 1.7], summerRoad: [6, 2.5], summerTrail: [2.5, 2] };
+export const SUMMER_DASHES = { road: [6, 2.5], trail: [2.5, 2] };
 
 /** The colour of a trail tells its sport: the first of these that it allows, or else `other`. */
 export const TRAIL_SPORTS = [

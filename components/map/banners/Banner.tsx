@@ -5,24 +5,14 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { Icon } from '@/components/icons/Icon';
 import { floatingSurface } from '@/components/layout/floatingSurface';
 import { AppText } from '@/components/text/AppText';
-import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
+import type { BannerContent } from '@/hooks/map/banners/bannerContent';
 
 /** Banners stack over the map, and at twice their size would hide it. */
 const MAX_FONT_SCALE = 1.4;
 
-type BannerProps = {
-  /** With no icon it shows a spinner. */
-  icon?: IconName;
-  message: string;
-  /** Dark, for the one banner that must not be missed. */
-  strong?: boolean;
-  action?: { label: string; onPress(): void };
-  onDismiss?(): void;
-};
-
-export function Banner({ icon, message, strong, action, onDismiss }: BannerProps): ReactNode {
+export function Banner({ icon, message, strong, action, onDismiss }: BannerContent): ReactNode {
   const colors = useColors();
   const color = strong ? colors.onInverse : colors.text;
   const ground = strong ? { backgroundColor: colors.inverse } : floatingSurface(colors);

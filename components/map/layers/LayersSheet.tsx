@@ -4,6 +4,7 @@ import { SwitchRow } from '@/components/inputs/SwitchRow';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { useStores } from '@/context/AppContext';
 import { LAYER_LABELS, type LayerSwitch } from '@/utils/map/layerSwitches';
+import { Legend } from './Legend';
 
 export function LayersSheet({ onClose }: { onClose(): void }): ReactNode {
   const layers = useStore(useStores().mapLayers);
@@ -17,6 +18,7 @@ export function LayersSheet({ onClose }: { onClose(): void }): ReactNode {
           onChange={(isOn) => layers.show(layer, isOn)}
         />
       ))}
+      <Legend />
     </ModalSheet>
   );
 }

@@ -1,14 +1,22 @@
+import type { Region } from '@/common/region';
 import type { Palette } from '@/constants/colors/types';
+import type { Viewport } from '@/services/map';
 import { byZoom, type Expression, isOneOf, isSet } from '@/utils/map/expressions';
 import { MAP_FONTS } from '@/utils/map/fonts';
 import { haloedText, nameAlongLine } from '@/utils/map/labels';
 import type { MapOverlay, OverlayLayer } from '@/utils/map/overlay';
-import { DASHES } from '@/utils/map/strokes';
+import { SUMMER_DASHES } from '@/utils/map/strokes';
+import { regionsTouching } from '@/utils/regions/regionsNear';
 import { dimmable, DIMMABLE_TEXT } from './dimming';
 import { seasonalHatch } from './hatching';
 
 /** From further out, forest roads are a brown haze, and too many regions are in view. */
 export const SUMMER_MIN_ZOOM = 9;
+
+/** The regions whose summer roads and trails this view shows. */
+export function summerRegionsIn({ zoom, bounds }: Viewport, regions: Region[]): Region[] {
+  return zoom >= SUMMER_MIN_ZOOM ? regionsTouching(regions, bounds) : [];
+}
 
 const level = 'summer-lines';
 const isRoad = isOneOf('subkind', ['road']);
@@ -44,8 +52,8 @@ export const SUMMER_LINES: MapOverlay = {
         'line-opacity': dimmable(0.6),
       },
     },
-    dashed('summer-roads', isRoad, DASHES.summerRoad, colors),
-    dashed('summer-trails', ['!', isRoad], DASHES.summerTrail, colors),
+    dashed('summer-roads', isRoad, SUMMER_DASHES.road, colors),
+    dashed('summer-trails', ['!', isRoad], SUMMER_DASHES.trail, colors),
     ...seasonalHatch(level, colors),
     {
       id: 'summer-names',

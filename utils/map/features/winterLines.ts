@@ -3,7 +3,7 @@ import { byZoom, type Expression, isOneOf, lookUp } from '@/utils/map/expression
 import { MAP_FONTS } from '@/utils/map/fonts';
 import { haloedText, nameAlongLine } from '@/utils/map/labels';
 import type { MapOverlay, OverlayLayer } from '@/utils/map/overlay';
-import { DASHES, groomedColors, sportColor, STROKES } from '@/utils/map/strokes';
+import { groomedColors, sportColor, STROKES } from '@/utils/map/strokes';
 import { BRIGHT_FIRST, BRIGHT_ON_TOP, dimmable, DIMMABLE_TEXT } from './dimming';
 import { seasonalHatch } from './hatching';
 
@@ -58,7 +58,7 @@ function strokeLayers(colors: Palette): OverlayLayer[] {
       ...line,
       id: 'dotted-trails',
       filter: isDotted,
-      paint: { ...coloured, 'line-dasharray': DASHES.ungroomed },
+      paint: { ...coloured, 'line-dasharray': STROKES.ungroomed.dashes },
     },
     { ...line, id: 'solid-trails', filter: ['!', isDotted], paint: coloured },
     {

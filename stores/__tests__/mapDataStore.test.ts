@@ -1,0 +1,110 @@
+import { aClosure, aRegion, aTrail } from '@/test/builders/feed';
+import { drawnMap } from '@/test/support/drawnMap';
+import { NO_FILTER } from '@/utils/filter/filterState';
+
+const aRoad = (values = {}) => aTrail({ seasonLayer: 'summer', subkind: 'road', ...values });
+
+describe('the file of trails', () => {
+  it('gets a new name when a flag changes, so that the map loads it again', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+    const before = await map.dataOf('winter-lines');
+
+    map.stores.filter.getState().apply({ ...NO_FILTER, pass: 'required' });
+
+    expect(await map.dataOf('winter-lines')).not.toBe(before);
+  });
+
+  it('is not written again for a switch that does not touch it', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+    const before = await map.dataOf('winter-lines');
+
+    map.stores.mapLayers.getState().show('businesses', false);
+
+    expect(await map.dataOf('winter-lines')).toBe(before);
+  });
+
+  it('leaves only the one before it on disk', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+
+    for (const day of [0, 1, 2, 3]) {
+      map.stores.filter.getState().apply({ ...NO_FILTER, days: [day] });
+      await map.dataOf('winter-lines');
+    }
+
+    expect(await map.phone.files.list('map-data/winter-lines')).toHaveLength(2);
+  });
+});
+
+describe('on a full phone', () => {
+  async function fullPhone() {
+    const closures = [aClosure({ geometry: aTrail().geometry })];
+    const map = await drawnMap({ features: [aTrail()], closures });
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const append = jest.spyOn(map.phone.files, 'append').mockRejectedValue(new Error('Disk full'));
+    await map.stores.mapData.getState().catchUp();
+    return { ...map, makeRoom: () => append.mockRestore() };
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  it('closures are still drawn', async () => {
+    const map = await fullPhone();
+
+    expect(await map.featuresOf('emergency-closures')).not.toEqual([]);
+  });
+
+  it('trails come on a retry once there is room', async () => {
+    const map = await fullPhone();
+
+    map.makeRoom();
+    await map.stores.mapData.getState().retry();
+
+    expect(await map.featuresOf('winter-lines')).toHaveLength(1);
+    expect(map.stores.mapData.getState().failedIds).toEqual([]);
+  });
+});
+
+describe('summer roads', () => {
+  async function withSummerLayer(contents: Parameters<typeof drawnMap>[0]) {
+    const map = await drawnMap(contents);
+    map.stores.mapLayers.getState().show('summer', true);
+    return map;
+  }
+
+  it('are off until switched on', async () => {
+    const map = await drawnMap({ features: [aRoad()] });
+
+    expect(await map.dataOf('summer-lines')).toBeUndefined();
+  });
+
+  it('follow a change of their default in Settings', async () => {
+    const map = await drawnMap({ features: [aRoad()] });
+
+    map.stores.settings.getState().change({ showsSummerLayer: true });
+
+    expect(await map.propertiesOf('summer-lines')).toMatchObject([{ bright: 1 }]);
+  });
+
+  it('come only from the regions in view', async () => {
+    const map = await withSummerLayer({
+      regions: [aRegion(), aRegion({ id: 'sawtooths', bbox: [-115, 43, -113, 45] })],
+      features: [aRoad({ id: 'near' }), aRoad({ id: 'far', regionId: 'sawtooths' })],
+    });
+
+    expect(await map.propertiesOf('summer-lines')).toMatchObject([{ featureId: 'near' }]);
+  });
+
+  it('dim under any filter', async () => {
+    const map = await withSummerLayer({ features: [aRoad()] });
+
+    map.stores.filter.getState().apply({ ...NO_FILTER, pass: 'none' });
+
+    expect(await map.propertiesOf('summer-lines')).toMatchObject([{ bright: 0 }]);
+  });
+
+  it('are flagged while out of season', async () => {
+    const closures = [aClosure({ type: 'seasonal' })];
+    const map = await withSummerLayer({ features: [aRoad()], closures });
+
+    expect(await map.propertiesOf('summer-lines')).toMatchObject([{ seasonal: 1 }]);
+  });
+});
