@@ -61,5 +61,6 @@ function passByFee(said: PassStatements, feeFlag: boolean, state: State | null):
     const passRequired = said.takesFederalPass ? usualPass : PASS_NAMES.siteFee;
     return saysFree ? { passRequired, passNote: LISTS_DISAGREE } : { passRequired };
   }
-  return feeFlag && !saysFree ? { passRequired: usualPass, inferred: ['passRequired'] } : null;
+  const mayBeDayFee = feeFlag && !saysFree && !said.chargesByTheNight;
+  return mayBeDayFee ? { passRequired: usualPass, inferred: ['passRequired'] } : null;
 }

@@ -9,8 +9,10 @@ const FEDERAL_PASS = /(forest|recreation) pass|\$5(\.00)?\W*(per )?(vehicle|day)
 const WINTER_DAY_FEE = /day.use fee (is )?required (from )?(nov|dec)/i;
 const TRAIL_FEE = /trail (pass|fee)|fees? for using/i;
 const DAY_FEE = /\$[\d.]+\W*(per )?(vehicle|day|person)|\bpass required/i;
+const NIGHTLY_FEE = /\$.*night/i;
+const CAMPING_DISCOUNT = /discount/i;
 const NO_FEE = /^no( fees?\b|\W*$)|free facility/i;
-const NO_PASS = /\bno (fees? or )?pass(es)? (is |are )?(required|needed)/i;
+const NO_PASS = /\bno (\w+ ){0,2}pass(es)? (is |are )?(required|needed)/i;
 
 /** What a record says of passes and fees, before any of it is weighed. */
 export type PassStatements = {
@@ -22,13 +24,15 @@ export type PassStatements = {
   chargesDayFee: boolean;
   chargesDayFeeInWinter: boolean;
   chargesTrailFee: boolean;
+  chargesByTheNight: boolean;
   saysNoFee: boolean;
   saysNoPass: boolean;
 };
 
 export function passStatementsIn(sentences: string[]): PassStatements {
   const says = (words: RegExp): boolean => sentences.some((sentence) => words.test(sentence));
-  const asksFor = (pass: RegExp): boolean => sentences.some((sentence) => affirms(sentence, pass));
+  const asksFor = (pass: RegExp): boolean =>
+    sentences.some((sentence) => affirms(sentence, pass) && !CAMPING_DISCOUNT.test(sentence));
   const ofPermit = sentences.filter((sentence) => SNO_PARK_PERMIT.test(sentence));
   return {
     needsSnoParkPermit: ofPermit.some((sentence) => !waives(sentence)),
@@ -39,6 +43,7 @@ export function passStatementsIn(sentences: string[]): PassStatements {
     chargesDayFee: asksFor(DAY_FEE),
     chargesDayFeeInWinter: asksFor(WINTER_DAY_FEE),
     chargesTrailFee: asksFor(TRAIL_FEE),
+    chargesByTheNight: says(NIGHTLY_FEE),
     saysNoFee: says(NO_FEE),
     saysNoPass: says(NO_PASS),
   };
