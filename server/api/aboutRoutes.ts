@@ -9,6 +9,7 @@ import { PASSES } from '@/server/passes';
 import { SOURCES } from '@/server/sources/catalog';
 import { readBuiltTiles } from '@/server/tiles/builtTiles';
 import type { DocumentSender } from './documentSender';
+import { sharedRead } from './sharedRead';
 
 function toCredit({ id, date, ownCredit }: SourceCopy): SourceCredit {
   return { id, date, givesClosures: false, ...SOURCES[id], ...ownCredit };
@@ -29,8 +30,12 @@ async function describeFeed(db: Database, packsDir: string): Promise<About> {
 }
 
 export function aboutRoutes(db: Database, packsDir: string, send: DocumentSender): Router {
-  return Router().get('/about', async (_request, response) => {
+  const readAbout = sharedRead(async () => {
     const json = JSON.stringify(await describeFeed(db, packsDir));
-    await send(response, { key: `about ${checksumOf(json)}`, load: () => toDocument(json) });
+    return { key: `about ${checksumOf(json)}`, load: () => toDocument(json) };
+  });
+
+  return Router().get('/about', async (_request, response) => {
+    await send(response, await readAbout());
   });
 }

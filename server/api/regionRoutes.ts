@@ -5,6 +5,7 @@ import { documentFactsByName } from '@/server/db/documents';
 import { publishedRegions } from '@/server/db/regions';
 import { featuresDocumentName } from '@/server/document';
 import { readBuiltTiles } from '@/server/tiles/builtTiles';
+import { sharedRead } from './sharedRead';
 
 /** Rounded up to a hundredth, so that nothing small reads as nothing at all. */
 function toMb(bytes = 0): number {
@@ -32,7 +33,9 @@ async function listRegions(db: Database, packsDir: string): Promise<Region[]> {
 }
 
 export function regionRoutes(db: Database, packsDir: string): Router {
+  const readRegions = sharedRead(() => listRegions(db, packsDir));
+
   return Router().get('/regions', async (_request, response) => {
-    response.json(await listRegions(db, packsDir));
+    response.json(await readRegions());
   });
 }

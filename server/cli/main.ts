@@ -6,6 +6,7 @@ import { closureEndCommand } from './closureEndCommand';
 import { closureListCommand } from './closureListCommand';
 import { findCommand } from './findCommand';
 import { importCommand } from './importCommand';
+import { pullCommand } from './pullCommand';
 import { reportCommand } from './reportCommand';
 import { serveCommand } from './serveCommand';
 import { tilesCommand } from './tilesCommand';
@@ -18,6 +19,7 @@ const closureCommand = new Command('closure')
 
 const program = new Command('npm run feed --')
   .description("Snowblaze's feed. See docs/operations.md.")
+  .addCommand(pullCommand)
   .addCommand(importCommand)
   .addCommand(tilesCommand)
   .addCommand(serveCommand)

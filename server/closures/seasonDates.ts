@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 export type MonthDay = string;
 
 /** Both days are inside the period. It runs over New Year when `last` comes before `first`. */
-export type Period = { first: MonthDay; last: MonthDay };
+type Period = { first: MonthDay; last: MonthDay };
 
 /** So that February 29 is a day. */
 const LEAP_YEAR = 2024;

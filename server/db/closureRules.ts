@@ -1,6 +1,6 @@
 import type { ClosureRule } from '@/server/closures/closureRules';
-import { inBatches } from './batches';
 import type { Queryable } from './database';
+import { inBatches, toJsonRows } from './jsonRows';
 import type { ClosureWriter } from './locks';
 
 export type StoredRule = ClosureRule & { closedSince: Date | null };
@@ -28,7 +28,7 @@ export async function saveRules({ tx, now }: ClosureWriter, rules: ClosureRule[]
        ON CONFLICT (feature_id) DO UPDATE SET
          time_zone = excluded.time_zone, seasons = excluded.seasons,
          closed_reason = excluded.closed_reason, closed_since = excluded.closed_since`,
-      [JSON.stringify(batch), now],
+      [toJsonRows(batch), now],
     );
   }
 }

@@ -1,7 +1,7 @@
 import type { Document } from '@/server/document';
 import type { Queryable, Transaction } from './database';
 
-export type DocumentFacts = { checksum: string; bytes: number };
+type DocumentFacts = { checksum: string; bytes: number };
 
 export async function saveDocument(
   tx: Transaction,

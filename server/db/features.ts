@@ -2,8 +2,8 @@ import { bboxOf } from '@/common/bbox';
 import { type Feature, type GeoJsonFeature, toGeoJson } from '@/common/feature';
 import type { Bbox } from '@/common/geometry';
 import type { SeasonLayer } from '@/common/vocabulary';
-import { inBatches } from './batches';
 import type { Queryable, Transaction } from './database';
+import { inBatches, toJsonRows } from './jsonRows';
 
 export type FeatureToSave = { feature: Feature; checksum: string; regionIds: string[] };
 
@@ -32,7 +32,7 @@ export async function saveFeatures(tx: Transaction, features: FeatureToSave[]): 
          name = excluded.name, season_layer = excluded.season_layer,
          region_ids = excluded.region_ids, bounds = excluded.bounds,
          checksum = excluded.checksum, record = excluded.record`,
-      [JSON.stringify(rows)],
+      [toJsonRows(rows)],
     );
   }
 }

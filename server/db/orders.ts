@@ -1,4 +1,5 @@
 import type { DatedOrder, Order } from '@/server/closures/order';
+import { toJsonRows } from './jsonRows';
 import type { ClosureWriter } from './locks';
 
 export async function saveOrders({ tx, now }: ClosureWriter, orders: Order[]): Promise<void> {
@@ -14,7 +15,7 @@ export async function saveOrders({ tx, now }: ClosureWriter, orders: Order[]): P
        name = excluded.name, type = excluded.type, reason = excluded.reason,
        closed_to = excluded.closed_to, url = excluded.url, geometry = excluded.geometry,
        starts_at = excluded.starts_at, ends_at = excluded.ends_at`,
-    [JSON.stringify(orders), now],
+    [toJsonRows(orders), now],
   );
 }
 

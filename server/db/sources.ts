@@ -1,5 +1,5 @@
-import type { SourceCredit } from '@/common/about';
 import type { SourceId } from '@/server/sources/catalog';
+import type { OwnCredit } from '@/server/sources/ownCredit';
 import type { SourceTally } from '@/server/sources/tally';
 import type { Queryable, Transaction } from './database';
 
@@ -7,7 +7,7 @@ import type { Queryable, Transaction } from './database';
 export type SourceCopy = SourceTally & {
   id: SourceId;
   date: string;
-  ownCredit: Pick<SourceCredit, 'credit' | 'licence'> | null;
+  ownCredit: OwnCredit | null;
 };
 
 export async function publishedSources(db: Queryable): Promise<SourceCopy[]> {

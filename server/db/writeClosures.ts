@@ -1,5 +1,5 @@
 import type { Closure } from '@/common/closure';
-import { inBatches } from './batches';
+import { inBatches, toJsonRows } from './jsonRows';
 import type { ClosureWriter } from './locks';
 
 export type UnstampedClosure = Omit<Closure, 'publishedAt'>;
@@ -25,7 +25,7 @@ export async function saveClosures(
          ends_at = excluded.ends_at, published_at = excluded.published_at
        WHERE NOT stored.lifted
          AND to_jsonb(stored) - 'published_at' <> to_jsonb(excluded) - 'published_at'`,
-      [JSON.stringify(batch), stamp],
+      [toJsonRows(batch), stamp],
     );
     saved += rowCount ?? 0;
   }

@@ -14,7 +14,7 @@ const SHORT_LISTS: SourceId[] = [...ORDER_SOURCES, 'curated'];
 const A_FEW_ROWS = 5;
 
 /** What one run read, before any of it is published. */
-export type Reading = {
+type Reading = {
   lookedFor: SourceId[];
   copies: SourceCopy[];
   closures: ClosureInput;
@@ -25,7 +25,9 @@ function describeLoss(before: SourceCopy, current: SourceCopy | undefined): stri
   if (!current) return before.read > 0 ? `${before.id} is missing` : null;
   const lostRows = before.read - current.read;
   if (lostRows <= before.read * TOLERATED_SHARE) return null;
-  if (lostRows <= A_FEW_ROWS && SHORT_LISTS.includes(before.id)) return null;
+  // A service that is being reloaded answers with no rows at all, and no error.
+  const wasEmptiedAtOnce = current.read === 0 && lostRows > 1;
+  if (SHORT_LISTS.includes(before.id) && lostRows <= A_FEW_ROWS && !wasEmptiedAtOnce) return null;
   return `${before.id} shrank from ${before.read} rows to ${current.read}`;
 }
 

@@ -4,12 +4,12 @@ import type { SourceId } from '@/server/sources/catalog';
 import { ownCreditOf } from '@/server/sources/ownCredit';
 import { filesOf, type SourceFolder } from '@/server/sources/rows';
 
-const ANY_FILE = /./;
+const DATA_FILE = /\.(geojsonl(\.gz)?|csv|tiff?)$/i;
 
 /** What was read from each of the sources that has files, dated by its newest file. */
 export function sourceCopies({ dir, tally }: SourceFolder, sourceIds: SourceId[]): SourceCopy[] {
   return sourceIds.flatMap((id) => {
-    const modifiedTimes = filesOf(dir, id, ANY_FILE).map((file) => statSync(file).mtimeMs);
+    const modifiedTimes = filesOf(dir, id, DATA_FILE).map((file) => statSync(file).mtimeMs);
     if (modifiedTimes.length === 0) return [];
     const [date] = new Date(Math.max(...modifiedTimes)).toISOString().split('T');
     const ownCredit = ownCreditOf(dir, id);

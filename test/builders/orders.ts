@@ -1,5 +1,3 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { bboxPolygon } from '@turf/bbox-polygon';
 import type { Bbox } from '@/common/geometry';
 import type { ClosureRequest } from '@/server/closures/operatorClosures';
@@ -18,33 +16,26 @@ export function noonUtc(day: string): number {
 }
 
 /** A row that closes `AROUND_THE_LOT` from January 1, 2027 until further notice. */
-export function aForestOrderRow({ geometry = AROUND_THE_LOT, ...fields } = {}) {
-  const properties = {
+export function aForestOrderRow(fields = {}) {
+  return {
+    geometry: AROUND_THE_LOT,
     ordername: 'Slide Creek Closure',
     ordernum: '0601-27-01',
     forest_order: 'Closure Order',
     startdate: noonUtc('2027-01-01'),
     ...fields,
   };
-  return { type: 'Feature', geometry, properties };
 }
 
-export function aFireClosureRow({ geometry = AROUND_THE_LOT, ...fields } = {}) {
-  const properties = {
+export function aFireClosureRow(fields = {}) {
+  return {
+    geometry: AROUND_THE_LOT,
     FireName: 'Pine Butte',
     ClosureOrderNumber: '06-01-27-02',
     ClosureStatus: 'Active',
     ClosureStartDate: noonUtc('2027-01-01'),
     ...fields,
   };
-  return { type: 'Feature', geometry, properties };
-}
-
-/** Makes these a source's only rows. */
-export function writeRows(sourcesDir: string, source: string, rows: object[]): void {
-  mkdirSync(path.join(sourcesDir, source), { recursive: true });
-  const lines = rows.map((row) => JSON.stringify(row));
-  writeFileSync(path.join(sourcesDir, source, 'all.geojsonl'), lines.join('\n'));
 }
 
 /** The operator's wish to close `aTrail` from January 1, 2027 until further notice. */

@@ -2,8 +2,7 @@ import { isInForce } from '@/common/closure';
 import { publishDataset } from '@/server/publish/publishDataset';
 import { refreshClosures } from '@/server/publish/refreshClosures';
 import { Tally } from '@/server/sources/tally';
-import { writeRows } from '@/test/builders/orders';
-import { temporaryFolder } from './temporaryFolder';
+import { sourceFolder } from './sourceFolder';
 import type { TestFeed } from './testFeed';
 
 export const IMPORT_TIME = new Date('2027-01-07T20:00:00Z');
@@ -12,14 +11,15 @@ export const IMPORT_TIME = new Date('2027-01-07T20:00:00Z');
 export function importsForEachTest(feed: TestFeed) {
   let dir: string;
   beforeEach(() => {
-    dir = temporaryFolder();
-    writeRows(dir, 'usfs-trails', []);
+    dir = sourceFolder({ 'usfs-trails': [] }).dir;
   });
 
   return {
     sourcesDir: () => dir,
 
-    writeOrders: (rows: object[]) => writeRows(dir, 'usfs-forest-orders', rows),
+    writeOrders(rows) {
+      dir = sourceFolder({ 'usfs-trails': [], 'usfs-forest-orders': rows }).dir;
+    },
 
     runImport(features, options = {}) {
       const tally = new Tally();

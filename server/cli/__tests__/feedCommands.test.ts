@@ -1,20 +1,21 @@
 import { once } from 'node:events';
 import { aTrail } from '@/test/builders/feed';
-import { aForestOrderRow, writeRows } from '@/test/builders/orders';
+import { aForestOrderRow } from '@/test/builders/orders';
 import { startDatabaseRelay } from '@/test/support/databaseRelay';
 import { aRefusal, runFeedCommand, startFeedCommand } from '@/test/support/feedCommand';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
-import { temporaryFolder } from '@/test/support/temporaryFolder';
+import { sourceFolder } from '@/test/support/sourceFolder';
 
 const SKI_TRAIL = {
-  type: 'Feature',
   geometry: aTrail().geometry,
-  properties: { trail_name: 'ELK FLAT NORDIC', trail_no: 'XC-1', trail_type: 'SNOW' },
+  trail_name: 'ELK FLAT NORDIC',
+  trail_type: 'SNOW',
 };
 
 const feed = feedForEachTest();
 let settings;
 
+const withSources = (sources) => ({ SOURCES_DIR: sourceFolder(sources).dir });
 const run = (args, overrides = {}) => runFeedCommand(args, { ...settings, ...overrides });
 const servedFeatures = async () =>
   (await feed.getJson('/regions/central-oregon/features')).features;
@@ -22,10 +23,9 @@ const servedFeatures = async () =>
 beforeEach(() => {
   settings = {
     DATABASE_URL: feed.databaseUrl,
-    SOURCES_DIR: temporaryFolder(),
+    ...withSources({ 'usfs-trails': [SKI_TRAIL] }),
     PACKS_DIR: feed.packsDir,
   };
-  writeRows(settings.SOURCES_DIR, 'usfs-trails', [SKI_TRAIL]);
 });
 
 describe('import', () => {
@@ -47,25 +47,25 @@ describe('import', () => {
 
   it('takes an emptied source only when the operator confirms', async () => {
     await run(['import']);
-    writeRows(settings.SOURCES_DIR, 'usfs-trails', []);
+    const emptied = withSources({ 'usfs-trails': [] });
 
-    expect(await run(['import'])).toEqual(aRefusal('usfs-trails shrank'));
-    expect(await run(['import', '--confirm'])).toMatchObject({ exitCode: 0 });
+    expect(await run(['import'], emptied)).toEqual(aRefusal('usfs-trails shrank'));
+    expect(await run(['import', '--confirm'], emptied)).toMatchObject({ exitCode: 0 });
   });
 
   it('can refresh the closures of the published features alone', async () => {
     await feed.publishFeatures([aTrail({ id: 'published' })]);
-    writeRows(settings.SOURCES_DIR, 'usfs-forest-orders', [aForestOrderRow()]);
 
-    await run(['import', '--closures-only']);
+    await run(
+      ['import', '--closures-only'],
+      withSources({ 'usfs-forest-orders': [aForestOrderRow()] }),
+    );
 
     expect(await feed.getJson('/closures')).toMatchObject([{}, { featureId: 'published' }]);
   });
 
   it('refuses a folder that holds no sources', async () => {
-    expect(await run(['import'], { SOURCES_DIR: temporaryFolder() })).toEqual(
-      aRefusal('SOURCES_DIR'),
-    );
+    expect(await run(['import'], withSources({}))).toEqual(aRefusal('SOURCES_DIR'));
   });
 });
 

@@ -1,48 +1,38 @@
 import { aFeature } from '@/test/builders/feed';
-import { rectangle } from '@/test/builders/orders';
+import { eastward, line, point, square } from '@/test/builders/shapes';
 import { closedByArea } from '../closedByArea';
 
-const AREA = rectangle([-122, 44, -121, 45]);
+const AREA = square([0, 0], 1000);
 
-const point = (coordinates) => ({ type: 'Point', coordinates });
-const line = (...coordinates) => ({ type: 'LineString', coordinates });
 const isClosed = (geometry, area = AREA) => closedByArea(area, [aFeature({ geometry })]).length > 0;
 
 it.each([
-  ['a place inside', point([-121.5, 44.5])],
-  ['a trail that enters', line([-123, 44.5], [-121.9, 44.5])],
-  ['a road that passes through with no vertex inside', line([-123, 44.5], [-120, 44.5])],
-  ['a park wholly inside', rectangle([-121.6, 44.4, -121.4, 44.6])],
+  ['a place inside', point(500, 500)],
+  ['a trail that enters', eastward(-1000, 100, 500)],
+  ['a road that passes through with no vertex inside', eastward(-1000, 2000, 500)],
+  ['a park wholly inside', square([400, 400], 200)],
 ])('closes %s', (_what, geometry) => {
   expect(isClosed(geometry)).toBe(true);
 });
 
 it.each([
-  ['a place outside', point([-122.001, 44.5])],
-  ['a trail that bends around a corner', line([-122.1, 44.5], [-122.1, 45.1], [-121.5, 45.1])],
-  ['the forest that holds the area', rectangle([-123, 43, -120, 46])],
-  ['a forest that only overlaps it', rectangle([-121.5, 44.5, -120, 46])],
+  ['a place just outside', point(-10, 500)],
+  ['a trail that bends around a corner', line([-50, 500], [-50, 1050], [500, 1050])],
+  ['the forest that holds the area', square([-1000, -1000], 3000)],
+  ['a forest that only overlaps it', square([500, 500], 3000)],
 ])('leaves open %s', (_what, geometry) => {
   expect(isClosed(geometry)).toBe(false);
 });
 
 it('leaves open a place in a hole of the area', () => {
-  const hole = rectangle([-121.6, 44.4, -121.4, 44.6]);
+  const hole = square([400, 400], 200);
   const ring = { type: 'Polygon', coordinates: [...AREA.coordinates, ...hole.coordinates] };
 
-  expect(isClosed(point([-121.5, 44.5]), ring)).toBe(false);
+  expect(isClosed(point(500, 500), ring)).toBe(false);
 });
 
-it('leaves open a branching trail that runs just outside', () => {
-  const junction = [-122.1, 45.1];
-  const coordinates = [
-    [[-122.1, 44.5], junction],
-    [junction, [-121.5, 45.1]],
-    [
-      [-122.2, 44.8],
-      [-122.05, 44.9],
-    ],
-  ];
+it('leaves open a trail that crosses only itself, just outside', () => {
+  const loop = line([-50, 500], [-50, 1100], [-100, 1050], [500, 1050]);
 
-  expect(isClosed({ type: 'MultiLineString', coordinates })).toBe(false);
+  expect(isClosed(loop)).toBe(false);
 });

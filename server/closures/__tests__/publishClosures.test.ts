@@ -86,6 +86,13 @@ it.each([
   expect(await closedIds()).toEqual([id]);
 });
 
+it('publishes an order whose text holds characters that PostgreSQL cannot store', async () => {
+  writeOrders([aForestOrderRow({ ordername: 'Slide\0 Creek \ud83d' })]);
+  await runImport([lot]);
+
+  expect(await closedIds()).toEqual(['lot']);
+});
+
 it('closes a road out of season and leaves the ski trail along it open', async () => {
   await runImport([road, trail]);
 

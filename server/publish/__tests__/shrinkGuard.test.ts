@@ -67,11 +67,24 @@ it('ends no order when their source has gone missing', async () => {
   expect(await closedIds()).toHaveLength(1);
 });
 
-it('ends no order when most of a long list has vanished', async () => {
-  writeOrders(orders(20));
+it.each([
+  [20, 2],
+  [3, 0],
+])('ends no order when a list of %i falls to %i', async (before, after) => {
+  writeOrders(orders(before));
   await runImport(trails(1));
-  writeOrders(orders(2));
+  writeOrders(orders(after));
 
   await expect(refresh()).rejects.toThrow('shrank');
-  expect(await closedIds()).toHaveLength(20);
+  expect(await closedIds()).toHaveLength(before);
+});
+
+it('lets a few orders end with no confirmation', async () => {
+  writeOrders(orders(3));
+  await runImport(trails(1));
+  writeOrders(orders(1));
+
+  await refresh();
+
+  expect(await closedIds()).toHaveLength(1);
 });

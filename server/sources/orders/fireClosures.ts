@@ -15,6 +15,7 @@ function read(row: SourceRow): OrderRow {
     number: textField(row, 'closureordernumber'),
     name: textField(row, 'closureordername') ?? (fire ? `${fire} Fire closure` : 'Fire closure'),
     description: textField(row, 'closuredescription'),
+    type: 'emergency',
     url: textField(row, 'closureurllink'),
     starts: textField(row, 'closurestartdate'),
     ends: textField(row, 'closureenddate'),

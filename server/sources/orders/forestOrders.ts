@@ -8,11 +8,18 @@ function isClosure(row: SourceRow): boolean {
   return /clos(ure|ed)/i.test(stated || (textField(row, 'ordername') ?? ''));
 }
 
+function isSeasonal(row: SourceRow): boolean {
+  return ['temporaltype', 'ordertype', 'ordername'].some((field) =>
+    /seasonal/i.test(textField(row, field) ?? ''),
+  );
+}
+
 function read(row: SourceRow): OrderRow {
   return {
     number: textField(row, 'ordernum'),
     name: textField(row, 'ordername') ?? 'Forest closure order',
     description: textField(row, 'description'),
+    type: isSeasonal(row) ? 'seasonal' : 'emergency',
     url: textField(row, 'hyperlink'),
     starts: textField(row, 'startdate'),
     ends: textField(row, 'enddate'),

@@ -1,3 +1,4 @@
+import type { ClosureType } from '@/common/closure';
 import type { SourceId } from '@/server/sources/catalog';
 import type { SourceRow } from '@/server/sources/rows';
 
@@ -7,6 +8,7 @@ export type OrderRow = {
   number: string | null;
   name: string;
   description: string | null;
+  type: ClosureType;
   url: string | null;
   starts: string | null;
   ends: string | null;

@@ -30,7 +30,7 @@ function toOrder(source: SourceId, row: OrderRow, geometry: Geometry): Order {
     source,
     featureId: null,
     name: row.name,
-    type: 'emergency',
+    type: row.type,
     reason: description ? `${row.name}: ${description}` : row.name,
     closedTo: closedToOf(row.name),
     url: row.url && webUrl(row.url.replaceAll(' ', '%20')),

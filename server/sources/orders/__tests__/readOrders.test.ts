@@ -1,20 +1,12 @@
-import { Tally } from '@/server/sources/tally';
 import { aTrail } from '@/test/builders/feed';
-import {
-  aFireClosureRow,
-  aForestOrderRow,
-  noonUtc,
-  rectangle,
-  writeRows,
-} from '@/test/builders/orders';
-import { temporaryFolder } from '@/test/support/temporaryFolder';
+import { aFireClosureRow, aForestOrderRow, noonUtc, rectangle } from '@/test/builders/orders';
+import { sourceFolder } from '@/test/support/sourceFolder';
 import { readOrders } from '../readOrders';
 
 const NEAR_BOISE = rectangle([-116, 43.7, -115.9, 43.8]);
 
 async function read(source, rows) {
-  const folder = { dir: temporaryFolder(), tally: new Tally() };
-  writeRows(folder.dir, source, rows);
+  const folder = sourceFolder({ [source]: rows });
   const orders = await readOrders(folder, new Date('2027-01-07T20:00:00Z'));
   return { orders, order: orders[0], ...folder.tally.sources[source] };
 }
@@ -83,6 +75,12 @@ describe('a forest order', () => {
     });
 
     expect(order.reason).toBe('Slide: Rock & mud');
+  });
+
+  it('is seasonal when it calls itself so', async () => {
+    expect((await readForest({ ordername: 'Elk Range Seasonal Closure' })).order.type).toBe(
+      'seasonal',
+    );
   });
 
   it('links only to the web', async () => {
