@@ -6,15 +6,14 @@ import { MINUTE_MS } from '@/common/time';
  * Asks the system to run a job no more often than the interval. It may run far less often.
  * Call this as the bundle loads: the system starts the task without mounting the app.
  */
-export function runInBackground(name: string, intervalMs: number, job: () => Promise<void>): void {
+export function runInBackground(
+  name: string,
+  intervalMs: number,
+  job: () => Promise<boolean>,
+): void {
   defineTask(name, async () => {
-    try {
-      await job();
-      return BackgroundTaskResult.Success;
-    } catch (error) {
-      console.warn(`The background task "${name}" failed.`, error);
-      return BackgroundTaskResult.Failed;
-    }
+    const hasSucceeded = await job();
+    return hasSucceeded ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
   });
   registerTaskAsync(name, { minimumInterval: intervalMs / MINUTE_MS }).catch((error) =>
     console.warn(`The system refused the background task "${name}".`, error),

@@ -4,7 +4,7 @@ import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/subscription';
 import type { FeedStore } from './feedStore';
 
-const SYNC_INTERVAL_MS = 6 * HOUR_MS;
+export const SYNC_INTERVAL_MS = 6 * HOUR_MS;
 /** Weak signal can recover with no word from the phone, and the offline banner should then go. */
 const UNREACHABLE_RETRY_MS = 2 * MINUTE_MS;
 
