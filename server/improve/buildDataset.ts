@@ -39,8 +39,8 @@ export async function buildDataset(
   let areas = areaDrafts(areaRows, coverage, folder.tally);
 
   onProgress('Reading trails and roads');
-  let lines = withWildernessRule(await buildLines(folder, areaRows), areas);
-  lines = [...lines, ...curated.trails].map(withLength);
+  let lines = [...(await buildLines(folder, areaRows)), ...curated.trails];
+  lines = withWildernessRule(lines, areas).map(withLength);
 
   onProgress('Reading places');
   let places = await buildPlaces(folder, { lines, areas, states, sheet, published });
@@ -58,7 +58,7 @@ export async function buildDataset(
   onProgress('Working out sports, access and passes');
   const linked = linkAccess(inferSports(winterTrails, places), places);
   let drafts: Draft[] = [...areas, ...linked.places, ...linked.trails, ...summerWays];
-  drafts = drafts.map(withSnowmobileRule).map(withoutLotFacts);
+  drafts = drafts.map(withSnowmobileRule).map(withoutWorkingNotes);
 
   onProgress('Adding owners, forecasts, snow stations and towns');
   const landmarks = await readLandmarks(folder, states);
@@ -68,6 +68,7 @@ export async function buildDataset(
   return { drafts: applyCorrections(drafts, sheet), landmarks, states: coarseStates, coverage };
 }
 
-function withoutLotFacts({ lot, ...draft }: Draft & { lot?: LotFacts }): Draft {
-  return draft;
+function withoutWorkingNotes(draft: Draft & { lot?: LotFacts }): Draft {
+  const { lot, hasTypedSports, ...rest } = draft;
+  return rest;
 }

@@ -26,6 +26,8 @@ export type Draft<Shape extends Geometry = Geometry> = Omit<
   seasons?: Season[];
   /** Set when the site list says CLOSED. */
   closedReason?: string;
+  /** Set when the operator typed its sports, so that none is inferred. */
+  hasTypedSports?: boolean;
 };
 
 export type LineDraft = Draft<LineGeometry>;

@@ -37,7 +37,7 @@ export async function* readForestTrails(
       geometry: row.geometry,
       snowmobileRule: type === 'snow_trail' ? snowTrailRule(row) : summerTrailRule(row),
       activities: type === 'snow_trail' ? statedUses(row) : undefined,
-      season: snowmobileRestriction(row),
+      season: closedSeason(row),
     };
   }
 }
@@ -68,9 +68,18 @@ function summerTrailRule(row: SourceRow): SnowmobileRule {
   return textField(row, 'terra_motorized')?.toUpperCase() === 'N' ? 'prohibited' : 'not_stated';
 }
 
+function closedSeason(row: SourceRow): Season | undefined {
+  // A trail that is shut even to skis and snowshoes, as for wildlife, is shut to all.
+  const onFoot = restrictedDates(row, 'xcountry_ski');
+  if (onFoot !== null && onFoot === restrictedDates(row, 'snowshoe')) {
+    return { dates: onFoot, datesAre: 'closed', closedTo: 'everyone' };
+  }
+  const dates = restrictedDates(row, 'snowmobile');
+  return dates === null ? undefined : { dates, datesAre: 'closed', closedTo: 'motorized' };
+}
+
 /** A restriction that lasts all year is a rule, and no season. */
-function snowmobileRestriction(row: SourceRow): Season | undefined {
-  const dates = textField(row, 'snowmobile_restricted');
-  if (dates === null || isAllYear(dates)) return undefined;
-  return { dates, datesAre: 'closed', closedTo: 'motorized' };
+function restrictedDates(row: SourceRow, prefix: string): string | null {
+  const dates = textField(row, `${prefix}_restricted`);
+  return isAllYear(dates) ? null : dates;
 }

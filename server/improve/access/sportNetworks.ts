@@ -33,5 +33,6 @@ function sportsOf(trail: LineDraft): (Activity | null)[] {
 /** A lift serves a downhill run, so a sno-park does not become a ski area's lot by lying beside it. */
 function serves(place: PlaceDraft, sport: Activity | null): boolean {
   if (sport === null || place.activities.includes(sport)) return true;
+  if (place.hasTypedSports) return false;
   return sport !== 'alpine_ski' && !place.lot?.ruledOut.includes(sport);
 }

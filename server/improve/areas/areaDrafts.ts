@@ -1,4 +1,5 @@
-import type { AreaGeometry } from '@/common/geometry';
+import { bboxOf } from '@/common/bbox';
+import type { AreaGeometry, Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { type AreaDraft, newDraft } from '@/server/improve/draft';
 import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
@@ -17,15 +18,15 @@ export function areaDrafts(
   coverage: AreaGeometry | null,
   tally: Tally,
 ): AreaDraft[] {
-  const covered = coverage && new AreaIndex([{ geometry: coverage }]);
+  const isCovered = coverageTest(coverage);
   const drafts: AreaDraft[] = [];
-  for (const [id, parcels] of groupBy(rows, (row) => lastingId('area', row.source, row.key))) {
+  for (const [id, parcels] of groupBy(westToEast(rows), (row) =>
+    lastingId('area', row.source, row.key),
+  )) {
     const [row] = parcels;
     const polygons = parcels
       .flatMap((parcel) => polygonsOf(parcel.geometry))
-      .filter(
-        ([ring]) => !covered || ring.some((position) => covered.holding(position).length > 0),
-      );
+      .filter(([outerRing]) => outerRing.some(isCovered));
     if (polygons.length === 0) {
       tally.drop(row.source, 'outside the three states');
       continue;
@@ -35,6 +36,21 @@ export function areaDrafts(
     else tally.drop(row.source, 'no outline');
   }
   return drafts;
+}
+
+/** Without the states' outlines, everything counts as covered. */
+function coverageTest(coverage: AreaGeometry | null): (position: Position) => boolean {
+  if (!coverage) return () => true;
+  const index = new AreaIndex([{ geometry: coverage }]);
+  return (position) => index.holding(position).length > 0;
+}
+
+/** An order that does not depend on the files. */
+function westToEast(rows: AreaRow[]): AreaRow[] {
+  return rows
+    .map((row) => ({ row, bbox: bboxOf(row.geometry) }))
+    .sort((a, b) => a.bbox[0] - b.bbox[0] || a.bbox[1] - b.bbox[1])
+    .map(({ row }) => row);
 }
 
 function toDraft(id: string, row: AreaRow, geometry: AreaGeometry): AreaDraft {

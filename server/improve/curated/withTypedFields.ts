@@ -14,6 +14,7 @@ export function withTypedFields<Item extends Draft>(draft: Item, typed: TypedFie
     ...draft,
     ...oldPassRemarks,
     ...values,
+    ...(values.activities && { hasTypedSports: true }),
     links: [
       ...(webPage ?? linksOf('web')),
       ...linksOf('conditions', 'avalanche'),

@@ -55,6 +55,7 @@ function inferFrom(evidence: Evidence, trails: LineDraft[]): LineDraft[] {
 
 /** A trail in Wilderness is already `prohibited`, so nothing is inferred for it or through it. */
 function hasNoStatedUse(trail: LineDraft): boolean {
+  if (trail.hasTypedSports) return false;
   return trail.activities.length === 0 && trail.snowmobileRule === 'not_stated';
 }
 

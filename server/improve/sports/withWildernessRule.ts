@@ -1,3 +1,4 @@
+import { bboxOf } from '@/common/bbox';
 import { LineIndex } from '@/common/lines/LineIndex';
 import { lineOf } from '@/common/lines/parts';
 import { samplePositions } from '@/common/lines/samplePositions';
@@ -38,6 +39,7 @@ function wildernessFinder(wilderness: AreaDraft[]): (line: LineDraft) => AreaDra
     wilderness.map((area) => ({ geometry: lineOf(polygonsOf(area.geometry).flat()) })),
   );
   return (line) => {
+    if (!index.mayOverlap(bboxOf(line.geometry))) return undefined;
     const samples = samplePositions(line.geometry, SAMPLES_PER_TRAIL);
     const inside = samples.filter((position) => index.holding(position).length > 0);
     const enters =

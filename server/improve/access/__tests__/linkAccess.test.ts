@@ -1,0 +1,112 @@
+import { aLot, aTrailDraft } from '@/test/builders/drafts';
+import { eastward, point } from '@/test/builders/shapes';
+import { linkAccess } from '../linkAccess';
+
+const trail = (id, fromM, toM, ...activities) =>
+  aTrailDraft({ id, geometry: eastward(fromM, toM), activities });
+const nearSki = trail('near', 0, 2000, 'nordic_ski');
+const farSki = trail('far', 2000, 5000, 'nordic_ski');
+
+const linkedLot = (lot, ...trails) => linkAccess(trails, [lot]).places[0];
+const farSkiWith = (...places) => linkAccess([farSki, nearSki], places).trails[0];
+
+describe('a lot', () => {
+  it('reaches the connected trails of a sport, nearest first', () => {
+    expect(linkedLot(aLot(), farSki, nearSki).reach.trailIds).toEqual(['near', 'far']);
+  });
+
+  it('knows how far each sport goes', () => {
+    const { reach } = linkedLot(aLot(), nearSki, farSki, trail('west', -9000, 0, 'snowmobile'));
+
+    expect(reach.lengthMByActivity).toEqual({
+      nordic_ski: expect.closeTo(5000, -1),
+      snowmobile: expect.closeTo(9000, -1),
+    });
+  });
+
+  it('does not reach a snowmobile trail by way of a ski trail', () => {
+    const lot = linkedLot(aLot(), nearSki, trail('far', 2000, 5000, 'snowmobile'));
+
+    expect(lot.reach.trailIds).toEqual(['near']);
+  });
+
+  it('gains the sports of its trails, marked as inferred', () => {
+    expect(linkedLot(aLot({ activities: ['sledding'] }), nearSki)).toMatchObject({
+      activities: ['nordic_ski', 'sledding'],
+      inferred: ['activities'],
+    });
+  });
+
+  it('does not gain a sport that its record rules out', () => {
+    const nonMotorized = aLot({}, { ruledOut: ['snowmobile'] });
+
+    expect(linkedLot(nonMotorized, trail('by', 0, 2000, 'snowmobile')).activities).toEqual([]);
+  });
+
+  it('does not gain alpine skiing from a run beside it', () => {
+    expect(linkedLot(aLot(), trail('run', 0, 2000, 'alpine_ski')).activities).toEqual([]);
+  });
+
+  it('reaches a trail of unknown sport', () => {
+    expect(linkedLot(aLot(), trail('plain', 0, 2000)).reach.trailIds).toEqual(['plain']);
+  });
+
+  it('reaches a trail up the road when it has none at hand', () => {
+    expect(linkedLot(aLot({ geometry: point(-800, 0) }), nearSki).reach.trailIds).toEqual(['near']);
+  });
+
+  it('reaches nothing if it is open only in summer', () => {
+    expect(linkedLot(aLot({ seasonLayer: 'summer' }), nearSki).reach).toBeUndefined();
+  });
+});
+
+describe('a trail', () => {
+  const permitLot = aLot({ id: 'west', passRequired: 'Sno-Park permit' });
+  const eastLot = aLot({ id: 'east', geometry: point(5000, 0) });
+
+  it('lists its lots, nearest first', () => {
+    expect(farSkiWith(permitLot, eastLot).parkingIds).toEqual(['east', 'west']);
+  });
+
+  it('needs the pass that all its lots need, however far from them it is', () => {
+    expect(farSkiWith(permitLot)).toMatchObject({
+      passRequired: 'Sno-Park permit',
+      inferred: ['passRequired'],
+    });
+  });
+
+  it('lists no pass when one of its lots lists none', () => {
+    expect(farSkiWith(permitLot, eastLot).passRequired).toBeNull();
+  });
+
+  it('takes its pass along a trail of another sport when that is the only way in', () => {
+    const { trails } = linkAccess([farSki, trail('in', 0, 2000, 'snowmobile')], [permitLot]);
+
+    expect(trails[0].passRequired).toBe('Sno-Park permit');
+  });
+
+  it('takes the grooming that its nearest lot gives for its sport', () => {
+    const grooming = { nordic_ski: 'ungroomed', snowmobile: 'groomed_snowmobile' };
+
+    expect(farSkiWith(aLot({}, { grooming })).groomingType).toBe('ungroomed');
+  });
+
+  it('keeps its own grooming', () => {
+    const lot = aLot({}, { grooming: { nordic_ski: 'ungroomed' } });
+
+    const { trails } = linkAccess([{ ...nearSki, groomingType: 'multi' }], [lot]);
+
+    expect(trails[0].groomingType).toBe('multi');
+  });
+
+  it('gains the bathroom and shelter along it, and nothing else', () => {
+    const facilities = ['bathroom', 'shelter', 'parking'];
+    const hut = aLot({ kind: 'facility', geometry: point(3500, 50), facilities });
+
+    expect(farSkiWith(hut).facilities).toEqual(['bathroom', 'shelter']);
+  });
+
+  it('does not gain the bathroom of a lot far down the network', () => {
+    expect(farSkiWith(aLot({ facilities: ['bathroom'] })).facilities).toEqual([]);
+  });
+});
