@@ -41,6 +41,8 @@ module.exports = {
       modulePathIgnorePatterns: ['<rootDir>/var/'],
       moduleNameMapper,
       transform: { '\\.m?[jt]sx?$': '@swc/jest' },
+      // Looking `Math` up in the sandbox's global object makes geometry several times slower.
+      sandboxInjectedGlobals: ['Math'],
       transformIgnorePatterns: compileOnly(ES_MODULES),
     },
     {

@@ -1,4 +1,5 @@
 import { type AreaGeometry, isArea } from '@/common/geometry';
+import { signName } from '@/server/improve/text/signName';
 import type { SourceId } from './catalog';
 import { readRows, type SourceFolder, type SourceRow, textField } from './rows';
 
@@ -27,6 +28,6 @@ export async function* readNamedOutlines(
     const name = textField(row, nameField);
     if (name === null) folder.tally.drop(source, 'no name');
     else if (!row.geometry || !isArea(row.geometry)) folder.tally.drop(source, 'no outline');
-    else yield { ...row, name, geometry: row.geometry };
+    else yield { ...row, name: signName(name), geometry: row.geometry };
   }
 }

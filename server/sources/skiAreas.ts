@@ -1,4 +1,5 @@
 import { isArea } from '@/common/geometry';
+import { signName } from '@/server/improve/text/signName';
 import type { AreaRow } from './areaRow';
 import { readRows, type SourceFolder, textField } from './rows';
 
@@ -17,7 +18,7 @@ export async function readSkiAreas(folder: SourceFolder): Promise<AreaRow[]> {
       source: 'osm',
       subkind: 'ski_area',
       key: row.id ?? name,
-      name,
+      name: signName(name),
       geometry: row.geometry,
       owner: '',
       manager: textField(row, 'operator') ?? '',

@@ -30,9 +30,11 @@ function sportsOf(trail: LineDraft): (Activity | null)[] {
   return trail.activities.length > 0 ? trail.activities : [null];
 }
 
-/** A lift serves a downhill run, so a sno-park does not become a ski area's lot by lying beside it. */
 function serves(place: PlaceDraft, sport: Activity | null): boolean {
   if (sport === null || place.activities.includes(sport)) return true;
-  if (place.hasTypedSports) return false;
-  return sport !== 'alpine_ski' && !place.lot?.ruledOut.includes(sport);
+  if (place.hasTypedSports || place.lot?.ruledOut.includes(sport)) return false;
+  // A lot that lists only quiet sports is no snowmobile lot, even with a trail across the highway.
+  if (sport === 'snowmobile') return place.activities.length === 0;
+  // A downhill run is reached by a lift, and not from whatever lot lies beside it.
+  return sport !== 'alpine_ski';
 }

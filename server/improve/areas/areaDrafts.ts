@@ -7,7 +7,6 @@ import { areaOf, polygonsOf } from '@/server/improve/geometry/polygons';
 import { tidyArea } from '@/server/improve/geometry/tidyArea';
 import { lastingId } from '@/server/improve/lastingId';
 import { webPageLinks } from '@/server/improve/text/links';
-import { signName } from '@/server/improve/text/signName';
 import type { AreaRow } from '@/server/sources/areaRow';
 import { SOURCES } from '@/server/sources/catalog';
 import type { Tally } from '@/server/sources/tally';
@@ -59,7 +58,7 @@ function toDraft(id: string, row: AreaRow, geometry: AreaGeometry): AreaDraft {
     source: row.source,
     kind: 'area',
     subkind: row.subkind,
-    name: signName(row.name),
+    name: row.name,
     geometry,
     activities: row.subkind === 'ski_area' ? ['alpine_ski'] : [],
     owner: row.owner,

@@ -43,6 +43,12 @@ describe('a lot', () => {
     expect(linkedLot(nonMotorized, trail('by', 0, 2000, 'snowmobile')).activities).toEqual([]);
   });
 
+  it('does not gain snowmobiling when its record lists only other sports', () => {
+    const lot = linkedLot(aLot({ activities: ['snowshoe'] }), trail('by', 0, 2000, 'snowmobile'));
+
+    expect(lot.activities).toEqual(['snowshoe']);
+  });
+
   it('does not gain alpine skiing from a run beside it', () => {
     expect(linkedLot(aLot(), trail('run', 0, 2000, 'alpine_ski')).activities).toEqual([]);
   });
