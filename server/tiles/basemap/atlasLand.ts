@@ -11,18 +11,13 @@ import { bboxOf, bboxesOverlap } from '@/common/bbox';
 import type { AreaGeometry, Bbox } from '@/common/geometry';
 import { toArea, toShape } from '@/server/improve/geometry/shapes';
 
-/** The atlas knows countries by their ISO 3166 numbers. */
-const COUNTRY_IDS = { canada: '124', unitedStates: '840' };
-
-/** The land in a rectangle, from Natural Earth: good to about a kilometre. */
+/** The land in a rectangle, from Natural Earth: good to a few kilometres. */
 export function atlasLand(bbox: Bbox): AreaGeometry[] {
-  const ids = Object.values(COUNTRY_IDS);
-  const file = require.resolve('world-atlas/countries-10m.json');
-  const atlas: Topology<{ countries: GeometryCollection }> = JSON.parse(readFileSync(file, 'utf8'));
-  const geometries = atlas.objects.countries.geometries.filter(({ id }) => ids.includes(`${id}`));
-  const countries = feature(atlas, { type: 'GeometryCollection', geometries });
+  const file = require.resolve('world-atlas/land-50m.json');
+  const atlas: Topology<{ land: GeometryCollection }> = JSON.parse(readFileSync(file, 'utf8'));
+  const world = feature(atlas, atlas.objects.land);
 
-  return flatten(countries as FeatureCollection<MultiPolygon>)
+  return flatten(world as FeatureCollection<MultiPolygon>)
     .features.map((island) => island.geometry as AreaGeometry)
     .filter((island) => bboxesOverlap(bboxOf(island), bbox))
     .flatMap((island) => clip(island, bbox) ?? []);

@@ -9,7 +9,7 @@ import { atlasLand, rectangle } from './atlasLand';
 import type { MapFeature } from './mapFeature';
 
 /** All that a screen shows around the three states when zoomed out. */
-const SURROUNDINGS: Bbox = [-145, 33, -105, 58];
+const SURROUNDINGS: Bbox = [-160, 18, -100, 64];
 
 /**
  * The land, and the sea that it leaves out. Beyond the rectangle that the given land spans, a world
