@@ -1,5 +1,11 @@
 import { distanceM } from '@/common/distance';
-import { ACTIVITIES, BUSINESS_SERVICES, FACILITIES, FEATURE_KINDS, GROOMING_TYPES } from '@/common/vocabulary';
+import {
+  ACTIVITIES,
+  BUSINESS_SERVICES,
+  FACILITIES,
+  FEATURE_KINDS,
+  GROOMING_TYPES,
+} from '@/common/vocabulary';
 import { importSources } from '@/server/publish/importSources';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { startTestFeed } from '@/test/support/testFeed';
@@ -24,7 +30,10 @@ beforeAll(async () => {
     await addEndedClosures(feed.db, now);
     for (const id of REGION_IDS) {
       const { features } = await feed.getJson(`/regions/${id}/features`);
-      featuresByRegion[id] = features.map(({ properties, geometry }) => ({ ...properties, geometry }));
+      featuresByRegion[id] = features.map(({ properties, geometry }) => ({
+        ...properties,
+        geometry,
+      }));
     }
     closures = await feed.getJson('/closures');
     about = await feed.getJson('/about');
@@ -68,7 +77,10 @@ it.each([
   ['Marten Creek Trailhead', null, true],
   ['Mitten Snow Play Area', null, undefined],
 ])('gives %s its own pass state', (name, passRequired, noPassNeeded) => {
-  expect([named(name).passRequired, named(name).noPassNeeded]).toEqual([passRequired, noPassNeeded]);
+  expect([named(name).passRequired, named(name).noPassNeeded]).toEqual([
+    passRequired,
+    noPassNeeded,
+  ]);
 });
 
 it.each([
@@ -89,7 +101,11 @@ it.each([
   ['currentEvent', 'now'],
   ['laterEvent', 'later'],
 ])('dates each %s from today', (role, expected) => {
-  expect(NAMES[role].map((name) => timing(named(name).event))).toEqual([expected, expected, expected]);
+  expect(NAMES[role].map((name) => timing(named(name).event))).toEqual([
+    expected,
+    expected,
+    expected,
+  ]);
 });
 
 it('publishes every trail and road under the name that the table gives', () => {
@@ -105,7 +121,9 @@ it('puts a place where `samplePosition` says', () => {
 });
 
 it('says on every feature that it is invented', () => {
-  expect(new Set(allFeatures().map(({ credit }) => credit))).toEqual(new Set(['Invented sample data']));
+  expect(new Set(allFeatures().map(({ credit }) => credit))).toEqual(
+    new Set(['Invented sample data']),
+  );
 });
 
 it('credits no agency with the invented trails', () => {

@@ -26,6 +26,9 @@ it('puts the top of Mt Bachelor within 60 m of its true height', async () => {
   expect(Math.abs((await builtHeightAt(built.tilesDir, MT_BACHELOR)) - 2764)).toBeLessThan(60);
 });
 
-it.each(['land', 'roads', 'water', 'lifts', 'names', 'contours'])('draws %s at Mt Bachelor', (layer) => {
-  expect(builtLayerAt(built.tilesDir, MT_BACHELOR, layer)).not.toEqual([]);
-});
+it.each(['land', 'roads', 'water', 'lifts', 'names', 'contours'])(
+  'draws %s at Mt Bachelor',
+  (layer) => {
+    expect(builtLayerAt(built.tilesDir, MT_BACHELOR, layer)).not.toEqual([]);
+  },
+);

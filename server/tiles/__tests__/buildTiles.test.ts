@@ -39,8 +39,13 @@ beforeEach(async () => {
   packsDir = temporaryFolder();
   const mesa = ([lon]) => (Math.abs(lon - SUMMIT[0]) < 0.02 ? 1840 : 1810);
   mkdirSync(path.join(sourcesDir, 'terrain'));
-  writeFileSync(path.join(sourcesDir, 'terrain/mesa.tif'), geoTiffOf([-121.8, 43.97, -121.65, 44.05], 50, mesa));
-  await writeRows(path.join(sourcesDir, 'land/all.geojsonl.gz'), [bboxPolygon([-123, 43, -114, 45])]);
+  writeFileSync(
+    path.join(sourcesDir, 'terrain/mesa.tif'),
+    geoTiffOf([-121.8, 43.97, -121.65, 44.05], 50, mesa),
+  );
+  await writeRows(path.join(sourcesDir, 'land/all.geojsonl.gz'), [
+    bboxPolygon([-123, 43, -114, 45]),
+  ]);
   await nameSummit('Flat Top');
 });
 
@@ -140,7 +145,9 @@ describe('building again', () => {
 
     const third = await build();
 
-    expect(readdirSync(path.join(packsDir, 'builds'))).toEqual([second.version, third.version].sort());
+    expect(readdirSync(path.join(packsDir, 'builds'))).toEqual(
+      [second.version, third.version].sort(),
+    );
   });
 });
 

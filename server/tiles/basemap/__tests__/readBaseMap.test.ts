@@ -48,7 +48,9 @@ it('leaves out the rest of a full extract', async () => {
 });
 
 it('draws a roundabout once, though an export holds it as a line and as an area', async () => {
-  expect(await drawn(aLine({ highway: 'primary' }), anArea({ highway: 'primary' }))).toHaveLength(1);
+  expect(await drawn(aLine({ highway: 'primary' }), anArea({ highway: 'primary' }))).toHaveLength(
+    1,
+  );
 });
 
 it('keeps the first number of a road that carries two routes', async () => {
@@ -58,7 +60,10 @@ it('keeps the first number of a road that carries two routes', async () => {
 });
 
 it('shows a large lake from further out than a pond', async () => {
-  const [lake, pond] = await drawn(anArea({ natural: 'water' }, 0.1), anArea({ natural: 'water' }, 0.0001));
+  const [lake, pond] = await drawn(
+    anArea({ natural: 'water' }, 0.1),
+    anArea({ natural: 'water' }, 0.0001),
+  );
 
   expect([lake.minZoom, pond.minZoom]).toEqual([5, 11]);
 });

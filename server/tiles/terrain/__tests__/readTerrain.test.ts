@@ -71,11 +71,17 @@ it('draws no cliff where the data ends', async () => {
 });
 
 it('names a file that is no GeoTIFF', async () => {
-  await expect(terrainOf('<html>Sign in</html>')).rejects.toThrow('0.tif cannot be read as terrain');
+  await expect(terrainOf('<html>Sign in</html>')).rejects.toThrow(
+    '0.tif cannot be read as terrain',
+  );
 });
 
 it('says how to convert a file in another projection', async () => {
-  const inUtm = writeArrayBuffer([1, 2, 3, 4], { width: 2, height: 2, ProjectedCSTypeGeoKey: 26910 });
+  const inUtm = writeArrayBuffer([1, 2, 3, 4], {
+    width: 2,
+    height: 2,
+    ProjectedCSTypeGeoKey: 26910,
+  });
 
   await expect(terrainOf(new Uint8Array(inUtm))).rejects.toThrow('gdalwarp');
 });
