@@ -9,6 +9,7 @@ const ES_MODULES = [
   'flatqueue',
   'is-network-error',
   'jsts',
+  'kdbush',
   'node-pg-migrate',
   'p-limit',
   'p-retry',

@@ -34,24 +34,31 @@ async function build(onProgress = () => {}) {
 const unzip = (built) => unzipSync(readFileSync(built.packs.get('west').path));
 const md5Of = (file) => createHash('md5').update(readFileSync(file)).digest('hex');
 
-beforeEach(async () => {
+async function startWithBaseMap() {
   sourcesDir = temporaryFolder();
   packsDir = temporaryFolder();
-  const mesa = ([lon]) => (Math.abs(lon - SUMMIT[0]) < 0.02 ? 1840 : 1810);
-  mkdirSync(path.join(sourcesDir, 'terrain'));
-  writeFileSync(
-    path.join(sourcesDir, 'terrain/mesa.tif'),
-    geoTiffOf([-121.8, 43.97, -121.65, 44.05], 50, mesa),
-  );
-  await writeRows(path.join(sourcesDir, 'land/all.geojsonl.gz'), [
-    bboxPolygon([-123, 43, -114, 45]),
-  ]);
+  const land = bboxPolygon([-123, 43, -114, 45]);
+  await writeRows(path.join(sourcesDir, 'land/all.geojsonl.gz'), [land]);
   await nameSummit('Flat Top');
-});
+}
 
-describe('a pack', () => {
-  it('starts with a manifest of every other entry and its size', async () => {
-    const [[firstPath, manifest], ...tiles] = Object.entries(unzip(await build()));
+function addTerrain() {
+  const mesa = ([lon]) => (Math.abs(lon - SUMMIT[0]) < 0.02 ? 1840 : 1810);
+  const tiff = geoTiffOf([-121.8, 43.97, -121.65, 44.05], 50, mesa);
+  mkdirSync(path.join(sourcesDir, 'terrain'));
+  writeFileSync(path.join(sourcesDir, 'terrain/mesa.tif'), tiff);
+}
+
+describe('a build', () => {
+  let built;
+  beforeAll(async () => {
+    await startWithBaseMap();
+    addTerrain();
+    built = await build();
+  });
+
+  it('starts a pack with a manifest of every other entry and its size', async () => {
+    const [[firstPath, manifest], ...tiles] = Object.entries(unzip(built));
 
     expect(firstPath).toBe('manifest.json');
     expect(JSON.parse(strFromU8(manifest))).toEqual({
@@ -60,43 +67,47 @@ describe('a pack', () => {
     });
   });
 
-  it('holds the same bytes as the single tiles', async () => {
-    const built = await build();
-
+  it('packs the same bytes as the single tiles', async () => {
     const [, ...tiles] = Object.entries(unzip(built));
     const differs = ([name, bytes]) => !readFileSync(path.join(built.tilesDir, name)).equals(bytes);
     expect(tiles.filter(differs)).toEqual([]);
   });
 
-  it('is listed with its true size and checksum', async () => {
-    const pack = (await build()).packs.get('west');
+  it('lists a pack with its true size and checksum', async () => {
+    const pack = built.packs.get('west');
 
     expect(pack).toMatchObject({ bytes: readFileSync(pack.path).length, md5: md5Of(pack.path) });
   });
-});
 
-describe('the tiles', () => {
-  it('hold the base map and the contours together', async () => {
-    const { tilesDir } = await build();
-
-    expect(builtLayerAt(tilesDir, SUMMIT, 'names')).toMatchObject([{ name: 'Flat Top' }]);
-    expect(builtLayerAt(tilesDir, SUMMIT, 'contours')).toEqual([{ feet: 6000, index: 1 }]);
+  it('puts the base map and the contours in one tile', async () => {
+    expect(builtLayerAt(built.tilesDir, SUMMIT, 'names')).toMatchObject([{ name: 'Flat Top' }]);
+    expect(builtLayerAt(built.tilesDir, SUMMIT, 'contours')).toEqual([{ feet: 6000, index: 1 }]);
   });
 
-  it('give the height of the ground', async () => {
-    const { tilesDir } = await build();
-
-    expect(await builtHeightAt(tilesDir, SUMMIT)).toBe(1840);
+  it('gives the height of the ground', async () => {
+    expect(await builtHeightAt(built.tilesDir, SUMMIT)).toBe(1840);
   });
 
-  it('leave peaks out when far away', async () => {
-    const tile = unzip(await build())[tilePath(MAP_TILE_TEMPLATE, tileAt(SUMMIT, 4))];
+  it('leaves peaks out when far away', async () => {
+    const tile = unzip(built)[tilePath(MAP_TILE_TEMPLATE, tileAt(SUMMIT, 4))];
 
     expect(decodeLayer(tile, 'names')).toEqual([]);
   });
+
+  it('makes a lost pack again, byte for byte', async () => {
+    const pack = built.packs.get('west');
+    rmSync(pack.path);
+
+    await build();
+
+    expect(md5Of(pack.path)).toBe(pack.md5);
+  });
+
 });
 
 describe('building again', () => {
+  beforeEach(startWithBaseMap);
+
   it('does nothing when nothing has changed', async () => {
     await build();
     const onProgress = jest.fn();
@@ -104,15 +115,6 @@ describe('building again', () => {
     await build(onProgress);
 
     expect(onProgress.mock.calls).toEqual([[expect.stringContaining('up to date')]]);
-  });
-
-  it('makes a lost pack again, byte for byte', async () => {
-    const pack = (await build()).packs.get('west');
-    rmSync(pack.path);
-
-    await build();
-
-    expect(md5Of(pack.path)).toBe(pack.md5);
   });
 
   it('changes only the packs that show the change', async () => {
@@ -152,7 +154,7 @@ describe('building again', () => {
 });
 
 it('reports an absent source and builds the rest', async () => {
-  rmSync(path.join(sourcesDir, 'terrain'), { recursive: true });
+  await startWithBaseMap();
   const onProgress = jest.fn();
 
   const { tilesDir } = await build(onProgress);

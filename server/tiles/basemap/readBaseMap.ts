@@ -26,7 +26,7 @@ async function readLand(folder: SourceFolder): Promise<AreaGeometry[]> {
 }
 
 /** What to draw for a row of OpenStreetMap tags. */
-export function featuresOf(row: SourceRow): MapFeature[] {
+function featuresOf(row: SourceRow): MapFeature[] {
   const { geometry } = row;
   if (!geometry) return [];
   if (isLine(geometry)) return lineFeatures(row, geometry);

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { toMercator, toWgs84 } from '@turf/projection';
 import { type GeoTIFFImage, fromFile } from 'geotiff';
 import type { Bbox, Position } from '@/common/geometry';
@@ -29,13 +30,24 @@ export async function withTerrainFile<Result>(
   let tiff;
   try {
     tiff = await fromFile(path);
-    return await work(describe(await tiff.getImage()));
+    const image = await tiff.getImage();
+    // The reader would take the missing part for ground at sea level.
+    if (statSync(path).size < (await lastByteOf(image))) throw new Error('it is cut short.');
+    return await work(describe(image));
   } catch (cause) {
     const reason = cause instanceof Error ? cause.message : String(cause);
     throw new InputError(`${path} cannot be read as terrain: ${reason}`, { cause });
   } finally {
     await tiff?.close();
   }
+}
+
+async function lastByteOf(image: GeoTIFFImage): Promise<number> {
+  const directory = image.getFileDirectory();
+  const block = directory.hasTag('TileOffsets') ? 'Tile' : 'Strip';
+  const starts = (await directory.loadValue(`${block}Offsets`)) ?? [];
+  const sizes = (await directory.loadValue(`${block}ByteCounts`)) ?? [];
+  return starts.reduce((last, start, index) => Math.max(last, start + sizes[index]), 0);
 }
 
 function describe(image: GeoTIFFImage): TerrainFile {

@@ -20,8 +20,10 @@ export async function terrainTile(
 /** Red and green hold whole metres. Leaving blue at zero halves a tile's size. */
 function toTerrarium(heightsM: Float32Array): Uint8Array {
   const pixels = new DataView(new ArrayBuffer(heightsM.length * 3));
+  // tsx reads an import through a getter, which is slow a hundred million times over.
+  const offsetM = TERRARIUM_OFFSET_M;
   for (let index = 0; index < heightsM.length; index++) {
-    pixels.setUint16(index * 3, Math.round(heightsM[index]) + TERRARIUM_OFFSET_M);
+    pixels.setUint16(index * 3, Math.round(heightsM[index]) + offsetM);
   }
   return new Uint8Array(pixels.buffer);
 }
