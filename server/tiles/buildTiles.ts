@@ -44,7 +44,7 @@ export async function buildTiles(options: BuildOptions): Promise<void> {
   }
 
   onProgress('Reading the base map');
-  const baseMap = new BaseMapIndex(await readBaseMap(sourcesDir));
+  const baseMap = await BaseMapIndex.of(readBaseMap(sourcesDir));
   const terrain = await readTerrain(inputs.terrain, onProgress);
 
   const buildDir = buildDirOf(packsDir, version);

@@ -2,34 +2,49 @@ import { GeoJSONVT, type GeoJSONVTTile } from '@maplibre/geojson-vt';
 import { feature, featureCollection } from '@turf/helpers';
 import { groupBy } from '@/common/groupBy';
 import { MAP_MAX_ZOOM, type TileAddress } from '@/common/tiles';
-import { TILE_EXTENT } from '@/server/tiles/encodeLayers';
+import { FineDetail } from './FineDetail';
+import { CUTTING, type LayerPart } from './cutting';
 import type { MapFeature } from './mapFeature';
 
-/** A coarser tolerance drops the short pieces that a highway is made of, and leaves gaps in it. */
-const CUTTING = { maxZoom: MAP_MAX_ZOOM, extent: TILE_EXTENT, tolerance: 1 };
+/** Features of one layer that first show at the same zoom. */
+type Group = { layer: string; minZoom: number; tiles: GeoJSONVT<typeof CUTTING> };
 
 /** Cuts the base map into tiles. */
 export class BaseMapIndex {
-  /** Grouped by first zoom, so that a tile far out never looks at streams and streets. */
-  private readonly groups: { layer: string; minZoom: number; tiles: GeoJSONVT }[];
+  private constructor(
+    private readonly groups: Group[],
+    private readonly fineDetail: FineDetail,
+  ) {}
 
-  constructor(features: MapFeature[]) {
-    const groups = groupBy(features, ({ layer, minZoom }) => `${layer}/${minZoom}`);
-    this.groups = [...groups.values()].map((members) => {
-      const { layer, minZoom } = members[0];
-      const geoJson = members.map(({ geometry, properties }) => feature(geometry, properties));
-      return { layer, minZoom, tiles: new GeoJSONVT(featureCollection(geoJson), CUTTING) };
-    });
+  static async of(features: AsyncIterable<MapFeature>): Promise<BaseMapIndex> {
+    const seenFromAfar: MapFeature[] = [];
+    const fineDetail = new FineDetail();
+    for await (const mapFeature of features) {
+      if (mapFeature.minZoom < MAP_MAX_ZOOM) seenFromAfar.push(mapFeature);
+      else fineDetail.add(mapFeature);
+    }
+    const groups = groupBy(seenFromAfar, ({ layer, minZoom }) => `${layer}/${minZoom}`);
+    return new BaseMapIndex([...groups.values()].map(toGroup), fineDetail);
   }
 
   /** By layer name. A layer with nothing in the tile is left out. */
   layersAt({ z, x, y }: TileAddress): Record<string, GeoJSONVTTile> {
+    const parts: LayerPart[] = this.groups
+      .filter(({ minZoom }) => minZoom <= z)
+      .map(({ layer, tiles }) => ({ layer, features: tiles.getTile(z, x, y)?.features ?? [] }))
+      .concat(this.fineDetail.partsAt({ z, x, y }));
+
     const layers: Record<string, GeoJSONVTTile> = {};
-    for (const { layer, minZoom, tiles } of this.groups) {
-      const features = z >= minZoom ? tiles.getTile(z, x, y)?.features : undefined;
-      if (!features?.length) continue;
-      layers[layer] = { features: [...(layers[layer]?.features ?? []), ...features] };
+    for (const [layer, ownParts] of groupBy(parts, (part) => part.layer)) {
+      const features = ownParts.flatMap((part) => part.features);
+      if (features.length > 0) layers[layer] = { features };
     }
     return layers;
   }
+}
+
+function toGroup(members: MapFeature[]): Group {
+  const { layer, minZoom } = members[0];
+  const geoJson = members.map(({ geometry, properties }) => feature(geometry, properties));
+  return { layer, minZoom, tiles: new GeoJSONVT(featureCollection(geoJson), CUTTING) };
 }

@@ -9,11 +9,10 @@ import { nameFeatures } from './names';
 import { waterFeatures } from './waterAreas';
 
 /** Everything in the vector tiles but the contours. Rows that the map does not draw are ignored. */
-export async function readBaseMap(sourcesDir: string): Promise<MapFeature[]> {
+export async function* readBaseMap(sourcesDir: string): AsyncGenerator<MapFeature> {
   const folder = { dir: sourcesDir, tally: new Tally() };
-  const features = coastFeatures(await readLand(folder));
-  for await (const row of readRows(folder, 'basemap')) features.push(...featuresOf(row));
-  return features;
+  yield* coastFeatures(await readLand(folder));
+  for await (const row of readRows(folder, 'basemap')) yield* featuresOf(row);
 }
 
 async function readLand(folder: SourceFolder): Promise<AreaGeometry[]> {

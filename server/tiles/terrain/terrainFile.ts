@@ -47,7 +47,7 @@ async function lastByteOf(image: GeoTIFFImage): Promise<number> {
   const block = directory.hasTag('TileOffsets') ? 'Tile' : 'Strip';
   const starts = (await directory.loadValue(`${block}Offsets`)) ?? [];
   const sizes = (await directory.loadValue(`${block}ByteCounts`)) ?? [];
-  return starts.reduce((last, start, index) => Math.max(last, start + sizes[index]), 0);
+  return [...starts].reduce((last, start, index) => Math.max(last, start + sizes[index]), 0);
 }
 
 function describe(image: GeoTIFFImage): TerrainFile {

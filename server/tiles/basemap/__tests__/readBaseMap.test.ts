@@ -3,6 +3,7 @@ import { bboxPolygon } from '@turf/bbox-polygon';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { lineString, point } from '@turf/helpers';
 import { writeRows } from '@/server/sources/writeRows';
+import { readAll } from '@/test/support/sourceFolder';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { readBaseMap } from '../readBaseMap';
 
@@ -14,7 +15,7 @@ const anArea = (properties, degrees = 0.01) =>
 async function read(source, rows) {
   const dir = temporaryFolder();
   await writeRows(path.join(dir, source, 'all.geojsonl.gz'), rows);
-  return readBaseMap(dir);
+  return readAll(readBaseMap(dir));
 }
 
 const isSea = (feature) => feature.properties.class === 'sea';
