@@ -23,7 +23,7 @@ export function townFinder(landmarks: Landmark[]): TownNear {
   }));
   return (position) => {
     const candidates = sizes.flatMap(({ reachM, index }) => {
-      const nearest = index.near(position, reachM).at(0);
+      const nearest = index.nearest(position, reachM).at(0);
       return nearest ? [{ town: nearest.item, shareOfReach: nearest.distanceM / reachM }] : [];
     });
     const best = candidates.sort((a, b) => a.shareOfReach - b.shareOfReach).at(0);

@@ -40,9 +40,9 @@ export async function buildPlaces(folder: SourceFolder, map: RestOfMap): Promise
   ];
   const knownIds = new Set([...listed, ...map.lines, ...map.areas].map(({ id }) => id));
   const added = addedPlaces(map.sheet, knownIds, tally);
-  const places = mergePlaces([...listed, ...added], ways, tally);
-  const shown = placesThatServeWinter(places, map, tally);
-  return withFacilitiesAtLots(shown).map((place) => withStatePermit(place, stateAt));
+  const useful = placesThatServeWinter([...listed, ...added], map, tally);
+  const places = mergePlaces(useful, { ways, sheet: map.sheet }, tally);
+  return withFacilitiesAtLots(places).map((place) => withStatePermit(place, stateAt));
 }
 
 /** The state's rule also holds at the sno-parks that the operator adds. */

@@ -1,4 +1,5 @@
 import { isAccessKind } from '@/common/vocabulary';
+import type { PlaceRow } from '@/server/sources/curated/placeRows';
 import type { Tally } from '@/server/sources/tally';
 import { absorb } from './absorb';
 import { bestPosition, type Ways } from './bestPosition';
@@ -14,11 +15,18 @@ const SAME_BUSINESS_M = 120;
  * Merges the places that OpenStreetMap and the operator's sheet repeat. The earlier of two twins
  * keeps its id and name.
  */
-export function mergePlaces(places: PlaceDraft[], ways: Ways, tally: Tally): PlaceDraft[] {
+export function mergePlaces(
+  places: PlaceDraft[],
+  { ways, sheet }: { ways: Ways; sheet: PlaceRow[] },
+  tally: Tally,
+): PlaceDraft[] {
+  const hiddenIds = new Set(sheet.filter((row) => row.hidden).map((row) => row.id));
+  const replaces = (place: PlaceDraft, earlier: PlaceDraft): boolean =>
+    place.source === 'curated' && hiddenIds.has(earlier.id);
   const groups = groupTwins(places, {
     positionOf: (place) => place.geometry.coordinates,
     reachM,
-    areTwins,
+    areTwins: (place, earlier) => areTwins(place, earlier) && !replaces(place, earlier),
   });
   return groups.map((group) => {
     for (const twin of group.slice(1)) tally.drop(twin.source, 'merged with its twin');
@@ -34,7 +42,7 @@ function reachM({ kind, subkind }: PlaceDraft): number {
   return isAccessKind(kind) || subkind === 'ski_area' ? SAME_NAME_M : SAME_BUSINESS_M;
 }
 
-function areTwins(place: PlaceDraft, earlier: PlaceDraft, distanceM: number): boolean {
+function areTwins(place: PlaceDraft, earlier: PlaceDraft): boolean {
   const isOfficial = place.source !== 'osm' && place.source !== 'curated';
   if (isOfficial || place.kind !== earlier.kind) return false;
   if (isSameName(place.name, earlier.name)) return true;

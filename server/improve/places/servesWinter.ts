@@ -60,7 +60,7 @@ function nearestBusinesses(places: PlaceDraft[], starts: Position[]): Set<PlaceD
     const offering = places.filter((place) => place.businessServices.includes(service));
     const index = new PointIndex(offering, (place) => place.geometry.coordinates);
     for (const start of starts) {
-      const nearest = index.near(start, GATEWAY_M).slice(0, NEAREST_OF_EACH_SERVICE);
+      const nearest = index.nearest(start, GATEWAY_M, NEAREST_OF_EACH_SERVICE);
       for (const { item } of nearest) chosen.add(item);
     }
   }

@@ -14,10 +14,10 @@ const MAX_FILE_MB = 10;
 const MAX_HEADER_ROW = 20;
 const DELIMITERS = [',', ';', '\t', '|'];
 
+/** Quotes stay strict: one that is left open would otherwise swallow the rows below it. */
 const AS_TYPED: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
-  relax_quotes: true,
 };
 
 export function refuseIfTooLarge(file: string): void {
@@ -33,8 +33,11 @@ export function readSheet(file: string, knownColumns: string[], tally: Tally): S
   // Excel's plain "CSV" is Windows-1252. A byte-order mark overrules either.
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 
-  const records = parseRecords(file, text);
+  const isHeader = (cells: string[]): boolean => namesColumns(cells, knownColumns);
+  const delimiter = DELIMITERS.find((candidate) => topRows(text, candidate).some(isHeader));
+  const records = delimiter ? parseRecords(file, text, delimiter) : [];
   const headerIndex = records.findIndex(isHeader);
+  if (headerIndex < 0) throw new InputError(`${file}: no row of headings, such as "id,name,…"`);
   const columns = records[headerIndex].map(columnOf);
   checkColumns(`${file}, row ${headerIndex + 1}`, columns, knownColumns, tally);
   return records.flatMap((cells, index) => {
@@ -44,27 +47,27 @@ export function readSheet(file: string, knownColumns: string[], tally: Tally): S
   });
 }
 
-function parseRecords(file: string, text: string): string[][] {
-  const delimiter = DELIMITERS.find((candidate) => {
-    const top = parse(text, {
-      ...AS_TYPED,
-      delimiter: candidate,
-      quote: false,
-      to: MAX_HEADER_ROW,
-    });
-    return top.some(isHeader);
-  });
-  if (!delimiter) throw new InputError(`${file}: no row of headings with a column "id" was found`);
+function topRows(text: string, delimiter: string): string[][] {
+  return parse(text, { ...AS_TYPED, delimiter, quote: false, to: MAX_HEADER_ROW });
+}
+
+/** "ID" alone proves nothing: a title may well end in "WA, OR, ID". */
+function namesColumns(cells: string[], known: string[]): boolean {
+  const columns = cells.map(columnOf).filter((column) => known.includes(column));
+  return columns.includes('id') && columns.length > 1;
+}
+
+function parseRecords(file: string, text: string, delimiter: string): string[][] {
   try {
-    return parse(text, { ...AS_TYPED, delimiter, ltrim: delimiter !== '\t' });
+    return parse(text, {
+      ...AS_TYPED,
+      delimiter,
+      ltrim: delimiter !== '\t',
+    });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new InputError(`${file}, row ${Number(error.records) + 1}: ${error.message}`);
   }
-}
-
-function isHeader(cells: string[]): boolean {
-  return cells.length > 1 && cells.map(columnOf).includes('id');
 }
 
 /** A column of the operator's own notes is fine, but it may be a slip of the keys, so it is reported. */
@@ -72,9 +75,11 @@ function checkColumns(where: string, columns: string[], known: string[], tally: 
   for (const [index, column] of columns.entries()) {
     if (column === '') continue;
     const heading = `${where}, column "${column}"`;
-    if (!known.includes(column))
+    if (!known.includes(column)) {
       tally.reportProblem('curated', `${heading}: not one of ours, so it was not read`);
-    else if (columns.indexOf(column) < index) throw new InputError(`${heading}: appears twice`);
+    } else if (columns.indexOf(column) < index) {
+      throw new InputError(`${heading}: appears twice`);
+    }
   }
 }
 

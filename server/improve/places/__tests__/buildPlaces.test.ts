@@ -19,7 +19,7 @@ async function placesBesideMarten({
     lines: [aTrailDraft()],
     areas: [],
     states: [{ state: 'OR', outline: square([-90_000, -90_000], 180_000) }],
-    sheet: await placesSheet('id,name,kind,latitude,longitude,manager', ...rows),
+    sheet: await placesSheet('id,name,kind,latitude,longitude,manager,hidden', ...rows),
     published: [],
   });
   return { marten, others, tally: folder.tally.sources };
@@ -49,6 +49,12 @@ describe("places from the operator's sheet", () => {
     expect([marten, ...others]).toMatchObject([
       { id: 'snopark-marten-44n121w', manager: 'Marten Club' },
     ]);
+  });
+
+  it('keeps a row that takes the place of a hidden twin', async () => {
+    const rows = ['snopark-marten-44n121w,,,,,,yes', `mine,Marten Sno-Park,snopark,${LAT},${LON}`];
+
+    expect((await placesBesideMarten({ rows })).others).toMatchObject([{ id: 'mine' }]);
   });
 
   it('reports a correction whose feature is gone, and goes on', async () => {

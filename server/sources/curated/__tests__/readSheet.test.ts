@@ -28,7 +28,7 @@ describe('a sheet as people save it', () => {
     ['a byte-order mark and Windows line ends', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
     ["Excel's Windows-1252", Buffer.from(CLEAN.replace('’', '\x92'), 'latin1')],
     ['UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
-    ['a title and blank rows', `Our places; winter,,\n\n${HEADER}\n,,,\n${ROW}\n\n`],
+    ['a title and blank rows', `Places in WA, OR, ID\n\n${HEADER}\n,,,\n${ROW}\n\n`],
     ['headings in words', `ID,Name,Kind,Lat,Long,Activities,Days Open\n${ROW}`],
     [
       'labels for codes',
@@ -40,7 +40,7 @@ describe('a sheet as people save it', () => {
   });
 
   it('reports a column that it does not know', async () => {
-    const folder = curatedFolder('places.csv', 'id,hiden\nlot,yes');
+    const folder = curatedFolder('places.csv', 'id,name,hiden\nlot,,yes');
 
     await readCurated(folder);
 
@@ -77,6 +77,11 @@ describe('a sheet with a fault', () => {
       'row 2: more cells than headings',
     ],
     ['a quote left open', 'id,name\nlot,"Fox', 'row 2: Quote Not Closed'],
+    [
+      'a quote that runs into the next row',
+      'id,name\nlot,"Fox\nhut,"Otter"',
+      'row 2: Invalid Closing Quote',
+    ],
     ['a heading given twice', 'id,name,Name\nlot,Fox,Otter', 'column "name": appears twice'],
     ['no headings', 'lot,Fox', 'no row of headings'],
     ['an overlong cell', `id,name\nlot,${'x'.repeat(5001)}`, 'longer than 5000 characters'],
