@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import type { Bbox } from '@/common/geometry';
+import type { Bbox, Position } from '@/common/geometry';
 
 /** Finds items by their bounding boxes. */
 export class BoxIndex<Item> {
@@ -13,6 +13,11 @@ export class BoxIndex<Item> {
     this.tree = items.length > 0 ? new Flatbush(items.length) : null;
     for (const item of items) this.tree?.add(...bboxOf(item));
     this.tree?.finish();
+  }
+
+  /** The items whose boxes are nearest, as measured in degrees. */
+  nearest([lon, lat]: Position, count: number): Item[] {
+    return this.tree?.neighbors(lon, lat, count).map((index) => this.items[index]) ?? [];
   }
 
   /** In the order in which they were given, so that items elsewhere never change an answer. */

@@ -15,7 +15,9 @@ export function endsOf(part: Position[]): [Position, Position] {
 }
 
 export function withoutRepeatedPositions(part: Position[]): Position[] {
-  return part.filter((position, index) => index === 0 || !isSame(position, part[index - 1]));
+  const kept = part.filter((position, index) => index === 0 || !isSame(position, part[index - 1]));
+  // A filtered array holds spare room, which adds up over millions of parts.
+  return kept.length < part.length ? kept : part;
 }
 
 function isSame(first: Position, second: Position): boolean {

@@ -1,9 +1,8 @@
 import type { LineDraft } from '@/server/improve/draft';
 import { groupsByMember } from '@/server/improve/groupsByMember';
-import { networksOf } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
+import { findNetworks, withBorrowedLots } from './findNetworks';
 import { lotsByTrail } from './lotsByTrail';
-import { servesTrail, sportNetworks } from './sportNetworks';
 import { withFacilitiesAlong } from './withFacilitiesAlong';
 import { withParking } from './withParking';
 import { withReach } from './withReach';
@@ -14,22 +13,23 @@ export function linkAccess(
   places: PlaceDraft[],
 ): { trails: LineDraft[]; places: PlaceDraft[] } {
   const lotsAt = lotsByTrail(trails, places);
-  const networks = sportNetworks(trails, lotsAt);
-  const networksOfLot = groupsByMember(networks, (network) => network.lots);
-  const networksOfTrail = groupsByMember(networks, (network) => network.trails);
-  const mixedNetworkOf = groupsByMember(networksOf(trails), (network) => network);
+  const networks = findNetworks(trails, lotsAt);
+  const served = networks.filter((network) => network.lots.length > 0);
+  const remote = networks.filter((network) => network.lots.length === 0);
 
-  function lotsThatReach(trail: LineDraft): PlaceDraft[] {
-    const bySport = networksOfTrail(trail).flatMap((network) => network.lots);
-    if (bySport.length > 0) return bySport;
-    // A ski trail that touches no lot is reached along the snowmobile trail from which it starts.
-    const byAnyTrail = mixedNetworkOf(trail).flat().flatMap(lotsAt);
-    return byAnyTrail.filter((lot) => servesTrail(lot, trail));
-  }
+  const networksAt = groupsByMember(served, (network) => network.lots);
+  const servedNetworksOf = groupsByMember(served, (network) => network.trails);
+  const remoteNetworksOf = groupsByMember(
+    withBorrowedLots(remote, trails, lotsAt),
+    (network) => network.trails,
+  );
 
-  const trailsWithParking = trails.map((trail) => withParking(trail, lotsThatReach(trail)));
+  const trailsWithParking = trails.map((trail) => {
+    const own = servedNetworksOf(trail);
+    return withParking(trail, own.length > 0 ? own : remoteNetworksOf(trail));
+  });
   return {
     trails: withFacilitiesAlong(trailsWithParking, places),
-    places: places.map((place) => withReach(place, networksOfLot(place))),
+    places: places.map((place) => withReach(place, networksAt(place))),
   };
 }

@@ -1,22 +1,22 @@
 import { ACTIVITIES } from '@/common/vocabulary';
 import { withInferred } from '@/server/improve/draft';
-import { networkLengthM } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
+import type { SportNetwork } from './SportNetwork';
 import { trailsNearestFirst } from './nearestFirst';
-import type { SportNetwork } from './sportNetworks';
+
+/** More than any network in the three states has, so it only bounds the work on larger data. */
+const MOST_TRAILS_PER_NETWORK = 200;
 
 /** A lot with the trails that it reaches, how far each sport goes, and those sports. */
 export function withReach(lot: PlaceDraft, networks: SportNetwork[]): PlaceDraft {
   if (networks.length === 0) return lot;
 
   const lengthMByActivity: Record<string, number> = {};
-  for (const { sport, trails } of networks) {
-    if (sport) lengthMByActivity[sport] = (lengthMByActivity[sport] ?? 0) + networkLengthM(trails);
+  for (const { sport, lengthM } of networks) {
+    if (sport) lengthMByActivity[sport] = (lengthMByActivity[sport] ?? 0) + lengthM;
   }
-  const trails = trailsNearestFirst(
-    networks.flatMap((network) => network.trails),
-    lot,
-  );
+  const around = networks.flatMap((network) => network.trailsAround(lot, MOST_TRAILS_PER_NETWORK));
+  const trails = trailsNearestFirst(around, lot);
   const reached = { ...lot, reach: { trailIds: trails.map(({ id }) => id), lengthMByActivity } };
 
   const sports = ACTIVITIES.filter(

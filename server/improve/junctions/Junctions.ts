@@ -1,6 +1,6 @@
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
-import { withoutRepeatedPositions } from '@/common/lines/parts';
+import { endsOf, withoutRepeatedPositions } from '@/common/lines/parts';
 import type { Segment } from '@/common/lines/segments';
 
 /** Agencies draw each line by itself, so lines that meet on the ground miss by up to this much. */
@@ -50,6 +50,14 @@ export class Junctions {
   }
 }
 
+export function endSpotsOf(part: Position[]): [Spot, Spot] {
+  const [start, end] = endsOf(part);
+  return [
+    { part, index: 0, position: start },
+    { part, index: part.length - 2, position: end },
+  ];
+}
+
 /** Orders the spots of one part from its start to its end. */
 export function compareAlongPart(first: Spot, second: Spot): number {
   if (first.index !== second.index) return first.index - second.index;
@@ -59,11 +67,14 @@ export function compareAlongPart(first: Spot, second: Spot): number {
 
 function cutAt(part: Position[], cuts: Spot[]): Position[][] {
   const pieces: Position[][] = [];
-  let from = { position: part[0], index: 0 };
-  for (const cut of cuts) {
-    pieces.push([from.position, ...part.slice(from.index + 1, cut.index + 1), cut.position]);
-    from = cut;
+  const [start, end] = endSpotsOf(part);
+  let from = start;
+  for (const to of [...cuts, end]) {
+    const piece = part.slice(from.index, to.index + 2);
+    piece[0] = from.position;
+    piece[piece.length - 1] = to.position;
+    pieces.push(piece);
+    from = to;
   }
-  pieces.push([from.position, ...part.slice(from.index + 1)]);
   return pieces;
 }

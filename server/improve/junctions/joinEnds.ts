@@ -5,15 +5,14 @@ import type { LineIndex } from '@/common/lines/LineIndex';
 import { roundPosition } from '@/common/lines/roundPosition';
 import type { Segment } from '@/common/lines/segments';
 import { LINE_TOLERANCE_M } from '@/server/improve/geometry/tidyLine';
-import { type Junctions, NEAR_MISS_M, type Spot } from './Junctions';
+import { endSpotsOf, type Junctions, NEAR_MISS_M, type Spot } from './Junctions';
 
 /** A line that has been this far from its own end and returns to it makes a loop. */
 const LOOP_WIDTH_M = 2 * NEAR_MISS_M;
 
 /** Joins both ends of a part to every part that they touch or narrowly miss. */
 export function joinEnds(part: Position[], lines: LineIndex, junctions: Junctions): void {
-  joinEnd({ part, index: 0, position: part[0] }, lines, junctions);
-  joinEnd({ part, index: part.length - 2, position: part[part.length - 1] }, lines, junctions);
+  for (const end of endSpotsOf(part)) joinEnd(end, lines, junctions);
 }
 
 /** The nearest part would not do: a road that meets another must also meet the ski trail on it. */
