@@ -15,7 +15,7 @@ export const REGIONS: RegionDefinition[] = [
     id: 'mt-baker-methow',
     name: 'Mt Baker & Methow',
     state: 'WA',
-    bbox: [-122.5, 48.2, -119.5, 49.01],
+    bbox: [-122.5, 48.1, -119.5, 49.01],
     knownPlaces: ['Mt Baker', 'Methow Valley', 'Winthrop', 'Loup Loup'],
   },
   {
@@ -57,14 +57,14 @@ export const REGIONS: RegionDefinition[] = [
     id: 'central-oregon',
     name: 'Central Oregon',
     state: 'OR',
-    bbox: [-122.5, 43.4, -119.8, 44.87],
+    bbox: [-122.5, 43.35, -119.8, 44.87],
     knownPlaces: ['Bend', 'Mt Bachelor', 'Santiam Pass', 'Willamette Pass', 'Newberry'],
   },
   {
     id: 'southern-oregon',
     name: 'Crater Lake & Southern Oregon',
     state: 'OR',
-    bbox: [-124.8, 41.98, -121.3, 43.4],
+    bbox: [-124.8, 41.98, -121.3, 43.46],
     knownPlaces: ['Crater Lake', 'Diamond Lake', 'Lake of the Woods', 'Mt Ashland'],
   },
   {
@@ -113,7 +113,7 @@ export const REGIONS: RegionDefinition[] = [
     id: 'mccall-boise',
     name: 'McCall & Boise',
     state: 'ID',
-    bbox: [-117.03, 43.2, -115.25, 45.35],
+    bbox: [-117.03, 43.2, -115.2, 45.35],
     knownPlaces: ['McCall', 'Brundage', 'Cascade', 'Idaho City', 'Bogus Basin'],
   },
   {
@@ -127,7 +127,7 @@ export const REGIONS: RegionDefinition[] = [
     id: 'eastern-idaho',
     name: 'Eastern Idaho',
     state: 'ID',
-    bbox: [-112.8, 41.98, -111.03, 44.8],
+    bbox: [-112.8, 41.95, -111.03, 44.8],
     knownPlaces: ['Island Park', 'Teton Valley', 'Pocatello', 'Bear Lake'],
   },
   {

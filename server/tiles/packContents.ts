@@ -3,7 +3,7 @@ import { tilesCovering } from '@/common/tileGrid';
 import { MAP_MAX_ZOOM, TERRAIN_MAX_ZOOM, type TileAddress } from '@/common/tiles';
 
 /** Closer in, a screen shows little beyond the region, and a ring of terrain costs megabytes. */
-const TERRAIN_RING_MAX_ZOOM = 7;
+const TERRAIN_RING_MAX_ZOOM = 6;
 
 /** With one ring beyond the rectangle, so that the map does not stop dead at a region's edge. */
 export function mapTilesOf(bbox: Bbox): TileAddress[] {

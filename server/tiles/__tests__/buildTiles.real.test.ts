@@ -14,8 +14,8 @@ beforeAll(async () => {
 
 const unpackedMb = () => [...built.packs.values()].map((pack) => pack.unpackedBytes / 1e6);
 
-it('leaves each region room for its features within 40 MB', () => {
-  expect(Math.max(...unpackedMb())).toBeLessThan(28);
+it('leaves 15 of a region’s 40 MB for its features', () => {
+  expect(Math.max(...unpackedMb())).toBeLessThan(25);
 });
 
 it('keeps all the packs together within 275 MB, unzipped', () => {
