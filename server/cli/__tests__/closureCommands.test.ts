@@ -3,7 +3,8 @@ import path from 'node:path';
 import { isInForce } from '@/common/closure';
 import { aClosure, aFeature, aTrail } from '@/test/builders/feed';
 import { AROUND_THE_LOT } from '@/test/builders/orders';
-import { aRefusal, runFeedCommand } from '@/test/support/feedCommand';
+import { aRefusal } from '@/test/support/aRefusal';
+import { runFeedCommand } from '@/test/support/feedCommand';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 

@@ -1,8 +1,8 @@
-import { once } from 'node:events';
 import { aTrail } from '@/test/builders/feed';
 import { aForestOrderRow } from '@/test/builders/orders';
+import { aRefusal } from '@/test/support/aRefusal';
 import { startDatabaseRelay } from '@/test/support/databaseRelay';
-import { aRefusal, runFeedCommand, startFeedCommand } from '@/test/support/feedCommand';
+import { runFeedCommand, startServeCommand } from '@/test/support/feedCommand';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
 import { sourceFolder } from '@/test/support/sourceFolder';
 
@@ -71,11 +71,10 @@ describe('import', () => {
 
 describe('serve', () => {
   it('answers on PORT until it is told to stop', async () => {
-    const server = startFeedCommand(['serve'], { ...settings, PORT: '0' });
-    const [, port] = String(await once(server.stdout, 'data')).match(/on port (\d+)/);
+    const server = await startServeCommand(settings);
 
-    const { status } = await fetch(`http://127.0.0.1:${port}/health`).finally(() => server.kill());
-    const [exitCode] = await once(server, 'exit');
+    const { status } = await fetch(`${server.url}/health`);
+    const exitCode = await server.stop();
 
     expect({ status, exitCode }).toEqual({ status: 200, exitCode: 0 });
   });
