@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FeatureProperties } from '@/common/feature';
-import {
-  ACTIVITY_ICONS,
-  BUSINESS_SERVICE_ICONS,
-  FACILITY_ICONS,
-  type IconName,
-  KIND_ICONS,
-} from '@/constants/icons';
+import { ACTIVITY_ICONS, KIND_ICONS } from '@/constants/icons';
 import { useColors } from '@/context/ThemeContext';
+import { markerOf } from '@/utils/map/markers';
+import { TRAIL_SPORTS } from '@/utils/map/strokes';
 import { Marker } from './Marker';
 
 type FeatureIconProps = { feature: FeatureProperties; isClosed?: boolean };
@@ -15,33 +11,22 @@ type FeatureIconProps = { feature: FeatureProperties; isClosed?: boolean };
 /** A feature's marker. A trail has none on the map, so it gets a disc in the colour of its line. */
 export function FeatureIcon({ feature, isClosed }: FeatureIconProps): ReactNode {
   const { map, neutral } = useColors();
-  const { kind, activities } = feature;
-  const shared = { icon: iconOf(feature), isClosed };
-
-  if (kind === 'trail') {
-    const ink = activities.length > 0 ? map.sports[activities[0]] : neutral.strong;
-    return <Marker {...shared} fill={neutral.soft} ink={ink} />;
+  const { kind } = feature;
+  if (kind !== 'trail') {
+    const { shape, icon, fill } = markerOf({ ...feature, kind });
+    return (
+      <Marker shape={shape} icon={icon} fill={map[fill]} ink={map.onMarker} isClosed={isClosed} />
+    );
   }
-  if (kind === 'snopark' || kind === 'trailhead') {
-    const fill = activities.includes('snowmobile') ? map.orangeBlaze : map.blueBlaze;
-    return <Marker {...shared} shape="diamond" fill={fill} ink={map.onMarker} />;
-  }
-  return <Marker {...shared} fill={map[kind]} ink={map.onMarker} />;
-}
 
-function iconOf({
-  kind,
-  subkind,
-  activities,
-  facilities,
-  businessServices,
-}: FeatureProperties): IconName {
-  const [activity] = activities;
-  const [facility] = facilities;
-  const [service] = businessServices;
-  if (subkind === 'road') return 'road-variant';
-  if ((kind === 'trail' || kind === 'area') && activity) return ACTIVITY_ICONS[activity];
-  if (kind === 'facility' && facility) return FACILITY_ICONS[facility];
-  if (kind === 'business' && service) return BUSINESS_SERVICE_ICONS[service];
-  return KIND_ICONS[kind];
+  const sport = TRAIL_SPORTS.find((activity) => feature.activities.includes(activity));
+  const plainIcon = feature.subkind === 'road' ? 'road-variant' : KIND_ICONS.trail;
+  return (
+    <Marker
+      icon={sport ? ACTIVITY_ICONS[sport] : plainIcon}
+      fill={neutral.soft}
+      ink={sport ? map.sports[sport] : neutral.strong}
+      isClosed={isClosed}
+    />
+  );
 }

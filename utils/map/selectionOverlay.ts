@@ -1,21 +1,27 @@
 import { byZoom, isShape } from './expressions';
-import type { MapOverlay } from './overlay';
+import type { MapOverlay, OverlayLayer } from './overlay';
 
-/** A ring round a point, and a glow under a line or an outline, so that their own look still shows. */
+const EDGE_WIDTH = 2;
+
+function sleeve(id: string, color: string, margin: number): OverlayLayer {
+  return {
+    id,
+    level: 'highlight',
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': byZoom({ 7: 5 + 2 * margin, 14: 16 + 2 * margin }),
+    },
+  };
+}
+
+/** A ring round a point, and a sleeve under a line or an outline, so that their own look still shows. */
 export const SELECTION_OVERLAY: MapOverlay = {
   id: 'selected',
   layers: ({ primary }) => [
-    {
-      id: 'selected-glow',
-      level: 'highlight',
-      type: 'line',
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: {
-        'line-color': primary.strong,
-        'line-opacity': 0.4,
-        'line-width': byZoom({ 7: 6, 11: 14, 15: 22 }),
-      },
-    },
+    sleeve('selected-edge', primary.strong, EDGE_WIDTH),
+    sleeve('selected-sleeve', primary.soft, 0),
     {
       id: 'selected-ring',
       level: 'selection',
@@ -26,7 +32,7 @@ export const SELECTION_OVERLAY: MapOverlay = {
         'circle-color': primary.strong,
         'circle-opacity': 0.2,
         'circle-stroke-color': primary.strong,
-        'circle-stroke-width': 2.5,
+        'circle-stroke-width': EDGE_WIDTH,
       },
     },
     {

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: SPACE.xs / 2,
+    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },

@@ -13,28 +13,22 @@ type DetailSheetProps = { featureId: string; tappedAt?: Position };
 
 export function DetailSheet({ featureId, tappedAt }: DetailSheetProps): ReactNode {
   const query = useFeedQuery(['detail', featureId], (db) => readDetail(db, featureId));
-  return (
-    <Loaded query={query}>
-      {(detail) => {
-        if (detail === null) return <NotOnPhone />;
-        if (detail.type === 'closure')
-          return <ClosureDetailView detail={detail} tappedAt={tappedAt} />;
-        return <FeatureDetailView detail={detail} tappedAt={tappedAt} />;
-      }}
-    </Loaded>
-  );
-}
-
-function NotOnPhone(): ReactNode {
+  const detail = query.data;
+  if (detail?.type === 'feature') return <FeatureDetailView detail={detail} tappedAt={tappedAt} />;
+  if (detail?.type === 'closure') return <ClosureDetailView detail={detail} tappedAt={tappedAt} />;
   return (
     <>
       <SelectionHeader title="Details" />
       <DetailBody>
-        <EmptyState
-          icon="map-marker-question-outline"
-          title="Not on this phone"
-          message="This place is no longer listed, or its region has not been downloaded."
-        />
+        <Loaded query={query}>
+          {() => (
+            <EmptyState
+              icon="map-marker-question-outline"
+              title="Not on this phone"
+              message="This place is no longer listed, or its region has not been downloaded."
+            />
+          )}
+        </Loaded>
       </DetailBody>
     </>
   );

@@ -16,6 +16,7 @@ export function FinderOverlay(): ReactNode {
   const stores = useStores();
   const { filter, timesApplied } = useStore(stores.filter);
   const selection = useStore(stores.selection, ({ history }) => history.at(-1));
+  const hasGpsDot = useStore(stores.location, ({ fix }) => fix !== null);
   const hasResults = isFiltering(filter);
   useSelectOnTap();
 
@@ -28,7 +29,12 @@ export function FinderOverlay(): ReactNode {
       </MapTopBar>
       {!hasResults && !selection && <FinderControls />}
       {hasResults && (
-        <ResultSheet key={timesApplied} filter={filter} isCovered={selection !== undefined} />
+        <ResultSheet
+          // The list is ranked afresh on each Apply, and when the GPS first finds the phone.
+          key={`${timesApplied} ${hasGpsDot}`}
+          filter={filter}
+          isCovered={selection !== undefined}
+        />
       )}
       {selection && <SelectionSheet selection={selection} />}
     </>

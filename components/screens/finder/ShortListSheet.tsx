@@ -6,6 +6,7 @@ import { ClosureRow } from '@/components/features/ClosureRow';
 import { FeatureRow } from '@/components/features/FeatureRow';
 import { Loaded } from '@/components/layout/Loaded';
 import { Separator } from '@/components/layout/Separator';
+import { AppText } from '@/components/text/AppText';
 import { SPACE } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
 import { readShortList, type ShortListItem } from '@/data/finder/readShortList';
@@ -28,16 +29,18 @@ export function ShortListSheet({ list }: { list: ShortList }): ReactNode {
   return (
     <>
       <SelectionHeader title={title} />
-      <Loaded query={query}>
-        {(items) => (
-          <BottomSheetFlatList
-            data={items}
-            renderItem={renderItem}
-            ItemSeparatorComponent={Separator}
-            contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom }}
-          />
-        )}
-      </Loaded>
+
+      <BottomSheetFlatList
+        data={query.data ?? []}
+        ListEmptyComponent={
+          <Loaded query={query}>
+            {() => <AppText muted>These are not on this phone.</AppText>}
+          </Loaded>
+        }
+        renderItem={renderItem}
+        ItemSeparatorComponent={Separator}
+        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom }}
+      />
     </>
   );
 }

@@ -31,12 +31,11 @@ export function FilterAdvice({ filter, hasMatches }: FilterAdviceProps): ReactNo
       </View>
     );
   }
-  if (hasMatches || suggestion === undefined) return null;
+  if (hasMatches || !hasData || suggestion === undefined) return null;
   return (
     <AppText>
-      {hasData
-        ? 'No place has all of these, and dropping just one would not help. Clear the filters and start with fewer.'
-        : 'No places are on this phone yet. They load by themselves once you are connected.'}
+      No place has all of these, and dropping just one would not help. Clear the filters and start
+      with fewer.
     </AppText>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Bbox } from '@/common/geometry';
 import { Button } from '@/components/buttons/Button';
 import { AppText } from '@/components/text/AppText';
 import { SPACE } from '@/constants/spacing';
@@ -10,17 +11,24 @@ import type { Origin } from '@/hooks/map/useOrigin';
 import { type FilterState, NO_FILTER } from '@/utils/filter/filterState';
 import { formatInView, formatMatches } from '@/utils/filter/filterWording';
 import { joinFacts } from '@/utils/format/phrases';
+import { ShowNearestButton } from './ShowNearestButton';
+
+type ResultHeaderProps = {
+  filter: FilterState;
+  origin: Origin;
+  sheetHeight: number;
+  onFrame(bbox: Bbox): void;
+};
 
 export function ResultHeader({
   filter,
   origin,
-}: {
-  filter: FilterState;
-  origin: Origin;
-}): ReactNode {
+  sheetHeight,
+  onFrame,
+}: ResultHeaderProps): ReactNode {
   const { apply } = useStores().filter.getState();
   const toast = useToast();
-  const count = useMatchCount(filter);
+  const count = useMatchCount(filter, sheetHeight);
   const order = origin.isGps ? 'Nearest first' : 'Nearest to map center first';
 
   function clear(): void {
@@ -29,19 +37,24 @@ export function ResultHeader({
   }
 
   return (
-    <View style={styles.header}>
-      <View style={styles.words}>
-        <AppText variant="sheetTitle" role="heading">
-          {count ? formatMatches(count.total) : 'Matches'}
-        </AppText>
-        {count && count.total > 0 && (
-          <AppText variant="caption" muted numberOfLines={1}>
-            {joinFacts([formatInView(count.inView), order])}
+    <>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <AppText variant="sheetTitle" role="heading">
+            {count ? formatMatches(count.total) : 'Matches'}
           </AppText>
-        )}
+          {count && count.total > 0 && (
+            <AppText variant="caption" muted numberOfLines={1}>
+              {joinFacts([formatInView(count.inView), order])}
+            </AppText>
+          )}
+        </View>
+        <Button label="Clear" spokenLabel="Clear filters" emphasis="plain" onPress={clear} />
       </View>
-      <Button label="Clear" spokenLabel="Clear filters" emphasis="plain" onPress={clear} />
-    </View>
+      {count?.inView === 0 && (
+        <ShowNearestButton filter={filter} from={origin.position} onFrame={onFrame} />
+      )}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import type BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import type { Bbox } from '@/common/geometry';
 import { MapSheet } from '@/components/modals/MapSheet';
 import { FinderControls } from '@/components/screens/finder/FinderControls';
 import { SPACE, TOUCH_TARGET } from '@/constants/spacing';
@@ -25,33 +26,36 @@ type ResultSheetProps = {
 
 /** The matches of the applied filter. It can be lowered to its header, and goes with the filter. */
 export function ResultSheet({ filter, isCovered }: ResultSheetProps): ReactNode {
+  const { camera } = useStores();
   const sheet = useRef<BottomSheet>(null);
   const [restingAt, setRestingAt] = useState(PART_WAY);
   // Taken once: the list must not reorder itself as the map flies to one of its rows.
   const [origin] = useState(useOrigin());
 
-  const tabBarHeight = useStore(useStores().camera, ({ screen }) => screen.bottom);
+  const tabBarHeight = useStore(camera, ({ screen }) => screen.bottom);
   const [headerHeight, setHeaderHeight] = useState(TOUCH_TARGET);
   const partWayHeight = useSheetHeight();
   const loweredHeight = Math.min(tabBarHeight + HANDLE_HEIGHT + headerHeight, partWayHeight - 1);
   const heights = useMemo(() => [loweredHeight, partWayHeight], [loweredHeight, partWayHeight]);
 
+  const sheetHeight = restingAt === LOWERED ? loweredHeight : partWayHeight;
+
   const takesBack = !isCovered && restingAt !== LOWERED;
   useBackPress(takesBack ? () => sheet.current?.snapToIndex(LOWERED) : undefined);
 
+  function frame(bbox: Bbox): void {
+    if (restingAt > PART_WAY) sheet.current?.snapToIndex(PART_WAY);
+    camera.getState().frame(bbox, { sheetHeight });
+  }
+
   return (
     <View aria-hidden={isCovered} style={[styles.layer, isCovered && styles.covered]}>
-      <FinderControls sheetHeight={restingAt === LOWERED ? loweredHeight : partWayHeight} />
+      <FinderControls sheetHeight={sheetHeight} />
       <MapSheet ref={sheet} label="Results" heights={heights} onRest={setRestingAt}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-          <ResultHeader filter={filter} origin={origin} />
+          <ResultHeader filter={filter} origin={origin} sheetHeight={sheetHeight} onFrame={frame} />
         </View>
-        <ResultList
-          filter={filter}
-          from={origin.position}
-          bottomInset={tabBarHeight}
-          onFrame={() => sheet.current?.snapToIndex(PART_WAY)}
-        />
+        <ResultList filter={filter} from={origin.position} bottomInset={tabBarHeight} />
       </MapSheet>
     </View>
   );

@@ -1,42 +1,36 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { bboxAround } from '@/common/bbox';
+import type { Bbox, Position } from '@/common/geometry';
 import { Button } from '@/components/buttons/Button';
 import { SPACE } from '@/constants/spacing';
-import { useStores } from '@/context/AppContext';
-import { useMatchCount } from '@/hooks/finder/useMatchCount';
-import { useSheetHeight } from '@/hooks/finder/useSheetHeight';
-import type { FeatureSummary } from '@/utils/features/featureSummary';
+import { rankMatches } from '@/data/finder/matches';
+import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
 import type { FilterState } from '@/utils/filter/filterState';
 
 /** Enough country around a match to show its trails and the road to it. */
-const SURROUNDINGS_M = 4000;
+const SURROUNDINGS_M = 2500;
 
-type ShowNearestButtonProps = { filter: FilterState; nearest: FeatureSummary; onFrame(): void };
+type ShowNearestButtonProps = { filter: FilterState; from: Position; onFrame(bbox: Bbox): void };
 
-/** Shows only while no match is in view. */
-export function ShowNearestButton({ filter, nearest, onFrame }: ShowNearestButtonProps): ReactNode {
-  const { camera } = useStores();
-  const sheetHeight = useSheetHeight();
-  const count = useMatchCount(filter);
-  if (count?.inView !== 0) return null;
-
-  function frameNearest(): void {
-    camera.getState().frame(bboxAround(nearest.position, SURROUNDINGS_M), { sheetHeight });
-    onFrame();
-  }
-
+/** Frames the match that heads the list. */
+export function ShowNearestButton({ filter, from, onFrame }: ShowNearestButtonProps): ReactNode {
+  const query = useFeedQuery(['first match', filter, from], (db, now) =>
+    rankMatches(db, filter, now, { from, limit: 1 }),
+  );
+  const nearest = query.data?.at(0)?.summary;
+  if (!nearest) return null;
   return (
     <Button
       label="Show the nearest"
       icon="map-search-outline"
       emphasis="soft"
-      onPress={frameNearest}
+      onPress={() => onFrame(bboxAround(nearest.position, SURROUNDINGS_M))}
       style={styles.button}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { marginBottom: SPACE.md },
+  button: { marginHorizontal: SPACE.lg, marginBottom: SPACE.md },
 });

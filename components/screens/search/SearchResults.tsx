@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Position } from '@/common/geometry';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Loaded } from '@/components/layout/Loaded';
+import { MissingRegionsNote } from '@/components/screens/finder/MissingRegionsNote';
 import { search } from '@/data/finder/search';
 import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
 import { RoadsNote } from './RoadsNote';
@@ -21,7 +22,13 @@ export function SearchResults({ text, from }: { text: string; from: Position }):
   return (
     <Loaded query={query}>
       {(results) => (
-        <SearchList results={results} from={from} footer={<RoadsNote />} whenEmpty={nothingFound} />
+        <SearchList
+          results={results}
+          from={from}
+          header={<MissingRegionsNote />}
+          footer={<RoadsNote />}
+          whenEmpty={nothingFound}
+        />
       )}
     </Loaded>
   );

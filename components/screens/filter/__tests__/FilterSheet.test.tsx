@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { createFilterStore } from '@/stores/filterStore';
+import { aFeature } from '@/test/builders/feed';
+import { aFilter } from '@/test/builders/filter';
+import { renderApp, tap } from '@/test/support/renderApp';
+
+async function chooseSnowshoe() {
+  const app = await renderApp({
+    features: [aFeature({ id: 'a', activities: ['snowshoe'] }), aFeature({ id: 'b' })],
+  });
+  await tap('Filters');
+  await tap('Snowshoe', 'checkbox');
+  return app;
+}
+
+it('counts the matches before they are applied', async () => {
+  await chooseSnowshoe();
+
+  expect(await screen.findByText('1 match')).toBeOnTheScreen();
+  expect(screen.getByText('1 in view')).toBeOnTheScreen();
+});
+
+it('changes nothing when it is closed without Apply', async () => {
+  const { stores } = await chooseSnowshoe();
+
+  await tap('Close');
+
+  expect(stores.filter.getState().filter).toEqual(aFilter());
+});
+
+it('puts the number of choices on the filter button', async () => {
+  await chooseSnowshoe();
+  await tap('Not required', 'radio');
+
+  await tap('Apply');
+
+  expect(screen.getByRole('button', { name: 'Filters, 2 active' })).toBeOnTheScreen();
+});
+
+it('clears every choice', async () => {
+  await chooseSnowshoe();
+
+  await tap('Clear');
+
+  expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+});
+
+it('keeps the applied filter over a relaunch', async () => {
+  const { phone } = await chooseSnowshoe();
+  await tap('Sun', 'checkbox');
+  await tap('Apply');
+
+  const relaunched = await createFilterStore(phone.relaunched());
+
+  expect(relaunched.getState().filter).toEqual(aFilter({ activities: ['snowshoe'], days: [0] }));
+});
