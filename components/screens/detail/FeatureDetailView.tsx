@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Position } from '@/common/geometry';
 import { FactRow } from '@/components/layout/FactRow';
+import { DownloadOffer } from '@/components/offline/DownloadOffer';
 import { SelectionHeader } from '@/components/screens/finder/SelectionHeader';
 import { AppText } from '@/components/text/AppText';
 import type { FeatureDetail } from '@/data/finder/readDetail';
@@ -54,6 +55,7 @@ export function FeatureDetailView({ detail, tappedAt }: FeatureDetailViewProps):
           <LinkRows feature={feature} />
         </View>
         {feature.description ? <AppText>{feature.description}</AppText> : null}
+        <DownloadOffer position={position} />
         {reach && (
           <RelatedPlaces title="Trails from here" ids={reach.trailIds}>
             <ReachBySport lengthMByActivity={reach.lengthMByActivity} />
