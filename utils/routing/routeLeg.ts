@@ -68,7 +68,8 @@ async function findLeg({ start, goal, area, costOfMetre }: Search): Promise<Leg 
   function costOf(edge: Edge): number {
     if (edge.trail !== null) return edge.lengthM * costOfMetre(edge.trail);
     const [nearest] = edge.from === start.junction ? start.entries : goal.entries;
-    return nearest.distanceM + (edge.lengthM - nearest.distanceM) * OFF_TRAIL_COST;
+    const furtherM = Math.max(edge.lengthM - nearest.distanceM, 0);
+    return edge.lengthM + furtherM * OFF_TRAIL_COST;
   }
 
   const steps = await cheapestPath({
