@@ -8,11 +8,10 @@ import { coarseOutlines, coverageOf } from './areas/coverage';
 import { readAreaRows } from './areas/readAreaRows';
 import { addContext } from './context/addContext';
 import { applyCorrections } from './curated/applyCorrections';
-import type { Dataset, Draft } from './draft';
+import type { Dataset } from './draft';
 import { splitAtJunctions } from './junctions/splitAtJunctions';
 import { buildPlaces } from './places/buildPlaces';
 import { joinSkiAreas } from './places/joinSkiAreas';
-import type { LotFacts } from './places/placeDraft';
 import type { PublishedPoint } from './places/placeIds';
 import { inferSports } from './sports/inferSports';
 import { withSnowmobileRule } from './sports/withSnowmobileRule';
@@ -52,13 +51,12 @@ export async function buildDataset(
 
   onProgress('Joining trails and roads at their junctions');
   lines = splitAtJunctions(lines);
-  const winterTrails = lines.filter((line) => line.seasonLayer === 'winter');
-  const summerWays = lines.filter((line) => line.seasonLayer === 'summer');
 
   onProgress('Working out sports, access and passes');
+  const winterTrails = lines.filter((line) => line.seasonLayer === 'winter');
   const linked = linkAccess(inferSports(winterTrails, places), places);
-  let drafts: Draft[] = [...areas, ...linked.places, ...linked.trails, ...summerWays];
-  drafts = drafts.map(withSnowmobileRule).map(withoutWorkingNotes);
+  lines = [...linked.trails, ...lines.filter((line) => line.seasonLayer === 'summer')];
+  let drafts = [...areas, ...linked.places, ...lines].map(withSnowmobileRule);
 
   onProgress('Adding owners, forecasts, snow stations and towns');
   const landmarks = await readLandmarks(folder, states);
@@ -66,9 +64,4 @@ export async function buildDataset(
   drafts = withOwnCredits(drafts, folder.dir);
 
   return { drafts: applyCorrections(drafts, sheet), landmarks, states: coarseStates, coverage };
-}
-
-function withoutWorkingNotes(draft: Draft & { lot?: LotFacts }): Draft {
-  const { lot, hasTypedSports, ...rest } = draft;
-  return rest;
 }

@@ -11,7 +11,7 @@ import type { WayRow } from '@/server/sources/wayRow';
 import { collectRows } from './collectRows';
 import { joinPistes } from './joinPistes';
 import { mergeRows } from './mergeRows';
-import { takeFromRepeats, withoutRepeats } from './repeats';
+import { takeFromRepeats, withoutRepeats, withRuleOfSnowTrails } from './repeats';
 import { wayDrafts } from './wayDrafts';
 
 /** Every published road and trail, each as one feature. */
@@ -25,12 +25,13 @@ export async function buildLines(folder: SourceFolder, areas: AreaRow[]): Promis
   const parkTrails = await collectRows(readParkTrails(folder), tally);
   const pistes = joinPistes(await collectRows(readPistes(folder), tally));
 
+  const snowTrails = ofType(trails, 'snow_trail');
   const rows = [
-    ...snowTrailsOnce(ofType(trails, 'snow_trail'), ofType(pistes, 'snow_trail'), tally),
+    ...snowTrailsOnce(snowTrails, ofType(pistes, 'snow_trail'), tally),
     ...ofType(pistes, 'downhill_run'),
     ...summerTrailsOnce(ofType(trails, 'summer_trail'), motorTrails, tally),
     ...parkTrails,
-    ...roads,
+    ...withRuleOfSnowTrails(roads, snowTrails),
   ];
   return wayDrafts(mergeRows(rows));
 }

@@ -10,11 +10,12 @@ export type Way = WayRow & { id: string };
 
 /**
  * What keeps rows of one key apart. Two districts may give different trails the same number, and a
- * season or a snowmobile rule must apply only to the stretch that has it.
+ * season or a ban on snowmobiles must apply only to the stretch that has it. The usual case is
+ * empty, so that its id stays the same when another stretch comes to differ.
  */
 const DISTINCTIONS: ((row: WayRow) => string)[] = [
   (row) => row.name?.toUpperCase() ?? '',
-  (row) => row.snowmobileRule,
+  (row) => (row.snowmobileRule === 'prohibited' ? 'prohibited' : ''),
   (row) => (row.season ? (row.season.dates ?? 'seasonal') : ''),
 ];
 
@@ -33,9 +34,11 @@ export function mergeRows(rows: WayRow[]): Way[] {
 }
 
 function mergeStretches(id: string, stretches: WayRow[]): Way {
+  const isAllowed = stretches.some((stretch) => stretch.snowmobileRule === 'allowed');
   return {
     ...stretches[0],
     id,
+    snowmobileRule: isAllowed ? 'allowed' : stretches[0].snowmobileRule,
     geometry: chainParts(stretches.map((stretch) => stretch.geometry)),
     activities: ACTIVITIES.filter((activity) =>
       stretches.some((stretch) => stretch.activities?.includes(activity)),

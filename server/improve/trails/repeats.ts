@@ -1,3 +1,4 @@
+import { bboxOf, growBbox } from '@/common/bbox';
 import { groupBy } from '@/common/groupBy';
 import { LineIndex } from '@/common/lines/LineIndex';
 import { samplePositions } from '@/common/lines/samplePositions';
@@ -30,15 +31,32 @@ export function takeFromRepeats(
   return originals.map((original) => {
     if (original[field] !== undefined) return original;
     const along = rowsAlong(original, index);
-    if (along.length <= SAMPLES_PER_ROW / 2) return original;
+    if (!isMost(along)) return original;
     const byValue = [...groupBy(along, (copy) => JSON.stringify(copy[field])).values()];
     const [commonest] = byValue.sort((a, b) => b.length - a.length);
     return { ...original, [field]: commonest[0][field] };
   });
 }
 
+/** A road that is a non-motorized trail in winter is no way round that trail's rule. */
+export function withRuleOfSnowTrails(roads: WayRow[], snowTrails: WayRow[]): WayRow[] {
+  const index = new LineIndex(snowTrails);
+  return roads.map((road) => {
+    const nonMotorized = rowsAlong(road, index).filter(
+      (trail) => trail.snowmobileRule === 'prohibited',
+    );
+    return isMost(nonMotorized) ? { ...road, snowmobileRule: 'prohibited' } : road;
+  });
+}
+
+function isMost(rowsAtSamples: WayRow[]): boolean {
+  return rowsAtSamples.length > SAMPLES_PER_ROW / 2;
+}
+
 /** The nearest of the other rows at each sample of the row that has one beside it. */
 function rowsAlong(row: WayRow, others: LineIndex<WayRow>): WayRow[] {
+  const hasAnyNear = others.segmentsIn(growBbox(bboxOf(row.geometry), SAME_WAY_M)).length > 0;
+  if (!hasAnyNear) return [];
   return samplePositions(row.geometry, SAMPLES_PER_ROW).flatMap(
     (position) => others.segmentsNear(position, SAME_WAY_M).at(0)?.line ?? [],
   );

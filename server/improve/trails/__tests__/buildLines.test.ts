@@ -77,6 +77,15 @@ it('does not give the season of a road to the snow trail on it', async () => {
   expect(lines.filter((line) => line.seasons)).toMatchObject([{ subkind: 'road' }]);
 });
 
+it('keeps snowmobiles off a road that is a non-motorized trail in winter', async () => {
+  const lines = await linesOf({
+    'usfs-trails': [{ ...snowTrail, snow_motorized: 'N' }],
+    'usfs-roads': [{ rte_cn: '7', geometry }],
+  });
+
+  expect(lines.find((line) => line.subkind === 'road').snowmobileRule).toBe('prohibited');
+});
+
 it('counts a row with no length as dropped', async () => {
   const folder = sourceFolder({ 'usfs-roads': [{ rte_cn: '7', geometry: eastward(0, 0) }] });
 
