@@ -3,6 +3,7 @@ import path from 'node:path';
 import { bboxesOverlap, bboxOf } from '@/common/bbox';
 import { distanceM } from '@/common/distance';
 import { groupBy } from '@/common/groupBy';
+import { PASS_NAMES } from '@/server/passes';
 import { Tally } from '@/server/sources/tally';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { buildDataset } from '../buildDataset';
@@ -11,6 +12,8 @@ import { networkLengthM, networksOf } from '../junctions/networks';
 const BUILD_TIMEOUT_MS = 600_000;
 const AROUND_CLE_ELUM = [-121.5, 46.95, -120.4, 47.6];
 const AROUND_BEND = [-121.9, 43.8, -121.4, 44.15];
+const SEATTLE = [-122.45, 47.45, -122.2, 47.75];
+const PORTLAND = [-122.85, 45.4, -122.5, 45.65];
 const TRILLIUM_LAKE = [-121.75, 45.255, -121.72, 45.29];
 
 const build = (dir) => buildDataset({ dir, tally: new Tally() }, () => {});
@@ -62,6 +65,34 @@ describe('the places', () => {
 
   it.each(['Little John', 'Dutchman'])('list no overnight camping at %s', (name) => {
     expect(snoPark(name).facilities).not.toContain('overnight_camping');
+  });
+
+  it.each([
+    ['Billy Bob', PASS_NAMES.northwestForest],
+    ['Cabin Creek', PASS_NAMES.washingtonGroomed],
+    ['Taneum', PASS_NAMES.washington],
+    ['Blue Springs Summit', null],
+  ])('give %s the pass %s', (name, pass) => {
+    expect(snoPark(name).passRequired).toBe(pass);
+  });
+
+  it.each([
+    ['Dutchman', 'allowed'],
+    ['Swampy Lakes', 'prohibited'],
+  ])('say that at %s snowmobiles are %s', (name, rule) => {
+    expect(snoPark(name).snowmobileRule).toBe(rule);
+  });
+
+  it('hold no business in Seattle or Portland', () => {
+    const inCities = [SEATTLE, PORTLAND].flatMap((city) => within(city, ofKind('business')));
+
+    expect(namesOf(inCities)).toEqual([]);
+  });
+
+  it('hold no HTML', () => {
+    const texts = drafts.flatMap(({ name, description = '' }) => [name, description]);
+
+    expect(texts.filter((text) => /<\/?[a-z]|&#?\w+;/i.test(text))).toEqual([]);
   });
 });
 

@@ -10,7 +10,8 @@ const WINTER_DAY_FEE = /day.use fee (is )?required (from )?(nov|dec)/i;
 const TRAIL_FEE = /trail (pass|fee)|fees? for using/i;
 const DAY_FEE = /\$[\d.]+\W*(per )?(vehicle|day|person)|\bpass required/i;
 const NIGHTLY_FEE = /\$.*night/i;
-const CAMPING_DISCOUNT = /discount/i;
+/** A pass that only makes camping cheaper, or a fee for parking somewhere else. */
+const NOT_FOR_THIS_LOT = /discount|\bif you (park|leave)\b/i;
 const NO_FEE = /^no( fees?\b|\W*$)|free facility/i;
 const NO_PASS = /\bno (\w+ ){0,2}pass(es)? (is |are )?(required|needed)/i;
 
@@ -32,7 +33,7 @@ export type PassStatements = {
 export function passStatementsIn(sentences: string[]): PassStatements {
   const says = (words: RegExp): boolean => sentences.some((sentence) => words.test(sentence));
   const asksFor = (pass: RegExp): boolean =>
-    sentences.some((sentence) => affirms(sentence, pass) && !CAMPING_DISCOUNT.test(sentence));
+    sentences.some((sentence) => affirms(sentence, pass) && !NOT_FOR_THIS_LOT.test(sentence));
   const ofPermit = sentences.filter((sentence) => SNO_PARK_PERMIT.test(sentence));
   return {
     needsSnoParkPermit: ofPermit.some((sentence) => !waives(sentence)),

@@ -69,6 +69,7 @@ describe('the pass of a trailhead', () => {
     [PASS_NAMES.northwestForest, { chargesFee: true }],
     [PASS_NAMES.siteFee, { feesHtml: '$12 per person' }],
     [null, { chargesFee: true, feesHtml: '$8 a night. A recreation pass gives a discount.' }],
+    [null, { feesHtml: 'It is $7 per day if you park at the beach.' }],
     [null, { name: 'MARTEN NORDIC', feesHtml: '$5 per vehicle from May 1 to October 31' }],
   ])('is %s for %j', (pass, record) => {
     expect(placeFrom({ listedAs: 'trailhead', ...record }).passRequired).toBe(pass);

@@ -11,6 +11,12 @@ describe("a place's own sports", () => {
     expect(place.activities).toEqual(['nordic_ski', 'snowshoe', 'sledding']);
   });
 
+  it('take "motorized" at a sno-park to mean snowmobiles', () => {
+    expect(
+      placeFrom({ descriptionHtml: 'For motorized and non-motorized trips.' }).activities,
+    ).toEqual(['snowmobile']);
+  });
+
   it('lose a listed sport that a sentence bans', () => {
     const place = placeFrom({
       listedSports: ['nordic_ski', 'snowshoe'],
