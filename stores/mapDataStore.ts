@@ -7,7 +7,7 @@ import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/subscription';
 import { summerRegionsIn } from '@/utils/map/features/summerLines';
 import type { CameraStore } from './cameraStore';
-import type { FeedStore } from './feedStore';
+import type { FeedState, FeedStore } from './feedStore';
 import type { FilterStore } from './filterStore';
 import type { MapLayersStore } from './mapLayersStore';
 import type { TimeStore } from './timeStore';
@@ -86,14 +86,27 @@ export function createMapDataStore(services: Services, watched: Watched): MapDat
     },
     keepFresh() {
       void catchUp();
-      const subscriptions = [feed, filter, mapLayers].map((it) => it.subscribe(catchUp));
-      subscriptions.push(
+      const subscriptions = [
+        feed.subscribe((now, before) => isWorthDrawing(now, before) && catchUp()),
+        filter.subscribe(catchUp),
+        mapLayers.subscribe(catchUp),
         camera.subscribe((now, before) => now.viewport !== before.viewport && catchUp()),
-      );
+      ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   }));
   return store;
+}
+
+/**
+ * A sync brings winter features region by region, and each drawing writes all that have come. So
+ * only the 1st, 2nd, 4th, 8th and 16th are drawn at once, and the rest when the sync ends.
+ */
+function isWorthDrawing({ isSyncing, revisions }: FeedState, before: FeedState): boolean {
+  if (!isSyncing) return true;
+  if (revisions.winter !== before.revisions.winter)
+    return Number.isInteger(Math.log2(revisions.winter));
+  return revisions !== before.revisions;
 }
 
 function inputsOf({ feed, filter, mapLayers, camera }: Watched): MapInputs {

@@ -80,6 +80,7 @@ export function places({ filter, now }: Moment, kinds: Kinds): GeoJsonQuery {
       // The marker says that it is one.
       name: `iif(kind = 'snopark', replace(name, ' Sno-Park', ''), name)`,
       marker: MARKER,
+      isAccess: `kind IN ('snopark', 'trailhead')`,
       bright: brightFlag(filter, now),
       match: matchFlag(filter, now),
       seasonal: closedFlag('seasonal', now),

@@ -32,9 +32,9 @@ function diamond(side: number, fill: string, rim: string): string {
 export function drawMarker(marker: MarkerLook, { map }: Palette): Drawing {
   const fill = map[marker.fill];
   if (marker.shape === 'diamond') {
-    return square(36, diamond(25, fill, map.onMarker), icon(marker.icon, 17, map.onMarker));
+    return square(34, diamond(24.5, fill, map.onMarker), icon(marker.icon, 17, map.onMarker));
   }
-  const size = marker.fill === 'area' || marker.fill === 'event' ? 30 : 24;
+  const size = marker.fill === 'area' || marker.fill === 'event' ? 28 : 24;
   return square(
     size,
     disc(size / 2 - 1, fill, map.onMarker),
@@ -63,6 +63,7 @@ export function drawThemedImages(colors: Palette): Record<ThemedImage, Drawing> 
   const { map, surface, mutedText, primary } = colors;
   return {
     ...drawHatches(colors),
+    town: square(8, disc(2.8, map.ground, colors.text, 1.4)),
     peak: square(10, `<path d="M0 -4 L4.5 4 H-4.5 Z" fill="${mutedText}"/>`),
     pass: square(
       12,
@@ -81,7 +82,7 @@ export function drawThemedImages(colors: Palette): Record<ThemedImage, Drawing> 
       `<rect x="-6" y="-1.6" width="12" height="3.2" rx="1" fill="${map.onMarker}"/>`,
     ),
     heading: square(16, icon('navigation', 15, map.onMarker)),
-    'destinations-cluster': square(36, diamond(25, surface, primary.strong)),
+    'destinations-cluster': square(34, diamond(24.5, surface, primary.strong)),
     'amenities-cluster': square(22, disc(10, surface, mutedText)),
     'businesses-cluster': square(22, disc(10, surface, map.business)),
   };

@@ -2,6 +2,7 @@ import type { Palette } from '@/constants/colors/types';
 
 /** The sprite holds each of these once for each theme. */
 export type ThemedImage =
+  | 'town'
   | 'peak'
   | 'pass'
   | 'route-plate'

@@ -6,7 +6,14 @@ import { SUMMER_LINES } from '../features/summerLines';
 import { WINTER_LINES } from '../features/winterLines';
 import type { MapOverlay } from '../overlay';
 
-const PLAIN = { bright: 1, match: 0, seasonal: 0, emergency: 0, grooming: 'not_stated' };
+const PLAIN = {
+  bright: 1,
+  match: 0,
+  seasonal: 0,
+  emergency: 0,
+  isAccess: 0,
+  grooming: 'not_stated',
+};
 
 /** The layers that draw a feature, by id, each with its properties worked out. */
 function draw(overlay: MapOverlay, properties: object, zoom = 14) {

@@ -10,7 +10,7 @@ export function hillshadeLayer({ map }: Palette): TileLayer {
       'hillshade-shadow-color': map.hillShadow,
       'hillshade-highlight-color': map.hillLight,
       'hillshade-accent-color': map.ground,
-      'hillshade-exaggeration': byZoom({ 4: 0.3, 9: 0.32, 12: 0.34, 15: 0.2 }),
+      'hillshade-exaggeration': byZoom({ 4: 0.35, 9: 0.38, 12: 0.38, 15: 0.28 }),
     },
   };
 }

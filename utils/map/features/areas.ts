@@ -11,7 +11,7 @@ export type AreaLook = { color: string; fillOpacity: number; edgeOpacity: number
 
 export function areaLooks(map: MapPalette): Record<AreaKind, AreaLook> {
   return {
-    forest: { color: map.forest, fillOpacity: 0.1, edgeOpacity: 0 },
+    forest: { color: map.forest, fillOpacity: 0.08, edgeOpacity: 0 },
     wilderness: { color: map.wilderness, fillOpacity: 0.14, edgeOpacity: 0.8 },
     park: { color: map.forest, fillOpacity: 0.18, edgeOpacity: 0.5 },
     ski_area: { color: map.sports.nordic_ski, fillOpacity: 0.07, edgeOpacity: 0.3 },

@@ -4,7 +4,7 @@ import { MAP_FONTS } from '@/utils/map/fonts';
 import { haloedText } from '@/utils/map/labels';
 import type { MapLevel, MapOverlay, OverlayLayer } from '@/utils/map/overlay';
 import { themedImage } from '@/utils/map/themedImages';
-import { BRIGHT_FIRST, BRIGHT_ON_TOP, dimmable, DIMMABLE_TEXT } from './dimming';
+import { BRIGHT_ON_TOP, dimmable, DIMMABLE_TEXT } from './dimming';
 
 /** Places cluster only with their own group, so that a town's cafés never swallow a sno-park. */
 type PlaceGroup = {
@@ -19,6 +19,8 @@ type PlaceGroup = {
 
 const isCluster: Expression = ['has', 'point_count'];
 const MARKER_SIZE = byZoom({ 5: 0.62, 9: 0.8, 12: 1 });
+/** Matches go over the rest, and among equals sno-parks and trailheads do. */
+const WEIGHT: Expression = ['+', ['*', 2, ['get', 'bright']], ['get', 'isAccess']];
 
 function isInSight({ minZoom }: PlaceGroup): Expression {
   return ['any', ['>=', ['zoom'], minZoom], isSet('match'), isSet('emergency')];
@@ -35,7 +37,7 @@ function markers(group: PlaceGroup): OverlayLayer {
       'icon-size': MARKER_SIZE,
       'icon-allow-overlap': true,
       'icon-padding': 0,
-      'symbol-sort-key': BRIGHT_ON_TOP,
+      'symbol-sort-key': WEIGHT,
     },
     paint: { 'icon-opacity': dimmable() },
   };
@@ -94,13 +96,14 @@ function names(group: PlaceGroup, colors: Palette): OverlayLayer {
     layout: {
       'text-field': ['get', 'name'],
       'text-font': isMain ? MAP_FONTS.bold : MAP_FONTS.regular,
-      'text-size': isMain ? byZoom({ 8: 11.5, 12: 13 }) : 11.5,
+      'text-size': isMain ? 12.5 : 11.5,
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': isMain ? 1.65 : 1.35,
+      // Any nearer, and a name would collide with its own marker.
+      'text-radial-offset': isMain ? 1.75 : 1.45,
       'text-justify': 'auto',
       'text-max-width': 8,
-      'text-padding': 1,
-      'symbol-sort-key': BRIGHT_FIRST,
+      'text-padding': 0,
+      'symbol-sort-key': ['-', 0, WEIGHT],
     },
     paint: { ...haloedText(colors.text, colors), 'text-opacity': DIMMABLE_TEXT },
   };
@@ -137,7 +140,7 @@ export const DESTINATIONS = overlayOf({
 export const AMENITIES = overlayOf({
   id: 'amenities',
   namesLevel: 'amenity-names',
-  minZoom: 8,
+  minZoom: 9,
   namesMinZoom: 12,
   clusterRadius: 26,
   clusterMaxZoom: 12,
