@@ -26,8 +26,7 @@ function readPolygons(file: string): unknown[] {
   const polygons: unknown[] = [];
   try {
     geomEach(JSON.parse(text), (geometry) => {
-      if (geometry?.type === 'Polygon' || geometry?.type === 'MultiPolygon')
-        polygons.push(geometry);
+      if (geometry?.type.endsWith('Polygon')) polygons.push(geometry);
     });
   } catch (cause) {
     throw new InputError(`${file} is not GeoJSON. Export the area in that format.`, { cause });

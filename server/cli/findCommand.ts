@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import type { Feature } from '@/common/feature';
 import type { Database } from '@/server/db/database';
-import { featuresNamed } from '@/server/db/features';
+import { featuresNamed, fullNameOf } from '@/server/db/features';
 import { InputError } from '@/server/inputError';
 import { inColumns } from './columns';
 import { withDatabase } from './withDatabase';
@@ -9,8 +9,10 @@ import { withDatabase } from './withDatabase';
 /** About a screenful. */
 const MAX_RESULTS = 40;
 
-function toRow({ id, name, kind, subkind, seasonLayer, near, regionId }: Feature): string[] {
-  return [id, name, `${seasonLayer} ${subkind ?? kind}`, near ? `near ${near}` : regionId];
+function toRow(feature: Feature): string[] {
+  const { id, kind, subkind, seasonLayer, near, regionId } = feature;
+  const where = near ? `near ${near}` : regionId;
+  return [id, fullNameOf(feature), `${seasonLayer} ${subkind ?? kind}`, where];
 }
 
 async function find(db: Database, name: string): Promise<void> {

@@ -7,14 +7,14 @@ import { type AreaGeometry, isLine, type LineGeometry, type Position } from '@/c
 import { LineIndex } from '@/common/lines/LineIndex';
 import { lineOf } from '@/common/lines/parts';
 import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
+import { polygonsOf } from '@/server/improve/geometry/polygons';
 
 /**
  * Each line that enters the area, and each place or area that lies wholly inside it. So a forest is
  * not closed because a fire order lies within it.
  */
 export function closedByArea(area: AreaGeometry, features: Feature[]): Feature[] {
-  const rings = area.type === 'Polygon' ? area.coordinates : area.coordinates.flat();
-  const edge = new LineIndex([{ geometry: lineOf(rings) }]);
+  const edge = new LineIndex([{ geometry: lineOf(polygonsOf(area).flat()) }]);
   const interior = new AreaIndex([{ geometry: area }]);
   const isInside = (position: Position): boolean => interior.holding(position).length > 0;
 

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AreaGeometry, Position } from '@/common/geometry';
+import { polygonsOf } from '@/server/improve/geometry/polygons';
 import { tidyArea } from '@/server/improve/geometry/tidyArea';
 
 /** A ring typed by hand often stops short of its first position. */
@@ -9,9 +10,6 @@ function closeRing(ring: Position[]): Position[] {
 
 /** All of the areas as one outline, ready for the feed. Null when they enclose nothing. */
 export function mergeAreas(areas: AreaGeometry[]): AreaGeometry | null {
-  const polygons = areas.flatMap((area) =>
-    area.type === 'Polygon' ? [area.coordinates] : area.coordinates,
-  );
-  const coordinates = polygons.map((rings) => rings.map(closeRing));
+  const coordinates = areas.flatMap(polygonsOf).map((rings) => rings.map(closeRing));
   return tidyArea({ type: 'MultiPolygon', coordinates });
 }

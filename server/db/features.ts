@@ -14,11 +14,16 @@ function parseRecord({ record }: { record: string }): Feature {
   return { ...properties, geometry };
 }
 
+/** Orders speak of a road by its number, so an operator must be able to find it by that too. */
+export function fullNameOf({ name, roadNumber }: Feature): string {
+  return roadNumber ? `${name} (Forest Road ${roadNumber})` : name;
+}
+
 export async function saveFeatures(tx: Transaction, features: FeatureToSave[]): Promise<void> {
   for (const batch of inBatches(features)) {
     const rows = batch.map(({ feature, checksum, regionIds }) => ({
       id: feature.id,
-      name: feature.name,
+      name: fullNameOf(feature),
       season_layer: feature.seasonLayer,
       region_ids: regionIds,
       bounds: bboxOf(feature.geometry).join(),
