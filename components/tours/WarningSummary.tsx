@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/badges/Badge';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Notice } from '@/components/layout/Notice';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { AppText } from '@/components/text/AppText';
+import { SPACE } from '@/constants/spacing';
 import { useNow } from '@/hooks/app/useNow';
 import { warningNotices } from '@/utils/tours/warningWording';
-import type { RouteWarning } from '@/utils/tours/warnings';
+import { isGrave, type RouteWarning } from '@/utils/tours/warnings';
 import { WarningList } from './WarningList';
 
 /** A route's gravest warning. A tap opens them all. */
@@ -14,17 +17,28 @@ export function WarningSummary({ warnings }: { warnings: RouteWarning[] }): Reac
   const gravest = warningNotices(warnings, useNow()).at(0);
   if (gravest === undefined) return null;
 
+  const { tone, icon, title, lines } = gravest;
+  const notice = (
+    <Notice tone={tone} icon={icon} title={title}>
+      <AppText variant="caption" numberOfLines={2}>
+        {lines[0]}
+      </AppText>
+      {warnings.length > 1 && (
+        <AppText variant="captionStrong">{`See all ${warnings.length}`}</AppText>
+      )}
+    </Notice>
+  );
+  // Most winter tours cross a gated road, so that alone takes little of the map's room.
+  const aside = (
+    <View style={styles.aside}>
+      <Badge tone={tone} icon={icon} label={title} />
+    </View>
+  );
+
   return (
     <>
-      <Tappable aria-live="polite" onPress={() => setIsOpen(true)}>
-        <Notice tone={gravest.tone} icon={gravest.icon} title={gravest.title}>
-          <AppText variant="caption" numberOfLines={2}>
-            {gravest.lines[0]}
-          </AppText>
-          {warnings.length > 1 && (
-            <AppText variant="captionStrong">{`See all ${warnings.length}`}</AppText>
-          )}
-        </Notice>
+      <Tappable aria-live="polite" hitSlop={SPACE.md} onPress={() => setIsOpen(true)}>
+        {warnings.some(isGrave) ? notice : aside}
       </Tappable>
       {isOpen && (
         <ModalSheet title="Along this route" height="70%" onClose={() => setIsOpen(false)}>
@@ -34,3 +48,7 @@ export function WarningSummary({ warnings }: { warnings: RouteWarning[] }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: { alignItems: 'flex-start' },
+});

@@ -31,6 +31,7 @@ export class Router {
   private network: TrailNetwork;
   private terrain: Terrain;
   private routedLegs = new Map<string, Leg>();
+  private closedIdsBySport = new Map<Activity, Set<string>>();
 
   constructor(
     private readonly db: Queryable,
@@ -47,9 +48,10 @@ export class Router {
     this.forgetLegs();
   }
 
-  /** Call it when closures change. */
+  /** Call it when a closure arrives, starts or ends. */
   forgetLegs(): void {
     this.routedLegs = new Map();
+    this.closedIdsBySport = new Map();
   }
 
   /** The nearest point in reach on a trail that the sport may use, or else the position itself. */
@@ -63,7 +65,7 @@ export class Router {
     const { reachM = WAYPOINT_REACH_M, savedLegs = [] } = options;
     // Held here, so that a leg over trails that change meanwhile is forgotten with them.
     const { network, routedLegs } = this;
-    const closedIds = await idsClosedTo(this.db, closuresThatStop(sport), now);
+    const closedIds = await this.closedIds(sport, now);
     const keptLegs = byEnds(
       savedLegs.filter((leg) => !isOffTrail(leg) && !usesAny(leg, closedIds)),
     );
@@ -88,6 +90,14 @@ export class Router {
     const distanceM = lengthOfM(legs.flat());
     const heightsM = await this.terrain.heightsAlongM(geometry.coordinates);
     return { legs, geometry, distanceM, heightsM, climbM: heightsM && climbM(heightsM) };
+  }
+
+  private async closedIds(sport: Activity, now: Date): Promise<Set<string>> {
+    const { db, closedIdsBySport } = this;
+    const ids =
+      closedIdsBySport.get(sport) ?? (await idsClosedTo(db, closuresThatStop(sport), now));
+    closedIdsBySport.set(sport, ids);
+    return ids;
   }
 }
 

@@ -1,50 +1,53 @@
 import { featureCollection, lineString, point } from '@turf/helpers';
 import type { Stretch } from '@/utils/routing/leg';
 import { isSamePlace, positionOf, type Waypoint } from '@/utils/tours/tour';
-import { byZoom, isSet } from './expressions';
+import { byZoom, type Expression, isSet } from './expressions';
 import { MAP_FONTS } from './fonts';
 import type { MapOverlay } from './overlay';
+
+const IS_OFF_TRAIL = isSet('isOffTrail');
+const FAINT_WHEN_DONE: Expression = ['case', isSet('isDone'), 0.35, 1];
+
+/** A dash pattern is counted in line widths. These are points, so that two widths' dashes agree. */
+function dashesAt(width: number): number[] {
+  return [12 / width, 6 / width];
+}
 
 /** A highlighter under the trails, dashed where the tour leaves them and faint where it is done. */
 export const TOUR_LINE: MapOverlay = {
   id: 'tour',
-  layers: ({ map, text }) => [
+  layers: ({ map }) => [
     {
       id: 'tour-on-trail',
       level: 'tour',
       type: 'line',
-      filter: ['!', isSet('isOffTrail')],
+      filter: ['!', IS_OFF_TRAIL],
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: {
         'line-color': map.tour,
-        'line-width': byZoom({ 8: 5, 12: 11, 16: 18 }),
-        'line-opacity': ['case', isSet('isDone'), 0.35, 1],
+        'line-width': byZoom({ 8: 6, 12: 12, 16: 20 }),
+        'line-opacity': FAINT_WHEN_DONE,
       },
     },
     {
       id: 'tour-off-trail',
       level: 'tour',
       type: 'line',
-      filter: isSet('isOffTrail'),
+      filter: IS_OFF_TRAIL,
       paint: {
         'line-color': map.tour,
         'line-width': 8,
-        'line-dasharray': [1.5, 0.75],
-        'line-opacity': ['case', isSet('isDone'), 0.35, 1],
+        'line-dasharray': dashesAt(8),
+        'line-opacity': FAINT_WHEN_DONE,
       },
     },
     {
-      // Yellow alone is lost on snow. A trail that is drawn covers this thread.
-      id: 'tour-thread',
+      // With no trail drawn over it, yellow alone is lost on snow.
+      id: 'tour-off-trail-core',
       level: 'tour',
       type: 'line',
-      filter: ['!', isSet('isDone')],
-      paint: {
-        'line-color': text,
-        'line-width': 1.5,
-        'line-dasharray': [8, 4],
-        'line-opacity': 0.6,
-      },
+      filter: ['all', IS_OFF_TRAIL, ['!', isSet('isDone')]],
+      paint: { 'line-color': map.facility, 'line-width': 2, 'line-dasharray': dashesAt(2) },
     },
   ],
 };

@@ -1,17 +1,18 @@
 import TinyQueue from 'tinyqueue';
-import { distanceM } from '@/common/distance';
 import { nextTurn } from '@/utils/nextTurn';
 import { type Edge, type Junction, otherEnd } from './graph';
 
 /** A long search lets the screen draw after this many junctions. */
-const VISITS_PER_TURN = 1000;
+const VISITS_PER_TURN = 2500;
 
 export type PathQuestion = {
   start: Junction;
   goal: Junction;
   edgesAt(junction: Junction): Edge[];
-  /** At least the edge's length, and `Infinity` for one that may not be taken. */
+  /** Never negative, and `Infinity` for an edge that may not be taken. */
   costOf(edge: Edge): number;
+  /** A guess at the cost on to the goal. It must never be too high. */
+  leastCostFrom(junction: Junction): number;
 };
 
 /** An edge, taken from one of its ends. */
@@ -21,28 +22,26 @@ export type Step = { edge: Edge; from: Junction };
 type Arrival = {
   junction: Junction;
   cost: number;
-  /** The cost, and the straight line on to the goal: no way through here can cost less. */
+  /** No way through here to the goal can cost less. */
   leastTotal: number;
   by: { edge: Edge; before: Arrival } | null;
 };
 
 /** An A* search. Null when nothing joins the start to the goal. */
-export async function cheapestPath({
-  start,
-  goal,
-  edgesAt,
-  costOf,
-}: PathQuestion): Promise<Step[] | null> {
+export async function cheapestPath(question: PathQuestion): Promise<Step[] | null> {
+  const { start, goal, edgesAt, costOf, leastCostFrom } = question;
   const first: Arrival = { junction: start, cost: 0, leastTotal: 0, by: null };
   const best = new Map([[start, first]]);
   const queue = new TinyQueue([first], (a, b) => a.leastTotal - b.leastTotal);
 
   function goOnFrom(before: Arrival): void {
     for (const edge of edgesAt(before.junction)) {
+      if (edge === before.by?.edge) continue;
       const junction = otherEnd(edge, before.junction);
       const cost = before.cost + costOf(edge);
-      if (cost >= (best.get(junction)?.cost ?? Infinity)) continue;
-      const leastTotal = cost + distanceM(junction.position, goal.position);
+      const isCheaper = cost < (best.get(junction)?.cost ?? Infinity);
+      if (!isCheaper) continue;
+      const leastTotal = cost + leastCostFrom(junction);
       const arrival = { junction, cost, leastTotal, by: { edge, before } };
       best.set(junction, arrival);
       queue.push(arrival);

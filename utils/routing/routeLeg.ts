@@ -1,23 +1,17 @@
-import { bboxContains, bboxOf, growBbox } from '@/common/bbox';
+import { bboxOf, growBbox } from '@/common/bbox';
 import { distanceM } from '@/common/distance';
 import type { Bbox, Position } from '@/common/geometry';
 import type { Activity } from '@/common/vocabulary';
 import type { TrailNetwork } from './TrailNetwork';
-import { cheapestPath } from './cheapestPath';
-import type { Edge } from './graph';
+import { findLeg, type Search } from './findLeg';
 import { type Leg, lengthOfM, offTrailM, straightLeg, usesAny } from './leg';
-import { type LegEnd, legEnd, tieIn } from './legEnds';
-import { costPerMetre } from './sportRules';
-import { stepsToLeg } from './stepsToLeg';
-import type { Trail } from './trail';
+import { type LegEnd, legEnd } from './legEnds';
 
 /** Waypoints further apart than a long day's ride are joined by a straight line, with no search. */
 const LONGEST_ROUTED_LEG_M = 100_000;
 /** The search looks this far beyond the two waypoints, or half the way between them if that is more. */
 export const LEAST_MARGIN_M = 6000;
 const GREATEST_MARGIN_M = 15_000;
-/** A leg gets on at the nearest trail, unless each metre more through the snow saves it this many. */
-const OFF_TRAIL_COST = 10;
 /** Trails this much further than the nearest still count as being at the waypoint. */
 const AT_WAYPOINT_M = 30;
 /** A way round a closure is reasonable up to twice as long as the way through, and this much more. */
@@ -34,8 +28,6 @@ export type LegRequest = {
   reachM: number;
 };
 
-type Search = { start: LegEnd; goal: LegEnd; area: Bbox; costOfMetre(trail: Trail): number };
-
 /** The best way between two positions. Where nothing connects them it is a straight line. */
 export async function routeLeg(network: TrailNetwork, request: LegRequest): Promise<Leg> {
   const { from, to, sport, closedIds, reachM } = request;
@@ -48,7 +40,7 @@ export async function routeLeg(network: TrailNetwork, request: LegRequest): Prom
     start: legEnd(from, network.pointsNear(from, reachM, sport)),
     goal: legEnd(to, network.pointsNear(to, reachM, sport)),
     area,
-    costOfMetre: (trail) => costPerMetre(trail, sport),
+    sport,
   };
 
   const leg = await findLeg(search);
@@ -61,33 +53,13 @@ function searchArea(from: Position, to: Position): Bbox {
   return growBbox(bboxOf({ type: 'LineString', coordinates: [from, to] }), marginM);
 }
 
-async function findLeg({ start, goal, area, costOfMetre }: Search): Promise<Leg | null> {
-  if (start.entries.length === 0 || goal.entries.length === 0) return null;
-  const edgesAt = tieIn(start, goal);
-
-  function costOf(edge: Edge): number {
-    if (edge.trail !== null) return edge.lengthM * costOfMetre(edge.trail);
-    const [nearest] = edge.from === start.junction ? start.entries : goal.entries;
-    const furtherM = Math.max(edge.lengthM - nearest.distanceM, 0);
-    return edge.lengthM + furtherM * OFF_TRAIL_COST;
-  }
-
-  const steps = await cheapestPath({
-    start: start.junction,
-    goal: goal.junction,
-    edgesAt: (junction) => (bboxContains(area, junction.position) ? edgesAt(junction) : []),
-    costOf,
-  });
-  return steps && stepsToLeg(steps);
-}
-
 /** The way round the closed trails if there is a reasonable one, and otherwise the way through. */
 async function goRound(through: Leg, search: Search, closedIds: ReadonlySet<string>): Promise<Leg> {
   const detour = await findLeg({
+    ...search,
     start: atWaypoint(search.start),
     goal: atWaypoint(search.goal),
-    area: search.area,
-    costOfMetre: (trail) => (closedIds.has(trail.id) ? Infinity : search.costOfMetre(trail)),
+    barredIds: closedIds,
   });
   const longestM = lengthOfM(through) * DETOUR_FACTOR + DETOUR_ALLOWANCE_M;
   return detour !== null && lengthOfM(detour) <= longestM ? detour : through;

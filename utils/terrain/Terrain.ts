@@ -1,5 +1,5 @@
-import { degreesToRadians } from '@turf/helpers';
 import UPNG from 'upng-js';
+import { lonScaleAt } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 import { toGridPoint, WORLD_WIDTH_M } from '@/common/tileGrid';
 import {
@@ -79,7 +79,7 @@ export class Terrain {
   }
 }
 
-function pixelWidthM([, lat]: Position): number {
+function pixelWidthM(position: Position): number {
   const pixelsRoundTheWorld = 2 ** TERRAIN_MAX_ZOOM * TERRAIN_TILE_SIZE;
-  return (WORLD_WIDTH_M * Math.cos(degreesToRadians(lat))) / pixelsRoundTheWorld;
+  return (WORLD_WIDTH_M * lonScaleAt(position)) / pixelsRoundTheWorld;
 }

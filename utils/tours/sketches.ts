@@ -1,6 +1,6 @@
-import { degreesToRadians } from '@turf/helpers';
 import simplify from 'simplify-js';
 import { bboxCenter, bboxOf } from '@/common/bbox';
+import { lonScaleAt } from '@/common/distance';
 import type { LineString } from '@/utils/routing/leg';
 
 type Point = { x: number; y: number };
@@ -16,7 +16,7 @@ export function shapePoints(route: LineString, side: number): Point[] {
   const bbox = bboxOf(route);
   const [west, south, east, north] = bbox;
   const [centreLon, centreLat] = bboxCenter(bbox);
-  const lonScale = Math.cos(degreesToRadians(centreLat));
+  const lonScale = lonScaleAt([centreLon, centreLat]);
   const scale = side / Math.max((east - west) * lonScale, north - south, Number.EPSILON);
 
   const points = route.coordinates.map(([lon, lat]) => ({

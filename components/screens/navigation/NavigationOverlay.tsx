@@ -11,11 +11,14 @@ import { useTourOnMap } from '@/hooks/tours/useTourOnMap';
 import { canLocate } from '@/stores/locationStore';
 import type { Journey } from '@/stores/navigationStore';
 import { isNearRoute } from '@/utils/navigation/guidance';
+import type { Waypoint } from '@/utils/tours/tour';
 import { GuidanceCard } from './GuidanceCard';
 import { NavigationPanel } from './NavigationPanel';
 
 /** The travelled part fades in steps of this length, so that most fixes send the map nothing. */
 const REDRAW_EVERY_M = 200;
+/** The way back runs from the GPS dot to a trailhead, and pins would cover both. */
+const NO_PINS: Waypoint[] = [];
 
 export function NavigationOverlay(): ReactNode {
   const journey = useStore(useStores().navigation, (navigation) => navigation.journey);
@@ -23,7 +26,7 @@ export function NavigationOverlay(): ReactNode {
 }
 
 function Navigation({ journey }: { journey: Journey }): ReactNode {
-  const { course, progress } = journey;
+  const { course, progress, isHeadingBack } = journey;
   const { camera, location } = useStores();
   const { fix, access, requestAccess } = useStore(location);
   const isPaused = useStore(camera, ({ following }) => following === 'paused');
@@ -32,7 +35,8 @@ function Navigation({ journey }: { journey: Journey }): ReactNode {
 
   const fadedM = Math.floor(progress.alongM / REDRAW_EVERY_M) * REDRAW_EVERY_M;
   const ahead = useMemo(() => course.stretchesAhead(fadedM), [course, fadedM]);
-  useTourOnMap({ ...course.trip, ahead });
+  const waypoints = isHeadingBack ? NO_PINS : course.trip.waypoints;
+  useTourOnMap({ waypoints, legs: course.trip.legs, ahead });
   useNavigationCamera(course, isNearRoute(situation), sheetHeight);
   useScreenKeptOn();
   useEffect(() => void requestAccess(), [requestAccess]);
