@@ -12,6 +12,9 @@ import { landOwnerFinder } from './landOwner';
 import { stationFinder } from './nearestStation';
 import { townFinder, withLivelyHamletsAsVillages } from './towns';
 
+/** Enough to find every zone that a feature lies in for more than a corner. */
+const OUTSKIRT_SAMPLES = 8;
+
 /** Adds what follows from where each feature is: its owner, forecast, snow station and town. */
 export async function addContext<Item extends Draft>(
   folder: SourceFolder,
@@ -53,9 +56,6 @@ function middleOf(geometry: Geometry): Position {
   const positions = partsOf(geometry).flat();
   return positions[Math.floor(positions.length / 2)];
 }
-
-/** Enough to find every zone that a feature lies in for more than a corner. */
-const OUTSKIRT_SAMPLES = 8;
 
 function outskirtsOf(geometry: Geometry): Position[] {
   const positions = coordAll(geometry);

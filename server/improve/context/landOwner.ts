@@ -16,10 +16,12 @@ export function landOwnerFinder(drafts: Draft[]): (draft: Draft, position: Posit
   );
 
   return ({ kind, subkind, owner, manager }, position) => {
-    // A forest's boundary takes in whole towns too. A named manager may own the land as well.
+    // Whoever is named as manager may own the land as well.
+    if (manager !== '') return { owner, manager };
+    // A forest's boundary takes in whole towns and private resorts.
     const mayBePrivate =
       kind === 'business' || kind === 'event' || (subkind === 'ski_area' && owner === '');
-    if (manager !== '' || mayBePrivate) return { owner, manager };
+    if (mayBePrivate) return { owner, manager };
     const land = lands.holding(position).find((each) => owner === '' || each.owner === owner);
     return land ? { owner: land.owner, manager: land.manager } : { owner, manager };
   };

@@ -10,6 +10,7 @@ export type Listing = { record: RecreationRecord; role: Role; name: string };
 export const SAME_NAME_M = 3000;
 /** A district has one sno-park of a name, so two this near are one with a mistyped position. */
 const SAME_SNO_PARK_NAME_M = 25_000;
+/** Names that only share their first words need the position to agree too. */
 const LIKE_NAME_M = 500;
 /** A sno-park and a summer trailhead of its name are one lot only when this near. */
 const SAME_LOT_M = 250;
@@ -46,18 +47,22 @@ export function sameNameReachM({ role }: Listing): number {
 function areTwins(listing: Listing, lead: Listing, distanceM: number): boolean {
   const hasSameName = isSameName(listing.name, lead.name);
   const hasLikeName = hasSameName || isLikeName(listing.name, lead.name);
+  const isSameList = listing.record.source === lead.record.source;
+
   if (listing.role !== lead.role) {
-    const isKin = FAMILIES.some(
-      (roles) => roles.includes(listing.role) && roles.includes(lead.role),
-    );
-    return isKin && hasLikeName && distanceM <= (hasSameName ? LIKE_NAME_M : SAME_LOT_M);
+    const reachM = hasSameName ? LIKE_NAME_M : SAME_LOT_M;
+    return areOneFamily(listing.role, lead.role) && hasLikeName && distanceM <= reachM;
   }
   // One list gives the two ends of a trail one name, and neighbouring cabins one position.
-  if (listing.record.source === lead.record.source && listing.role !== 'snopark') {
+  if (isSameList && listing.role !== 'snopark') {
     return hasSameName && distanceM <= LIKE_NAME_M;
   }
   if (hasSameName || distanceM <= SAME_SPOT_M) return true;
-  return hasLikeName && listing.record.source !== lead.record.source && distanceM <= LIKE_NAME_M;
+  return hasLikeName && !isSameList && distanceM <= LIKE_NAME_M;
+}
+
+function areOneFamily(role: Role, other: Role): boolean {
+  return FAMILIES.some((roles) => roles.includes(role) && roles.includes(other));
 }
 
 function isRenamedSnoPark(group: Listing[], other: Listing[]): boolean {
@@ -68,7 +73,7 @@ function isRenamedSnoPark(group: Listing[], other: Listing[]): boolean {
   return areSnoParks && !lists.some((list) => otherLists.includes(list));
 }
 
-/** The recreation areas come before the sites: theirs are the names meant for the public. */
+/** By role, then the recreation areas, whose names are meant for the public, then the fuller record. */
 function byPrecedence(a: Listing, b: Listing): number {
   return (
     ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||

@@ -39,9 +39,17 @@ export function isSameName(name: string, other: string): boolean {
 function isSameOne(name: string, other: string): boolean {
   const [core, otherCore] = [coreWords(name).join(''), coreWords(other).join('')];
   if (core === '' || !isSameWord(core, otherCore)) return false;
+  if (lettersIn(name) !== lettersIn(other)) return false;
   // "Fish Lake" and "Fish Creek" are two places.
   const [fewer, more] = [name, other].map(landformsIn).sort((a, b) => a.length - b.length);
   return fewer.every((landform) => more.includes(landform));
+}
+
+/** The B of "Lot B" is no slip for an A. */
+function lettersIn(name: string): string {
+  return nameWords(name)
+    .filter((word) => word.length === 1)
+    .join('');
 }
 
 function landformsIn(name: string): string[] {

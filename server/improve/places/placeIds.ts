@@ -85,8 +85,8 @@ function couldBe({ listings }: LocatedPlace, point: PublishedPoint, distanceM: n
   const kind = KINDS[listings[0].role];
   const areSnoParks = kind === 'snopark' && point.kind === 'snopark';
   const isSameSpot = distanceM <= (areSnoParks ? RENAMED_SNO_PARK_M : SAME_SPOT_M);
-  if (kind === point.kind)
-    return isSameSpot || listings.some(({ name }) => isSameName(name, point.name));
+  const hasSameName = listings.some(({ name }) => isSameName(name, point.name));
+  if (kind === point.kind) return isSameSpot || hasSameName;
   // One list's sno-park is the other's trailhead.
   const areLots = isAccessKind(kind) && isAccessKind(point.kind);
   return areLots && isSameSpot && listings.some(({ name }) => isLikeName(name, point.name));

@@ -20,6 +20,7 @@ describe('merging the two lists', () => {
   it.each([
     ['MARTEN NORTH', 'MARTEN SOUTH', 75],
     ['MARTEN LAKE', 'MARTEN CREEK', 1500],
+    ['MARTEN LOT A', 'MARTEN LOT B', 200],
     ['6 MILE', '10 MILE', 1500],
   ])('keeps "%s" and "%s" apart, %d m from each other', (name, otherName, apartM) => {
     const records = [aSite({ name }), aSite({ name: otherName, position: at(apartM, 500) })];

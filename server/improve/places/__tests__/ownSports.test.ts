@@ -28,6 +28,7 @@ describe("a place's own sports", () => {
 
   it.each([
     'View the snowmobile trail map.',
+    'Motorized and non-motorized visitors come during the summer.',
     'Look for snowshoe hare tracks.',
     'The pit is closed to sledding.',
   ])('gain nothing from "%s"', (descriptionHtml) => {
