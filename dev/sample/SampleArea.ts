@@ -2,6 +2,7 @@ import { bearing } from '@turf/bearing';
 import { bezierSpline } from '@turf/bezier-spline';
 import { destination } from '@turf/destination';
 import { degreesToRadians, lineString, radiansToDegrees } from '@turf/helpers';
+import { getCoord } from '@turf/invariant';
 import type { LineString, Point, Polygon } from 'geojson';
 import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
@@ -33,13 +34,18 @@ export class SampleArea {
 
   /** Every point is pushed aside by the same noise, so lines wander and still meet. */
   position([x, y]: PlanPoint): Position {
-    const push = (at: PlanPoint): number =>
-      0.7 * this.noiseAt(at, 11) + 0.1 * this.noiseAt(at, 1.2);
-    const [bentX, bentY] = [x + push([x, y + 50]), y + push([x, y - 50])];
+    // Noise from far apart, so that the two pushes are unrelated.
+    const bentX = x + this.pushKm([x, y + 50]);
+    const bentY = y + this.pushKm([x, y - 50]);
     const heading = radiansToDegrees(Math.atan2(bentX, bentY)) + this.turnDegrees;
-    const [lon, lat] = destination(this.centre, Math.hypot(bentX, bentY), heading).geometry
-      .coordinates;
+    const [lon, lat] = getCoord(destination(this.centre, Math.hypot(bentX, bentY), heading));
     return roundPosition([lon, lat]);
+  }
+
+  private pushKm(at: PlanPoint): number {
+    const longBend = 0.7 * this.noiseAt(at, 11);
+    const wiggle = 0.1 * this.noiseAt(at, 1.2);
+    return longBend + wiggle;
   }
 
   /** The reverse of `position`, but for the push. */

@@ -24,7 +24,7 @@ const SITES: { spot: Spot; type: string; prose: string; fees?: string }[] = [
   {
     spot: 'trailhead',
     type: 'TRAILHEAD',
-    prose: 'A plowed pullout for snowshoeing and dog sledding in winter.',
+    prose: 'A plowed pullout for snowshoeing and dog sledding in winter. There is a vault toilet.',
     fees: 'No pass is required.',
   },
   { spot: 'snowPlay', type: 'SNOWPLAY AREA', prose: 'An open slope for sledding and tubing.' },

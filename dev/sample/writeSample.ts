@@ -1,11 +1,11 @@
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { feature } from '@turf/helpers';
 import type { Feature } from 'geojson';
 import { DateTime } from 'luxon';
 import { COVERED_BBOX } from '@/server/regions';
+import { writeWholeFile } from '@/server/replaceFile';
 import type { SourceId } from '@/server/sources/catalog';
-import { replaceFile, writeRows } from '@/server/sources/writeRows';
+import { writeRows } from '@/server/sources/writeRows';
 import { atlasLand } from '@/server/tiles/basemap/atlasLand';
 import type { SampleArea } from './SampleArea';
 import { SAMPLE_AREAS } from './areas';
@@ -28,7 +28,7 @@ const REAL_CREDITS: Partial<Record<string, string>> = {
 export async function writeSample(dir: string, today: Date): Promise<void> {
   const day = DateTime.fromJSDate(today, { zone: 'utc' }).startOf('day');
   const write = (file: string, content: string | Uint8Array): Promise<void> =>
-    replaceFile(path.join(dir, file), (draft) => writeFile(draft, content));
+    writeWholeFile(path.join(dir, file), content);
 
   const sources = rowsBySource(day);
   for (const [source, rows] of Object.entries(sources)) {

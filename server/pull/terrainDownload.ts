@@ -4,7 +4,7 @@ import path from 'node:path';
 import { toMercator } from '@turf/projection';
 import { fromGridPoint, tilesCovering } from '@/common/tileGrid';
 import { TERRAIN_MAX_ZOOM, TERRAIN_TILE_SIZE, type TileAddress } from '@/common/tiles';
-import { replaceFile } from '@/server/sources/writeRows';
+import { replaceFile } from '@/server/replaceFile';
 import { withTerrainFile } from '@/server/tiles/terrain/terrainFile';
 import type { Download, Pull } from './download';
 import { getBytes, withRetries } from './request';

@@ -1,5 +1,5 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import pLimit from 'p-limit';
 import type { Bbox } from '@/common/geometry';
 import {
@@ -8,6 +8,7 @@ import {
   type TileAddress,
   tilePath,
 } from '@/common/tiles';
+import { writeWholeFile } from '@/server/replaceFile';
 import type { BaseMapIndex } from './basemap/BaseMapIndex';
 import { encodeLayers } from './encodeLayers';
 import { mapTilesOf, terrainTilesOf } from './packContents';
@@ -71,8 +72,7 @@ export class TileCutter {
     const bytes = await cut();
     this.hasFile.set(path, bytes !== null);
     if (!bytes) return null;
-    await mkdir(dirname(file), { recursive: true });
-    await writeFile(file, bytes);
+    await writeWholeFile(file, bytes);
     return { path, bytes };
   }
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { BYTES_PER_MB } from '@/common/region';
 import { REGIONS, type RegionDefinition } from '@/server/regions';
@@ -15,6 +15,7 @@ import {
   readBuiltTiles,
 } from './builtTiles';
 import { findInputs, versionOf } from './inputs';
+import { heightAt } from './terrain/pyramid';
 import { readTerrain } from './terrain/readTerrain';
 import { writePack } from './writePack';
 
@@ -43,12 +44,12 @@ export async function buildTiles(options: BuildOptions): Promise<void> {
     return;
   }
 
-  onProgress('Reading the base map');
-  const baseMap = await BaseMapIndex.of(readBaseMap(sourcesDir));
   const terrain = await readTerrain(inputs.terrain, onProgress);
+  onProgress('Reading the base map');
+  const features = readBaseMap(sourcesDir, (position) => heightAt(terrain, position));
+  const baseMap = await BaseMapIndex.of(features);
 
   const buildDir = buildDirOf(packsDir, version);
-  await mkdir(buildDir, { recursive: true });
   const cutter = new TileCutter(baseMap, terrain, buildDir);
   const packs: Record<string, PackFacts> = {};
   try {

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import { writeWholeFile } from '@/server/replaceFile';
 
 /** Names the build that is served. Replacing this one file is what publishes a build. */
 const INDEX_FILE = 'current.json';
@@ -46,7 +47,5 @@ export async function readBuiltTiles(packsDir: string): Promise<BuiltTiles | nul
 }
 
 export async function publishBuild(packsDir: string, index: BuildIndex): Promise<void> {
-  const file = path.join(packsDir, INDEX_FILE);
-  await writeFile(`${file}.part`, JSON.stringify(index, null, 2));
-  await rename(`${file}.part`, file);
+  await writeWholeFile(path.join(packsDir, INDEX_FILE), JSON.stringify(index, null, 2));
 }

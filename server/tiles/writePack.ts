@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 import { type Zippable, strToU8, zipSync } from 'fflate';
 import { MANIFEST_PATH, type Manifest } from '@/common/tiles';
+import { writeWholeFile } from '@/server/replaceFile';
 import type { PackFacts } from './builtTiles';
 
 export type PackTile = { path: string; bytes: Uint8Array };
@@ -26,7 +26,7 @@ export async function writePack(
   }
 
   const zip = zipSync(entries, { mtime: ENTRY_DATE });
-  await writeFile(file, zip);
+  await writeWholeFile(file, zip);
   return {
     bytes: zip.length,
     unpackedBytes: tiles.reduce((total, tile) => total + tile.bytes.length, 0),

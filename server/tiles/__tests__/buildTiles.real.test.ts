@@ -32,3 +32,11 @@ it.each(['land', 'roads', 'water', 'lifts', 'names', 'contours'])(
     expect(builtLayerAt(built.tilesDir, MT_BACHELOR, layer)).not.toEqual([]);
   },
 );
+
+it('labels Mount Rainier before its shoulders', () => {
+  const names = builtLayerAt(built.tilesDir, [-121.76, 46.853], 'names');
+
+  const peaks = names.filter((label) => label.class === 'peak').sort((a, b) => a.rank - b.rank);
+
+  expect(peaks[0].name).toBe('Mount Rainier');
+});

@@ -11,28 +11,22 @@ import type { MapFeature } from './mapFeature';
 /** All that a screen shows around the three states when zoomed out. */
 const SURROUNDINGS: Bbox = [-160, 18, -100, 64];
 
-/**
- * The land, and the sea that it leaves out. Beyond the rectangle that the given land spans, a world
- * atlas carries the coast on, so that the Pacific does not end in a straight line.
- */
-export function coastFeatures(land: AreaGeometry[]): MapFeature[] {
-  let sea = seaAround(atlasLand(SURROUNDINGS), SURROUNDINGS);
-  if (land.length > 0) {
-    const spanned = bbox({ type: 'GeometryCollection', geometries: land }) as Bbox;
-    const farSea = OverlayOp.difference(sea, rectangle(spanned));
-    sea = OverlayOp.union(farSea, seaAround(land, spanned));
-  }
+/** The land, and the sea that it leaves out. */
+export function* coastFeatures(land: AreaGeometry[]): Generator<MapFeature> {
+  for (const geometry of land) yield { layer: 'land', properties: {}, minZoom: 0, geometry };
 
-  const features: MapFeature[] = land.map((geometry) => ({
-    layer: 'land',
-    properties: {},
-    minZoom: 0,
-    geometry,
-  }));
-  const geometry = toArea(sea);
-  if (geometry)
-    features.push({ layer: 'water', properties: { class: 'sea' }, minZoom: 0, geometry });
-  return features;
+  const sea = toArea(wholeSea(land));
+  if (sea) yield { layer: 'water', properties: { class: 'sea' }, minZoom: 0, geometry: sea };
+}
+
+/** Beyond the given land's rectangle an atlas carries the coast on, or the Pacific would stop dead. */
+function wholeSea(land: AreaGeometry[]): Shape {
+  const atlasSea = seaAround(atlasLand(SURROUNDINGS), SURROUNDINGS);
+  if (land.length === 0) return atlasSea;
+
+  const spanned = bbox({ type: 'GeometryCollection', geometries: land }) as Bbox;
+  const farSea = OverlayOp.difference(atlasSea, rectangle(spanned));
+  return OverlayOp.union(farSea, seaAround(land, spanned));
 }
 
 function seaAround(land: AreaGeometry[], within: Bbox): Shape {

@@ -1,10 +1,10 @@
-import type { PointGeometry } from '@/common/geometry';
+import type { PointGeometry, Position } from '@/common/geometry';
 import type { Landmark } from '@/common/landmark';
 import { landmarkTypeOf } from '@/server/sources/landmarkType';
 import { type SourceRow, textField } from '@/server/sources/rows';
 import type { MapFeature } from './mapFeature';
 
-/** Ranks are a hundred apart, which leaves room to put the larger of two towns first. */
+/** Ranks are a hundred apart, which leaves room to put larger towns and higher peaks first. */
 const LABELS: Record<Landmark['type'], { minZoom: number; rank: number }> = {
   city: { minZoom: 3, rank: 100 },
   town: { minZoom: 6, rank: 200 },
@@ -15,19 +15,35 @@ const LABELS: Record<Landmark['type'], { minZoom: number; rank: number }> = {
 };
 export const LAKE_RANK = 400;
 
+/** The height of the ground in metres, or null where there is no terrain. */
+export type HeightAt = (position: Position) => number | null;
+
 /** The label of a town, peak or pass. */
-export function nameFeatures(row: SourceRow, geometry: PointGeometry): MapFeature[] {
+export function nameFeatures(
+  row: SourceRow,
+  geometry: PointGeometry,
+  heightAt: HeightAt,
+): MapFeature[] {
   const type = landmarkTypeOf(row);
   const name = textField(row, 'name');
   if (!type || !name) return [];
 
   const { minZoom, rank } = LABELS[type];
-  const properties = { class: type, name, rank: rank - headStartOf(row) };
+  const headStart =
+    type === 'peak'
+      ? headStartByHeight(heightAt(geometry.coordinates))
+      : headStartByPopulation(row);
+  const properties = { class: type, name, rank: rank - headStart };
   return [{ layer: 'names', properties, minZoom, geometry }];
 }
 
+/** A rank for each 50 m. Few peaks have their height tagged, so it comes from the terrain. */
+function headStartByHeight(heightM: number | null): number {
+  return Math.round((heightM ?? 0) / 50);
+}
+
 /** Ten ranks for each tenfold of population. */
-function headStartOf(row: SourceRow): number {
+function headStartByPopulation(row: SourceRow): number {
   const population = parseInt(textField(row, 'population')?.replaceAll(',', '') ?? '', 10);
   return population > 0 ? Math.round(10 * Math.log10(population)) : 0;
 }

@@ -5,14 +5,17 @@ import { Tally } from '@/server/sources/tally';
 import { coastFeatures } from './coast';
 import { lineFeatures } from './lines';
 import type { MapFeature } from './mapFeature';
-import { nameFeatures } from './names';
+import { type HeightAt, nameFeatures } from './names';
 import { waterFeatures } from './waterAreas';
 
 /** Everything in the vector tiles but the contours. Rows that the map does not draw are ignored. */
-export async function* readBaseMap(sourcesDir: string): AsyncGenerator<MapFeature> {
+export async function* readBaseMap(
+  sourcesDir: string,
+  heightAt: HeightAt,
+): AsyncGenerator<MapFeature> {
   const folder = { dir: sourcesDir, tally: new Tally() };
   yield* coastFeatures(await readLand(folder));
-  for await (const row of readRows(folder, 'basemap')) yield* featuresOf(row);
+  for await (const row of readRows(folder, 'basemap')) yield* featuresOf(row, heightAt);
 }
 
 async function readLand(folder: SourceFolder): Promise<AreaGeometry[]> {
@@ -25,10 +28,10 @@ async function readLand(folder: SourceFolder): Promise<AreaGeometry[]> {
 }
 
 /** What to draw for a row of OpenStreetMap tags. */
-function featuresOf(row: SourceRow): MapFeature[] {
+function featuresOf(row: SourceRow, heightAt: HeightAt): MapFeature[] {
   const { geometry } = row;
   if (!geometry) return [];
   if (isLine(geometry)) return lineFeatures(row, geometry);
   if (isArea(geometry)) return waterFeatures(row, geometry);
-  return nameFeatures(row, geometry);
+  return nameFeatures(row, geometry, heightAt);
 }

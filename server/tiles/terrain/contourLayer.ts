@@ -1,4 +1,5 @@
 import type { GeoJSONVTFeature } from '@maplibre/geojson-vt';
+import { convertLength } from '@turf/helpers';
 import contour from 'maplibre-contour';
 import simplify from 'simplify-js';
 import type { BaseMapLayers } from '@/common/tiles';
@@ -6,7 +7,7 @@ import { TILE_EXTENT, encodeLayers } from '@/server/tiles/encodeLayers';
 import type { Grid } from './HeightMap';
 import { REACH_PX, evenSteps, resample } from './resample';
 
-const FEET_PER_METRE = 1 / 0.3048;
+const FEET_PER_METRE = convertLength(1, 'metres', 'feet');
 const INTERVALS_PER_INDEX = 5;
 
 /** `cells` is how finely a tile is traced, and `tolerance` is in tile units. */

@@ -1,3 +1,5 @@
+import type { Position } from '@/common/geometry';
+import { toGridPoint } from '@/common/tileGrid';
 import { TERRAIN_MAX_ZOOM, TERRAIN_TILE_SIZE as TILE_SIZE } from '@/common/tiles';
 import { type Grid, HeightMap } from './HeightMap';
 
@@ -8,6 +10,15 @@ export function buildPyramid(finest: HeightMap): Pyramid {
   const pyramid = [finest];
   while (pyramid.length <= TERRAIN_MAX_ZOOM) pyramid.unshift(zoomOut(pyramid[0]));
   return pyramid;
+}
+
+/** In metres, or null where there is no terrain. */
+export function heightAt(pyramid: Pyramid, position: Position): number | null {
+  const { x, y } = toGridPoint(position, TERRAIN_MAX_ZOOM);
+  const left = Math.floor(x * TILE_SIZE);
+  const top = Math.floor(y * TILE_SIZE);
+  const [heightM] = pyramid[TERRAIN_MAX_ZOOM].read({ left, top, width: 1, height: 1 }).values;
+  return Number.isNaN(heightM) ? null : heightM;
 }
 
 function zoomOut(heights: HeightMap): HeightMap {

@@ -12,10 +12,12 @@ const aLine = (tags) => lineString([HERE, [-121.4, 44]], tags);
 const anArea = (properties, degrees = 0.01) =>
   bboxPolygon([-121.5, 44, -121.5 + degrees, 44 + degrees], { properties });
 
+const risingNorthward = ([, lat]) => 1000 + (lat - 44) * 10_000;
+
 async function read(source, rows) {
   const dir = temporaryFolder();
   await writeRows(path.join(dir, source, 'all.geojsonl.gz'), rows);
-  return readAll(readBaseMap(dir));
+  return readAll(readBaseMap(dir, risingNorthward));
 }
 
 const isSea = (feature) => feature.properties.class === 'sea';
@@ -82,6 +84,15 @@ it('ranks the larger of two cities first', async () => {
   );
 
   expect(city.properties.rank).toBeLessThan(suburb.properties.rank);
+});
+
+it('ranks the higher of two peaks first', async () => {
+  const [shoulder, summit] = await drawn(
+    point(HERE, { natural: 'peak', name: 'Shoulder' }),
+    point([-121.5, 44.01], { natural: 'peak', name: 'Summit' }),
+  );
+
+  expect(summit.properties.rank).toBeLessThan(shoulder.properties.rank);
 });
 
 describe('the sea', () => {
