@@ -32,7 +32,7 @@ export const BUSINESS_SERVICE_ICONS: Record<BusinessService, IconName> = {
 
 export const KIND_ICONS: Record<FeatureKind, IconName> = {
   trail: 'map-marker-path',
-  trailhead: 'sign-direction',
+  trailhead: 'hiking',
   snopark: 'parking',
   area: 'pine-tree',
   facility: 'home-roof',

@@ -4,6 +4,7 @@ import { type Bbox, bboxSchema, type Position, positionSchema } from '@/common/g
 import type { Camera, MapViewProps, Viewport } from '@/services/map';
 import type { Services } from '@/services/services';
 import { centreInFrame, fitInFrame, isInFrame, type MapFrame } from '@/utils/map/cameraMath';
+import { gestureBetween } from '@/utils/map/gesture';
 import { keepStored } from './keepStored';
 import type { LocationStore } from './locationStore';
 
@@ -14,11 +15,9 @@ const THREE_STATES: Viewport = {
   bounds: [-125, 41.9, -111, 49.1],
 };
 /** Close enough to tell one trail from the next, and past the last cluster of sno-parks. */
-export const TRAIL_ZOOM = 13;
+const TRAIL_ZOOM = 13;
 const CLOSEST_FRAMING_ZOOM = 14;
 const MOVE_MS = 700;
-/** A gesture that changes the zoom or the bearing by less than this was a pan. */
-const PINCH = { zoom: 0.05, degrees: 2 };
 
 const storedSchema = z.object({
   viewport: z.object({
@@ -31,6 +30,8 @@ const storedSchema = z.object({
 
 /** How much of the map a sheet covers, in points from the foot of the screen. */
 type Clearance = { sheetHeight?: number };
+/** With no zoom given, the camera comes close enough to see trails. */
+type Approach = Clearance & { zoom?: number };
 
 type CameraState = Pick<MapViewProps, 'onGestureStart' | 'onMove' | 'onMoveEnd'> & {
   /** Where the map last came to rest. */
@@ -43,8 +44,7 @@ type CameraState = Pick<MapViewProps, 'onGestureStart' | 'onMove' | 'onMoveEnd'>
   reducesMotion: boolean;
 
   measure(screen: Partial<MapFrame>): void;
-  /** With no zoom given, it comes close enough to see trails. */
-  flyTo(position: Position, options?: Clearance & { zoom?: number }): void;
+  flyTo(position: Position, approach?: Approach): void;
   frame(bbox: Bbox, clearance?: Clearance): void;
   /** Moves only if the position is out of sight. */
   reveal(position: Position, clearance?: Clearance): void;
@@ -60,7 +60,7 @@ export async function createCameraStore(
   location: LocationStore,
 ): Promise<CameraStore> {
   let beforeGesture: Camera | null = null;
-  let followed: Clearance & { zoom?: number } = {};
+  let followed: Approach = {};
 
   const closeZoom = (): number => Math.max(store.getState().viewport.zoom, TRAIL_ZOOM);
 
@@ -69,9 +69,12 @@ export async function createCameraStore(
     return { ...screen, bottom: sheetHeight ?? screen.bottom };
   }
 
-  function cameraOn(center: Position, { zoom = closeZoom(), ...clearance } = {}): Camera {
+  function cameraOn(center: Position, approach: Approach = {}): Camera {
     const { bearing } = store.getState().viewport;
-    return centreInFrame({ center, zoom, bearing }, frameAbove(clearance));
+    return centreInFrame(
+      { center, zoom: approach.zoom ?? closeZoom(), bearing },
+      frameAbove(approach),
+    );
   }
 
   function move(camera: Camera): void {
@@ -90,9 +93,12 @@ export async function createCameraStore(
 
   function endGesture(before: Camera, after: Camera): void {
     beforeGesture = null;
-    if (!isPinch(before, after)) pauseFollowing();
-    followed = { ...followed, zoom: after.zoom };
-    keepUpWithFix();
+    const gesture = gestureBetween(before, after);
+    if (gesture === 'pan') pauseFollowing();
+    if (gesture === 'pinch') {
+      followed = { ...followed, zoom: after.zoom };
+      keepUpWithFix();
+    }
   }
 
   const store: CameraStore = createStore((set, get) => ({
@@ -103,9 +109,9 @@ export async function createCameraStore(
     reducesMotion: false,
 
     measure: (measured) => set({ screen: { ...get().screen, ...measured } }),
-    flyTo(position, options) {
+    flyTo(position, approach) {
       pauseFollowing();
-      move(cameraOn(position, options));
+      move(cameraOn(position, approach));
     },
     frame(bbox, clearance) {
       pauseFollowing();
@@ -141,11 +147,4 @@ export async function createCameraStore(
   store.setState({ current: store.getState().viewport });
   location.subscribe(keepUpWithFix);
   return store;
-}
-
-function isPinch(before: Camera, after: Camera): boolean {
-  return (
-    Math.abs(after.zoom - before.zoom) > PINCH.zoom ||
-    Math.abs(after.bearing - before.bearing) > PINCH.degrees
-  );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useServices, useStores } from '@/context/AppContext';
 import { TILE_FOLDER } from '@/data/downloads/paths';
 import type { MapEdition } from '@/hooks/map/useMapEdition';
@@ -7,7 +7,7 @@ import { baseStyle } from '@/utils/map/base/baseStyle';
 import { showOnly } from '@/utils/map/base/tileSets';
 
 /** The map view with its base map. The camera is kept outside it, and so outlives a remount. */
-export const MapCanvas = memo(function MapCanvas({ edition }: { edition: MapEdition }): ReactNode {
+export function MapCanvas({ edition }: { edition: MapEdition }): ReactNode {
   const { map, files, feedUrl } = useServices();
   const { viewport, onGestureStart, onMove, onMoveEnd } = useStores().camera.getState();
   const { colors, units, tileVersion, installed } = edition;
@@ -35,4 +35,4 @@ export const MapCanvas = memo(function MapCanvas({ edition }: { edition: MapEdit
       onMoveEnd={onMoveEnd}
     />
   );
-});
+}

@@ -83,7 +83,7 @@ export function drawThemedImages(colors: Palette): Record<ThemedImage, Drawing> 
     ),
     heading: square(16, icon('navigation', 15, map.onMarker)),
     'destinations-cluster': square(34, diamond(24.5, surface, primary.strong)),
-    'amenities-cluster': square(22, disc(10, surface, mutedText)),
-    'businesses-cluster': square(22, disc(10, surface, map.business)),
+    'amenities-cluster': square(24, disc(11, map.facility, map.onMarker)),
+    'businesses-cluster': square(24, disc(11, map.business, map.onMarker)),
   };
 }

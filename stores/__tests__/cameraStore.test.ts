@@ -87,6 +87,14 @@ describe('while following', () => {
     expect(store.getState().following).toBe('paused');
   });
 
+  it('goes on after a touch that moves nothing', async () => {
+    const { map, store } = await launchFollowing();
+
+    map.dragTo(TRAILHEAD, 13);
+
+    expect(store.getState().following).toBe('on');
+  });
+
   it('goes on at the new zoom after a pinch', async () => {
     const { map } = await launchFollowing();
 

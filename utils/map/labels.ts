@@ -14,11 +14,11 @@ export function haloedText(color: string | Expression, { map }: Palette): Symbol
 export function nameAlongLine(font: string[], size: number | Expression): SymbolLayout {
   return {
     'symbol-placement': 'line',
-    'symbol-spacing': 320,
+    'symbol-spacing': 240,
     'text-field': ['get', 'name'],
     'text-font': font,
     'text-size': size,
     'text-offset': [0, -0.9],
-    'text-max-angle': 35,
+    'text-max-angle': 42,
   };
 }

@@ -13,9 +13,9 @@ type Stroke = {
 export type Grooming = GroomingType | 'not_stated';
 
 export const STROKES: Record<Grooming, Stroke> = {
-  groomed_classic: { width: 2.1, centre: 1.1 },
+  groomed_classic: { width: 2.3, centre: 0.95 },
   groomed_skate: { width: 2, centre: 0 },
-  multi: { width: 2.4, centre: 0.45 },
+  multi: { width: 2.5, centre: 0.35 },
   groomed_snowmobile: { width: 1.9, centre: 0 },
   not_stated: { width: 1, centre: 0 },
   ungroomed: { width: 1.3, centre: 0, dashes: [0.1, 1.7] },

@@ -4,6 +4,7 @@ import { CoverageVeil } from '@/components/map/CoverageVeil';
 import { FeatureLayers } from '@/components/map/FeatureLayers';
 import { GpsDot } from '@/components/map/GpsDot';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { StatusBarFade } from '@/components/map/StatusBarFade';
 import { MapThemeContext } from '@/context/MapThemeContext';
 import { useMapEdition } from '@/hooks/map/useMapEdition';
 import { useMeasuredScreen } from '@/hooks/map/useMeasuredScreen';
@@ -22,6 +23,7 @@ export function MapScreen(): ReactNode {
         <CoverageVeil />
         <FeatureLayers />
         <GpsDot />
+        <StatusBarFade />
         <ModeOverlay />
       </View>
     </MapThemeContext>

@@ -41,7 +41,7 @@ export function useDownloadBanner({ center, zoom }: Viewport): BannerContent | n
   if (findById(queue, region.id)) return { message: `Getting ${region.name}…`, action: seeRegions };
   return {
     icon,
-    message: `Use ${region.name} with no signal (${formatBytes(downloadBytesOf(region))})`,
+    message: `Get ${region.name} (${formatBytes(downloadBytesOf(region))}) for use with no signal`,
     action: { label: 'Download', onPress: () => download(region) },
     onDismiss,
   };

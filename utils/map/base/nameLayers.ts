@@ -61,7 +61,9 @@ export function placeNameLayers(colors: Palette): TileLayer[] {
       filter: ['has', 'ref'],
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 420,
+        'symbol-spacing': 300,
+        // The plate stays upright, so no bend is too sharp for it.
+        'text-max-angle': 180,
         'icon-image': themedImage('route-plate', colors),
         'icon-text-fit': 'both',
         'icon-text-fit-padding': [1, 4, 1, 4],
@@ -70,7 +72,7 @@ export function placeNameLayers(colors: Palette): TileLayer[] {
         'text-field': ['get', 'ref'],
         'text-font': MAP_FONTS.bold,
         'text-size': 10,
-        'text-padding': 20,
+        'text-padding': 12,
       },
       paint: { 'text-color': colors.mutedText },
     },

@@ -57,13 +57,13 @@ function clusters(group: PlaceGroup, colors: Palette): OverlayLayer {
       'icon-padding': 0,
       'text-field': ['case', isSet('bright'), ['to-string', ['get', 'bright']], ''],
       'text-font': MAP_FONTS.bold,
-      'text-size': group.id === 'destinations' ? 13 : 11,
+      'text-size': group.id === 'destinations' ? 13 : 12,
       'text-allow-overlap': true,
       'symbol-sort-key': BRIGHT_ON_TOP,
     },
     paint: {
       'icon-opacity': dimmable(),
-      'text-color': group.id === 'destinations' ? colors.primary.strong : colors.mutedText,
+      'text-color': group.id === 'destinations' ? colors.primary.strong : colors.map.onMarker,
     },
   };
 }
@@ -132,7 +132,7 @@ export const DESTINATIONS = overlayOf({
   namesLevel: 'destination-names',
   minZoom: 0,
   namesMinZoom: 8,
-  clusterRadius: 40,
+  clusterRadius: 44,
   clusterMaxZoom: 9,
 });
 

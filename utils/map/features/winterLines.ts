@@ -64,8 +64,13 @@ function strokeLayers(colors: Palette): OverlayLayer[] {
     {
       ...line,
       id: 'trail-centres',
-      minzoom: 10,
-      paint: { ...pale, 'line-width': strokeWidth('centre') },
+      // From further out the stripe would only wash the line's colour out.
+      minzoom: 11,
+      paint: {
+        ...pale,
+        'line-width': strokeWidth('centre'),
+        'line-opacity': byZoom({ 11: dimmable(0.4), 12: dimmable() }),
+      },
     },
   ];
 }
