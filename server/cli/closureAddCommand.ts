@@ -62,11 +62,8 @@ async function add(db: Database, options: AddOptions): Promise<void> {
   const timeZone = timeZoneAt(place.geometry);
   const dates = closureDates(options, timeZone, now);
 
-  const { id, caught } = await addClosure(
-    db,
-    { ...place, ...dates, reason, type, closedTo, url },
-    now,
-  );
+  const request = { ...place, ...dates, reason, type, closedTo, url };
+  const { id, caught } = await addClosure(db, request, now);
   console.log(`Published: ${place.name}, ${describeDates(dates, timeZone)}.`);
   if (isArea(place.geometry)) console.log(`Trails, roads and places closed with it: ${caught}.`);
   console.log(id);

@@ -45,6 +45,7 @@ function datesOf({ start, end }: Span, seasons: Season[]): Dates {
   };
 }
 
+/** It has no real start. New Year's Day stands in, because every import that year agrees on it. */
 function untilFurtherNotice(key: string, reason: string, now: DateTime): Dates {
   return { key, reason, startsAt: now.startOf('year').toJSDate().toISOString(), endsAt: null };
 }

@@ -42,8 +42,9 @@ export async function publishDataset(
   reportUnreadableSeasons(drafts, folder.tally);
   const closures = { rules: closureRulesOf(drafts), orders: await readOrders(folder, now) };
   const copies = sourceCopies(folder, SOURCE_IDS);
-  if (!isLossConfirmed)
+  if (!isLossConfirmed) {
     await stopIfSourcesShrank(db, { lookedFor: SOURCE_IDS, copies, closures, now });
+  }
 
   return inTransaction(db, async (tx) => {
     await lockFeatures(tx);

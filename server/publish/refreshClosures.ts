@@ -18,8 +18,9 @@ export async function refreshClosures(
   const folder = { dir: sourcesDir, tally: new Tally() };
   const closures = { orders: await readOrders(folder, now) };
   const copies = sourceCopies(folder, ORDER_SOURCES);
-  if (!isLossConfirmed)
+  if (!isLossConfirmed) {
     await stopIfSourcesShrank(db, { lookedFor: ORDER_SOURCES, copies, closures, now });
+  }
 
   return inTransaction(db, async (tx) => {
     await lockFeatures(tx);
