@@ -60,10 +60,17 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  it('asks only for location while the app is in use', () => {
+  it('asks only for the local network and for location while the app is in use', () => {
     expect(read('ios/Snowblaze/Info.plist').match(/NS\w+UsageDescription/g)).toEqual([
+      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
     ]);
+  });
+
+  it('takes the local network out of a release, where nothing looks for Metro', () => {
+    expect(read('ios/Snowblaze.xcodeproj/project.pbxproj')).toContain(
+      'Strip Local Network Keys for Release',
+    );
   });
 
   it('keeps downloads out of iCloud', () => {
