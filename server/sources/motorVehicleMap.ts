@@ -1,3 +1,4 @@
+import { signName } from '@/server/improve/text/signName';
 import { type SourceFolder, textField } from './rows';
 import { vehicleSeason } from './vehicleSeason';
 import { readLineRows, type WayRow } from './wayRow';
@@ -20,14 +21,14 @@ export async function* readMotorVehicleMap(
     }
     const name = textField(row, 'name');
     const number = textField(row, 'id');
-    const manager = textField(row, 'forestname');
+    const forest = textField(row, 'forestname');
     yield {
       source,
-      key: textField(row, 'rte_cn') ?? [manager, number ?? name].join('/'),
+      key: textField(row, 'rte_cn') ?? [forest, number ?? name].join('/'),
       type,
       name,
       number,
-      manager,
+      manager: forest && signName(forest),
       geometry: row.geometry,
       // This map does not govern travel over snow.
       snowmobileRule: 'not_stated',

@@ -1,3 +1,6 @@
+import { bboxContains, bboxOf, growBbox } from '@/common/bbox';
+import { partsOf } from '@/common/geometry';
+import { lineOf } from '@/common/lines/parts';
 import { ACTIVITIES, type Activity } from '@/common/vocabulary';
 import type { LineDraft } from '@/server/improve/draft';
 import { groupsByMember } from '@/server/improve/groupsByMember';
@@ -5,6 +8,9 @@ import { networksOf } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 import { SportNetwork } from './SportNetwork';
 import type { LotsAt } from './lotsByTrail';
+
+/** Trails farther than this from any lot must have their own, which no source lists. */
+const LONGEST_APPROACH_M = 4000;
 
 /** Every sport's networks, each with the lots that lie on it. */
 export function findNetworks(trails: LineDraft[], lotsAt: LotsAt): SportNetwork[] {
@@ -26,11 +32,12 @@ export function withBorrowedLots(
   const systemsOf = groupsByMember(systems, ({ system }) => system);
   return networks.map(({ sport, trails: ownTrails }) => {
     const [{ lots }] = systemsOf(ownTrails[0]);
-    return new SportNetwork(
-      sport,
-      ownTrails,
-      lots.filter((lot) => serves(lot, sport)),
+    const extent = bboxOf(lineOf(ownTrails.flatMap((trail) => partsOf(trail.geometry))));
+    const surroundings = growBbox(extent, LONGEST_APPROACH_M);
+    const borrowed = lots.filter(
+      (lot) => bboxContains(surroundings, lot.geometry.coordinates) && serves(lot, sport),
     );
+    return new SportNetwork(sport, ownTrails, borrowed);
   });
 }
 

@@ -15,7 +15,7 @@ export function linkAccess(
   const lotsAt = lotsByTrail(trails, places);
   const networks = findNetworks(trails, lotsAt);
   const served = networks.filter((network) => network.lots.length > 0);
-  const remote = networks.filter((network) => network.lots.length === 0);
+  const remote = networks.filter((network) => network.lots.length === 0 && network.sport !== null);
 
   const networksAt = groupsByMember(served, (network) => network.lots);
   const servedNetworksOf = groupsByMember(served, (network) => network.trails);

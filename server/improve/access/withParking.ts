@@ -19,7 +19,9 @@ export function withParking(trail: LineDraft, networks: SportNetwork[]): LineDra
   const needsPass = networks.every((network) => network.needsPassAtEveryLot);
   const isPassStated = trail.passRequired !== null || trail.noPassNeeded;
   if (!needsPass || isPassStated) return linked;
-  return withInferred(linked, 'passRequired', nearest.passRequired);
+  // A trailhead's record often names its summer pass, so a sno-park's comes first.
+  const { passRequired } = lots.find((lot) => lot.kind === 'snopark') ?? nearest;
+  return withInferred(linked, 'passRequired', passRequired);
 }
 
 function withGrooming(trail: LineDraft, nearest: PlaceDraft): LineDraft {

@@ -23,13 +23,14 @@ const REWRITES: [RegExp, string][] = [
   [/ ?# ?/g, ' '],
   [/ -(?=\S)|(?<=\S)- /g, ' - '],
   // Offices put the use last, as in "CABIN LOOP SKI".
+  [/^(TRAIL \d\w*) (SNOWMOBILE)$/, '$2 $1'],
   [/ (LOOP|TRAIL|TIE|CUTOFF|CONNECTOR|SPUR|ROUTE) (SKI|NORDIC|SNOWSHOE|SNOWMOBILE|ATV)$/, ' $2 $1'],
   [/ (SKI|NORDIC|SNOWSHOE|SNOWMOBILE|SNOW)$/, ' $1 TRAIL'],
   [/^(SNOWMOBILE|OHV) (?=\d)/, '$1 TRAIL '],
 ];
 
 const SAYS_WHAT_IT_IS =
-  /\b(trails?|loops?|way|route|roads?|highway|tie|cut-?off|connect(or|ion)?|link|spur|run|course|tour|bypass|access|NRT|PCT)\b|[\d)!]|\b[A-Z]$/i;
+  /\b(trails?(?! (creek|canyon))|loops?|way|route|roads?|highway|tie|cut-?off|connect(or|ion)?|link|spur|run|course|tour|bypass|access|NRT|PCT)\b|[\d)!]|\b[A-Z]$/i;
 
 const TRAIL_TITLES: Record<Activity, string> = {
   snowmobile: 'Snowmobile Trail',

@@ -91,6 +91,20 @@ describe('a trail', () => {
     expect(trails[0].passRequired).toBe('Sno-Park permit');
   });
 
+  it('takes no pass from a lot at the far end of such a way in', () => {
+    const distantLot = { ...permitLot, geometry: point(-9000, 0) };
+
+    const { trails } = linkAccess([farSki, trail('in', -9000, 2000, 'snowmobile')], [distantLot]);
+
+    expect(trails[0].passRequired).toBeNull();
+  });
+
+  it("takes a sno-park's pass before that of a nearer trailhead", () => {
+    const trailhead = { ...eastLot, kind: 'trailhead', passRequired: 'Forest Pass' };
+
+    expect(farSkiWith(permitLot, trailhead).passRequired).toBe('Sno-Park permit');
+  });
+
   it('takes the grooming that its nearest lot gives for its sport', () => {
     const grooming = { nordic_ski: 'ungroomed', snowmobile: 'groomed_snowmobile' };
 

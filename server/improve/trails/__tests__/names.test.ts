@@ -9,6 +9,7 @@ it.each([
   ['FOX CREEK RD', 'Fox Creek Road'],
   ['FOX LAKE CG', 'Fox Lake Campground'],
   ['FOX_RIDGE T.S.', 'Fox Ridge Road'],
+  ['T.S. - FOX', 'Fox Road'],
   ['TO BE DECOMMISSIONED', 'Forest Road'],
   [null, 'Forest Road'],
 ])('names the road %s "%s"', (name, expected) => {
@@ -28,6 +29,7 @@ it.each([
   ['SNOMO # 9', 'Snowmobile Trail 9'],
   ['1200-340 SPUR SNOW', 'Road 1200-340 Snow Trail'],
   ['FOX HOLLOW ROAD (WINTER TR', 'Fox Hollow Road'],
+  ['TRAIL CREEK', 'Trail Creek Trail'],
   ['NFST-1200340', 'Trail 1200-340'],
   ['Last Chair', 'Last Chair'],
 ])('names the trail %s "%s"', (name, expected) => {
