@@ -2,7 +2,7 @@ import { type Component, type ParsedResult, strict as chrono } from 'chrono-node
 import { DateTime, FixedOffsetZone } from 'luxon';
 import { InputError } from './inputError';
 
-export type TypedTime = {
+type TypedTime = {
   /** The start of the day when no time was typed. */
   time: DateTime<true>;
   hasTimeOfDay: boolean;

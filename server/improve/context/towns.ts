@@ -14,7 +14,7 @@ const IN_HAMLET_M = 1500;
 const OUTSKIRTS_M = 10_000;
 
 /** The town that a local would name for a position, such as "Bend, OR". */
-export type TownNear = (position: Position) => string | undefined;
+type TownNear = (position: Position) => string | undefined;
 
 export function townFinder(landmarks: Landmark[]): TownNear {
   const sizes = Object.entries(REACH_M).map(([type, reachM]) => ({

@@ -6,7 +6,7 @@ import { PASS_NAMES } from '@/server/passes';
 import type { Dossier } from './dossier';
 import type { Role } from './placeRole';
 
-export type PassAnswer = Pick<Draft, 'passRequired' | 'noPassNeeded' | 'passNote' | 'inferred'>;
+type PassAnswer = Pick<Draft, 'passRequired' | 'noPassNeeded' | 'passNote' | 'inferred'>;
 
 const SNO_PARK_PERMITS = { WA: PASS_NAMES.washington, OR: PASS_NAMES.oregon, ID: PASS_NAMES.idaho };
 /** At these a fee is for the night, and a permit is for the lot some way off. */

@@ -1,6 +1,6 @@
 /** These stay in capitals. */
 const INITIALS = new Set(
-  'AC ATV BLM BPA CCC DC DNR FDR FS II III NE NF NFS NRA NRT NW OHV ORV PCT RV SE SW US USFS XC'.split(
+  'AC ATV BLM BPA CCC DC DNR FDR FR FS II III NE NF NFS NRA NRT NW OHV ORV PCT RV SE SR SW US USFS XC'.split(
     ' ',
   ),
 );

@@ -7,7 +7,7 @@ import { PLACE_COLUMNS, type PlaceRow, placeRows } from './placeRows';
 import { readSheet } from './readSheet';
 import { readTrailRows, toTrails } from './trails';
 
-export type Curated = {
+type Curated = {
   places: PlaceRow[];
   trails: Draft<LineGeometry>[];
   events: Draft<PointGeometry>[];

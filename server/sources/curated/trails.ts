@@ -14,7 +14,7 @@ import { typedFields } from './typedFields';
 
 const THREE_STATES: Bbox = [LONGITUDES.least, LATITUDES.least, LONGITUDES.most, LATITUDES.most];
 
-export type TrailRow = { id: string; cells: SheetRow; parts: Position[][] };
+type TrailRow = { id: string; cells: SheetRow; parts: Position[][] };
 
 export async function readTrailRows(file: string): Promise<TrailRow[]> {
   refuseIfTooLarge(file);
