@@ -1,103 +1,74 @@
-import type { FilterState } from '@/utils/filter/filterState';
+import type { SeasonLayer } from '@/common/vocabulary';
 import { AREA_NAMES, AREAS } from '@/utils/map/features/areas';
 import { EMERGENCY_CLOSURES } from '@/utils/map/features/emergencyClosures';
 import { AMENITIES, BUSINESSES, DESTINATIONS } from '@/utils/map/features/places';
 import { SUMMER_LINES } from '@/utils/map/features/summerLines';
 import { WINTER_LINES } from '@/utils/map/features/winterLines';
-import { type ShownLayers, SWITCH_OF_KIND } from '@/utils/map/layerSwitches';
-import type { MarkedKind } from '@/utils/map/markers';
 import type { MapOverlay } from '@/utils/map/overlay';
+import type { FeedStamp } from './feedStamp';
 import type { GeoJsonQuery } from './geoJsonQuery';
 import {
   areaNames,
   areaShapes,
   emergencyClosures,
+  type MapInputs,
   places,
   summerLines,
   winterLines,
 } from './mapQueries';
 
-/** All that the map's data depends on. The time is not among it: a turn raises `closures`. */
-export type MapInputs = {
-  revisions: { winter: number; summer: number; closures: number };
-  filter: FilterState;
-  layers: ShownLayers;
-  /** The regions in view, or none when the map is too far out for summer roads. */
-  summerRegionIds: string[];
-};
-
 /** One of the map's sources that is filled from the feed's database. */
 export type FeatureSource = {
   overlay: MapOverlay;
-  /** Lines and areas run to megabytes, and the map parses a file off the main thread. */
+  /** The map parses a file off the main thread. Text is for what must show even on a full phone. */
   travelsAs: 'text' | 'file';
-  isShown(inputs: MapInputs): boolean;
-  /** It is read again when any of these changes. */
-  dependsOn(inputs: MapInputs): unknown[];
-  queries(inputs: MapInputs, now: Date): GeoJsonQuery[];
+  /** Whose features it reads. The default is winter's. */
+  season?: SeasonLayer;
+  /** None while it is hidden. */
+  queries(inputs: MapInputs): GeoJsonQuery[];
 };
-
-function winterFlags({ revisions, filter }: MapInputs): unknown[] {
-  return [revisions.winter, revisions.closures, filter];
-}
-
-function placesSource(overlay: MapOverlay, all: MarkedKind[]): FeatureSource {
-  const shownKinds = ({ layers }: MapInputs): MarkedKind[] =>
-    all.filter((kind) => layers[SWITCH_OF_KIND[kind]]);
-  return {
-    overlay,
-    travelsAs: 'text',
-    isShown: () => true,
-    dependsOn: (inputs) => [...winterFlags(inputs), shownKinds(inputs)],
-    queries: (inputs, now) => [
-      places({ filter: inputs.filter, now }, { all, shown: shownKinds(inputs) }),
-    ],
-  };
-}
 
 /** In the order in which they are read: what matters most comes first. */
 export const FEATURE_SOURCES: FeatureSource[] = [
+  { overlay: EMERGENCY_CLOSURES, travelsAs: 'text', queries: emergencyClosures },
   {
-    overlay: EMERGENCY_CLOSURES,
+    overlay: DESTINATIONS,
     travelsAs: 'text',
-    isShown: () => true,
-    dependsOn: ({ revisions }) => [revisions.closures, revisions.winter],
-    queries: (_, now) => emergencyClosures(now),
+    queries: (inputs) => [places(inputs, ['snopark', 'trailhead', 'area', 'event'])],
   },
-  placesSource(DESTINATIONS, ['snopark', 'trailhead', 'area', 'event']),
   {
     overlay: WINTER_LINES,
     travelsAs: 'file',
-    isShown: ({ layers }) => layers.winterTrails,
-    dependsOn: winterFlags,
-    queries: ({ filter }, now) => [winterLines({ filter, now })],
+    queries: (inputs) => (inputs.layers.winterTrails ? [winterLines(inputs)] : []),
   },
-  placesSource(AMENITIES, ['facility', 'station']),
-  placesSource(BUSINESSES, ['business']),
+  {
+    overlay: AMENITIES,
+    travelsAs: 'file',
+    queries: (inputs) => [places(inputs, ['facility', 'station'])],
+  },
+  { overlay: BUSINESSES, travelsAs: 'file', queries: (inputs) => [places(inputs, ['business'])] },
   {
     overlay: AREAS,
     travelsAs: 'file',
-    isShown: ({ layers }) => layers.areas,
-    dependsOn: winterFlags,
-    queries: ({ filter }, now) => [areaShapes({ filter, now })],
+    queries: (inputs) => (inputs.layers.areas ? [areaShapes(inputs)] : []),
   },
   {
     overlay: AREA_NAMES,
-    travelsAs: 'text',
-    isShown: ({ layers }) => layers.areas,
-    dependsOn: winterFlags,
-    queries: ({ filter }, now) => [areaNames({ filter, now })],
+    travelsAs: 'file',
+    queries: (inputs) => (inputs.layers.areas ? [areaNames(inputs)] : []),
   },
   {
     overlay: SUMMER_LINES,
     travelsAs: 'file',
-    isShown: ({ layers, summerRegionIds }) => layers.summer && summerRegionIds.length > 0,
-    dependsOn: ({ revisions, filter, summerRegionIds }) => [
-      revisions.summer,
-      revisions.closures,
-      filter,
-      summerRegionIds,
-    ],
-    queries: ({ filter, summerRegionIds }, now) => [summerLines({ filter, now }, summerRegionIds)],
+    season: 'summer',
+    queries: (inputs) => (inputs.summerRegionIds.length > 0 ? [summerLines(inputs)] : []),
   },
 ];
+
+/** Two readings of a source that have the same version give the same GeoJSON. */
+export function versionOf(source: FeatureSource, inputs: MapInputs, stamp: FeedStamp): string {
+  // The time matters only for which starts and ends have passed, and the stamp holds that.
+  const timelessQueries = source.queries({ ...inputs, now: new Date(0) });
+  const features = stamp[source.season ?? 'winter'];
+  return JSON.stringify([timelessQueries, features, stamp.closures, stamp.lastTurns]);
+}

@@ -1,9 +1,15 @@
 import type { Queryable } from '@/data/database/database';
 import type { SqlPart } from '@/data/database/sqlPart';
 
+const TABLES = {
+  // This keeps to the order of the rows. With an index, each page would sort them all again.
+  features: 'features NOT INDEXED',
+  emergencyClosures: 'closures INDEXED BY emergency_closures',
+};
+
 /** GeoJSON features that SQLite writes out itself, so that JavaScript never parses a geometry. */
 export type GeoJsonQuery = {
-  table: 'features' | 'closures';
+  table: keyof typeof TABLES;
   /** An expression for each property. */
   properties: Record<string, SqlPart | string>;
   /** An expression for the geometry's JSON. */
@@ -39,16 +45,21 @@ export async function readGeoJson(
   await take(']}');
 }
 
+export async function readGeoJsonText(db: Queryable, queries: GeoJsonQuery[]): Promise<string> {
+  const pieces: string[] = [];
+  await readGeoJson(db, queries, (text) => pieces.push(text));
+  return pieces.join('');
+}
+
 async function readPage(db: Queryable, query: GeoJsonQuery, afterRowId: number): Promise<Page> {
   const properties = jsonObject(query.properties);
-  // NOT INDEXED keeps to the order of rows. With any other index, each page would sort them all.
   const [page] = await db.all<Page>(
     `SELECT group_concat(feature, ',') AS features, count(*) AS rows, max(row_id) AS lastRowId
      FROM (
        SELECT rowid AS row_id,
          concat('{"type":"Feature","properties":', ${properties.sql},
                 ',"geometry":', ${query.geometry}, '}') AS feature
-       FROM ${query.table} NOT INDEXED
+       FROM ${TABLES[query.table]}
        WHERE rowid > ? AND (${query.where.sql})
        ORDER BY rowid LIMIT ${ROWS_PER_PAGE}
      )`,

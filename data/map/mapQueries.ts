@@ -1,11 +1,18 @@
 import { inForceCondition } from '@/data/database/closureInForce';
 import type { FilterState } from '@/utils/filter/filterState';
+import { type ShownLayers, SWITCH_OF_KIND } from '@/utils/map/layerSwitches';
 import type { MarkedKind } from '@/utils/map/markers';
 import { brightFlag, closedFlag, MARKER, matchFlag, SPORT } from './featureProperties';
 import { ANCHOR_POINT, type GeoJsonQuery } from './geoJsonQuery';
 
-/** What decides the flags. */
-type Moment = { filter: FilterState; now: Date };
+/** What the map's data depends on, beside the database. */
+export type MapInputs = {
+  now: Date;
+  filter: FilterState;
+  layers: ShownLayers;
+  /** The regions whose summer roads and trails are to show. */
+  summerRegionIds: string[];
+};
 
 /** The width of a degree at zoom 0, in points, and the room that an area's name needs. */
 const POINTS_PER_DEGREE = 512 / 360;
@@ -14,7 +21,7 @@ const NAME_WIDTH = 80;
 const HAS_MARKER = `(shape = 'point' OR subkind = 'ski_area')`;
 
 function shapes(
-  { filter, now }: Moment,
+  { filter, now }: MapInputs,
   where: GeoJsonQuery['where'],
   properties: GeoJsonQuery['properties'] = {},
 ): GeoJsonQuery {
@@ -33,12 +40,12 @@ function shapes(
   };
 }
 
-export function areaShapes(moment: Moment): GeoJsonQuery {
-  return shapes(moment, { sql: `shape = 'area'`, params: [] });
+export function areaShapes(inputs: MapInputs): GeoJsonQuery {
+  return shapes(inputs, { sql: `shape = 'area'`, params: [] });
 }
 
 /** A ski area is left out, since its marker names it. */
-export function areaNames({ filter, now }: Moment): GeoJsonQuery {
+export function areaNames({ filter, now }: MapInputs): GeoJsonQuery {
   return {
     table: 'features',
     properties: {
@@ -51,27 +58,26 @@ export function areaNames({ filter, now }: Moment): GeoJsonQuery {
   };
 }
 
-export function winterLines(moment: Moment): GeoJsonQuery {
+export function winterLines(inputs: MapInputs): GeoJsonQuery {
   return shapes(
-    moment,
+    inputs,
     { sql: `season = 'winter' AND shape = 'line'`, params: [] },
     { sport: SPORT, grooming: `coalesce(grooming_type, 'not_stated')` },
   );
 }
 
-export function summerLines(moment: Moment, regionIds: string[]): GeoJsonQuery {
-  return shapes(moment, {
+export function summerLines(inputs: MapInputs): GeoJsonQuery {
+  return shapes(inputs, {
     sql: `shape = 'line' AND key IN (
             SELECT key FROM feature_set_members
             WHERE season = 'summer' AND region_id IN (SELECT value FROM json_each(?)))`,
-    params: [JSON.stringify(regionIds)],
+    params: [JSON.stringify(inputs.summerRegionIds)],
   });
 }
 
-type Kinds = { all: MarkedKind[]; shown: MarkedKind[] };
-
 /** A place under an emergency closure is drawn even when its layer is off. A past event never is. */
-export function places({ filter, now }: Moment, kinds: Kinds): GeoJsonQuery {
+export function places({ filter, layers, now }: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
+  const shownKinds = kinds.filter((kind) => layers[SWITCH_OF_KIND[kind]]);
   const emergency = closedFlag('emergency', now);
   return {
     table: 'features',
@@ -93,8 +99,8 @@ export function places({ filter, now }: Moment, kinds: Kinds): GeoJsonQuery {
             AND (kind IN (SELECT value FROM json_each(?)) OR ${emergency.sql})
             AND (event_ends_ms IS NULL OR event_ends_ms > ?)`,
       params: [
-        JSON.stringify(kinds.all),
-        JSON.stringify(kinds.shown),
+        JSON.stringify(kinds),
+        JSON.stringify(shownKinds),
         ...emergency.params,
         now.getTime(),
       ],
@@ -109,10 +115,10 @@ function ownOrFeatures(expression: string): string {
 }
 
 /** The lines and areas under an emergency closure, and the badges that no marker wears. */
-export function emergencyClosures(now: Date): GeoJsonQuery[] {
+export function emergencyClosures({ now }: MapInputs): GeoJsonQuery[] {
   const inForce = inForceCondition(now);
   const select = (geometry: string, condition: string): GeoJsonQuery => ({
-    table: 'closures',
+    table: 'emergencyClosures',
     properties: { featureId: 'feature_id', isOrder: 'id = feature_id' },
     geometry,
     where: {

@@ -1,6 +1,7 @@
 import { aClosure, aRegion, aTrail } from '@/test/builders/feed';
+import { aFilter } from '@/test/builders/filter';
 import { drawnMap } from '@/test/support/drawnMap';
-import { NO_FILTER } from '@/utils/filter/filterState';
+import { fillFeed } from '@/test/support/fillFeed';
 
 const aRoad = (values = {}) => aTrail({ seasonLayer: 'summer', subkind: 'road', ...values });
 
@@ -9,7 +10,7 @@ describe('the file of trails', () => {
     const map = await drawnMap({ features: [aTrail()] });
     const before = await map.dataOf('winter-lines');
 
-    map.stores.filter.getState().apply({ ...NO_FILTER, pass: 'required' });
+    map.stores.filter.getState().apply(aFilter({ pass: 'required' }));
 
     expect(await map.dataOf('winter-lines')).not.toBe(before);
   });
@@ -23,11 +24,67 @@ describe('the file of trails', () => {
     expect(await map.dataOf('winter-lines')).toBe(before);
   });
 
+  it('serves again after a relaunch', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+    const before = await map.dataOf('winter-lines');
+
+    const relaunched = await map.relaunchOn('2027-01-09T20:00:00Z');
+
+    expect(await relaunched.dataOf('winter-lines')).toBe(before);
+  });
+
+  it('is written again when a season has ended while the app was closed', async () => {
+    const closures = [aClosure({ type: 'seasonal', endsAt: '2027-01-08T08:00:00Z' })];
+    const map = await drawnMap({ features: [aTrail()], closures });
+    await map.dataOf('winter-lines');
+
+    const relaunched = await map.relaunchOn('2027-01-09T20:00:00Z');
+
+    expect(await relaunched.propertiesOf('winter-lines')).toMatchObject([{ seasonal: 0 }]);
+  });
+
+  it('is written again when it has gone, as after a restore from backup', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+    await map.dataOf('winter-lines');
+    await map.phone.files.remove('map-data');
+
+    const relaunched = await map.relaunchOn('2027-01-09T20:00:00Z');
+
+    expect(await relaunched.featuresOf('winter-lines')).toHaveLength(1);
+  });
+
+  it('is written again when a region’s features change', async () => {
+    const map = await drawnMap({ features: [aTrail({ name: 'Old' })] });
+    await map.dataOf('winter-lines');
+
+    await fillFeed(map.stores.feedDatabase, {
+      regions: [aRegion({ dataChecksum: 'data-2' })],
+      features: [aTrail({ name: 'New' })],
+    });
+
+    expect(await map.propertiesOf('winter-lines')).toMatchObject([{ name: 'New' }]);
+  });
+
+  it('is written again when a restored server undoes a change that was not its newest', async () => {
+    const newest = aClosure({
+      id: 'newest',
+      featureId: 'other',
+      publishedAt: '2027-01-07T00:00:00Z',
+    });
+    const changed = aClosure({ publishedAt: '2027-01-06T00:00:00Z' });
+    const map = await drawnMap({ features: [aTrail()], closures: [changed, newest] });
+    await map.dataOf('winter-lines');
+
+    await fillFeed(map.stores.feedDatabase, { closures: [aClosure({ type: 'seasonal' }), newest] });
+
+    expect(await map.propertiesOf('winter-lines')).toMatchObject([{ seasonal: 1 }]);
+  });
+
   it('leaves only the one before it on disk', async () => {
     const map = await drawnMap({ features: [aTrail()] });
 
     for (const day of [0, 1, 2, 3]) {
-      map.stores.filter.getState().apply({ ...NO_FILTER, days: [day] });
+      map.stores.filter.getState().apply(aFilter({ days: [day] }));
       await map.dataOf('winter-lines');
     }
 
@@ -56,10 +113,9 @@ describe('on a full phone', () => {
     const map = await fullPhone();
 
     map.makeRoom();
-    await map.stores.mapData.getState().retry();
 
     expect(await map.featuresOf('winter-lines')).toHaveLength(1);
-    expect(map.stores.mapData.getState().failedIds).toEqual([]);
+    expect(map.stores.mapData.getState().hasFailed).toBe(false);
   });
 });
 
@@ -96,7 +152,7 @@ describe('summer roads', () => {
   it('dim under any filter', async () => {
     const map = await withSummerLayer({ features: [aRoad()] });
 
-    map.stores.filter.getState().apply({ ...NO_FILTER, pass: 'none' });
+    map.stores.filter.getState().apply(aFilter({ pass: 'none' }));
 
     expect(await map.propertiesOf('summer-lines')).toMatchObject([{ bright: 0 }]);
   });

@@ -9,6 +9,10 @@ import { temporaryFolder } from './temporaryFolder';
 export async function drawnMap(contents: FeedContents) {
   const phone = new FakePhone(temporaryFolder());
   await fillFeed(await openFeedDatabase(phone.databases), contents);
+  return launchOn(phone);
+}
+
+async function launchOn(phone: FakePhone) {
   const stores = await createStores(phone);
   phone.map.view = stores.camera.getState();
   phone.map.dragTo([-121.57, 43.99], 12);
@@ -22,5 +26,10 @@ export async function drawnMap(contents: FeedContents) {
   const propertiesOf = async (sourceId: string) =>
     (await featuresOf(sourceId)).map((feature) => feature.properties);
 
-  return { phone, stores, dataOf, featuresOf, propertiesOf };
+  function relaunchOn(instant: string) {
+    phone.clock.set(instant);
+    return launchOn(phone.relaunched());
+  }
+
+  return { phone, stores, dataOf, featuresOf, propertiesOf, relaunchOn };
 }

@@ -2,14 +2,23 @@ import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 import type { MapHit, MapPress } from '@/services/map';
 
-export type PressedCluster = { sourceId: string; clusterId: number; position: Position };
+type PressedMarker = MapHit & { position: Position };
+type PressedCluster = { sourceId: string; clusterId: number; position: Position };
+
+/** The points under a press, from the nearest to the finger. */
+export function pressedMarkers(press: MapPress): PressedMarker[] {
+  const awayM = (marker: PressedMarker): number => distanceM(marker.position, press.position);
+  return press.hits
+    .filter((hit): hit is PressedMarker => hit.position !== null)
+    .sort((a, b) => awayM(a) - awayM(b));
+}
 
 /** The cluster that a press means: none, when a single marker lies nearer to the finger. */
 export function pressedCluster(press: MapPress): PressedCluster | null {
-  const markers = press.hits.flatMap(({ position, ...hit }) =>
-    position ? [{ ...hit, position, awayM: distanceM(position, press.position) }] : [],
+  // The GPS dot and an area's name are points too, but nothing to tap.
+  const nearest = pressedMarkers(press).find(
+    ({ properties }) => 'cluster_id' in properties || 'featureId' in properties,
   );
-  const nearest = markers.sort((a, b) => a.awayM - b.awayM).at(0);
   const clusterId = nearest?.properties.cluster_id;
   if (!nearest || typeof clusterId !== 'number') return null;
   return { sourceId: nearest.sourceId, clusterId, position: nearest.position };

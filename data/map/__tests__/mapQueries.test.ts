@@ -2,8 +2,8 @@ import { bboxPolygon } from '@turf/bbox-polygon';
 import fc from 'fast-check';
 import { ACTIVITIES, BUSINESS_SERVICES, FACILITIES, FEATURE_KINDS } from '@/common/vocabulary';
 import { aClosure, aFeature, anEvent, aTrail } from '@/test/builders/feed';
+import { aFilter } from '@/test/builders/filter';
 import { drawnMap } from '@/test/support/drawnMap';
-import { NO_FILTER } from '@/utils/filter/filterState';
 import { imageOf, markerOf } from '@/utils/map/markers';
 
 const SQUARE = bboxPolygon([-121.6, 43.9, -121.5, 44]).geometry;
@@ -38,7 +38,7 @@ describe('trails and areas', () => {
       features: [aTrail({ id: 'a', activities: ['snowshoe'] }), aTrail({ id: 'b' })],
     });
 
-    map.stores.filter.getState().apply({ ...NO_FILTER, activities: ['snowshoe'] });
+    map.stores.filter.getState().apply(aFilter({ activities: ['snowshoe'] }));
 
     expect(await map.propertiesOf('winter-lines')).toMatchObject([
       { featureId: 'a', bright: 1 },
@@ -99,7 +99,7 @@ describe('an emergency closure', () => {
     const map = await drawnMap({ features: [aTrail()], closures: [ofTrail] });
 
     map.stores.mapLayers.getState().show('winterTrails', false);
-    map.stores.filter.getState().apply({ ...NO_FILTER, kinds: ['business'] });
+    map.stores.filter.getState().apply(aFilter({ kinds: ['business'] }));
 
     expect(typesOf(await map.featuresOf('emergency-closures'))).toEqual(['LineString', 'Point']);
   });
