@@ -4,7 +4,7 @@ import { ClosureBadge } from '@/components/badges/ClosureBadge';
 import { StatusBadge } from '@/components/badges/StatusBadge';
 import { useNow } from '@/hooks/app/useNow';
 import { closureStatus } from '@/utils/closures/closureStatus';
-import { nameOfClosed } from '@/utils/closures/closureWording';
+import { nameOfClosed, reasonUnderName } from '@/utils/closures/closureWording';
 import { MARKER_SIZE } from './Marker';
 import { PlaceRow } from './PlaceRow';
 
@@ -17,7 +17,7 @@ export function ClosureRow({ closures, onPress }: ClosureRowProps): ReactNode {
     <PlaceRow
       marker={<ClosureBadge size={MARKER_SIZE} />}
       name={nameOfClosed(closures)}
-      caption={strictest.reason}
+      caption={reasonUnderName(strictest)}
       badge={<StatusBadge closures={closures} timeZone={strictest.timeZone} />}
       onPress={onPress}
     />

@@ -6,7 +6,7 @@ import { AppText } from '@/components/text/AppText';
 import { useColors } from '@/context/ThemeContext';
 import { useNow } from '@/hooks/app/useNow';
 import { closureStatus } from '@/utils/closures/closureStatus';
-import { CLOSED_TO_LABELS } from '@/utils/closures/closureWording';
+import { describeClosure } from '@/utils/closures/closureWording';
 import type { FeatureSummary } from '@/utils/features/featureSummary';
 import { describeForRow, keepsOwnHours } from '@/utils/features/featureWording';
 import { FeatureIcon } from './FeatureIcon';
@@ -45,8 +45,8 @@ export function FeatureRow({
       onPress={onPress}
     >
       {isClosed && (
-        <AppText variant="caption" color={colors.closed.strong}>
-          {CLOSED_TO_LABELS[inForce[0].closedTo]}
+        <AppText variant="caption" color={colors.closed.strong} numberOfLines={2}>
+          {describeClosure(inForce[0])}
         </AppText>
       )}
       <TraitIcons feature={summary} />

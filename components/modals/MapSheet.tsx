@@ -13,8 +13,8 @@ type MapSheetProps = {
   heights: number[];
   /** Lets it be dragged away. */
   onClose?(): void;
-  /** Reports the index into `heights` at which it came to rest. One past the last is full height. */
-  onRest?(index: number): void;
+  /** Reports the index into `heights` that it is snapping to. One past the last is full height. */
+  onSnap?(index: number): void;
   ref?: Ref<BottomSheet>;
   children: ReactNode;
 };
@@ -24,7 +24,7 @@ export function MapSheet({
   label,
   heights,
   onClose,
-  onRest,
+  onSnap,
   ref,
   children,
 }: MapSheetProps): ReactNode {
@@ -45,7 +45,8 @@ export function MapSheet({
       enablePanDownToClose={onClose !== undefined}
       topInset={top}
       handleComponent={renderHandle}
-      onChange={onRest}
+      onAnimate={(_, toIndex) => onSnap?.(toIndex)}
+      onChange={onSnap}
       onClose={onClose}
       {...sheetLook(colors)}
     >

@@ -10,6 +10,7 @@ import {
   isMidnight,
   justBefore,
 } from '@/utils/format/dates';
+import { joinFacts } from '@/utils/format/phrases';
 import type { ClosureStatus } from './closureStatus';
 
 export const CLOSED_LABELS: Record<ClosureType, string> = {
@@ -37,6 +38,11 @@ export function shortStatus(
   return { label: 'Open', tone: 'open' };
 }
 
+/** Whom a closure shuts out and, in an emergency, why. */
+export function describeClosure({ type, closedTo, reason }: Closure): string {
+  return joinFacts([CLOSED_TO_LABELS[closedTo], type === 'emergency' && reason]);
+}
+
 /** "Closes today", "Closes Saturday" or, where the weekday would be today's, "Closes Jan 14". */
 export function closesLabel({ startsAt }: Closure, now: Date, timeZone?: string): string {
   const daysAway = calendarDaysUntil(startsAt, now, timeZone);
@@ -62,10 +68,17 @@ export function closurePeriod({ startsAt, endsAt }: Closure, now: Date, timeZone
 export function lastChecked(
   checkedAt: Date | string | null,
   now: Date,
+  subject = 'Closures',
 ): { text: string; isStale: boolean } {
-  if (checkedAt === null) return { text: 'Closures not checked yet', isStale: true };
+  if (checkedAt === null) return { text: `${subject} not checked yet`, isStale: true };
   const isStale = now.getTime() - new Date(checkedAt).getTime() > DAY_MS;
-  return { text: `Closures checked ${formatAgo(checkedAt, now)}`, isStale };
+  return { text: `${subject} checked ${formatAgo(checkedAt, now)}`, isStale };
+}
+
+/** An order's reason starts with its name, which need not be said again under that name. */
+export function reasonUnderName({ reason, name }: Closure): string {
+  const prefix = `${name}: `;
+  return reason.startsWith(prefix) ? reason.slice(prefix.length) : reason;
 }
 
 /** The name of what these closures close, for when its feature is not on the phone. */

@@ -7,7 +7,6 @@ import {
 } from '@/common/labels';
 import { isAccessKind } from '@/common/vocabulary';
 import { ACTIVITY_ICONS, type IconName } from '@/constants/icons';
-import { formatEventTime } from '@/utils/events/eventWording';
 import { joinFacts } from '@/utils/format/phrases';
 import { formatDistance, formatHeight, type Units } from '@/utils/format/units';
 import { describeDaysOpen } from './daysOpen';
@@ -31,14 +30,9 @@ export function inferredNote(
 }
 
 /** What people first want to know about this kind of feature. */
-export function leadingFacts(feature: FeatureProperties, units: Units, now: Date): Fact[] {
-  const { event, lengthM, elevationM, businessServices, timeZone } = feature;
+export function leadingFacts(feature: FeatureProperties, units: Units): Fact[] {
+  const { event, lengthM, elevationM, businessServices } = feature;
   return stated([
-    {
-      icon: 'calendar-clock',
-      label: 'When',
-      value: event && formatEventTime(event, now, timeZone),
-    },
     { icon: 'account-group-outline', label: 'Organizer', value: event?.organizer },
     {
       icon: 'map-marker-distance',

@@ -23,6 +23,14 @@ export const SELECTION_OVERLAY: MapOverlay = {
     sleeve('selected-edge', primary.strong, EDGE_WIDTH),
     sleeve('selected-sleeve', primary.soft, 0),
     {
+      // Stands in for a road whose layer is switched off. A line that is drawn covers it.
+      id: 'selected-line',
+      level: 'highlight',
+      type: 'line',
+      filter: isShape('LineString'),
+      paint: { 'line-color': primary.strong, 'line-dasharray': [3, 2] },
+    },
+    {
       id: 'selected-ring',
       level: 'selection',
       type: 'circle',

@@ -8,26 +8,35 @@ import { RADIUS, SPACE } from '@/constants/spacing';
 import { MAX_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
 
-/** Room for a label's longest word at the normal text size. Five tiles then fit the smallest phone. */
-const WIDTHS = { narrow: 45, wide: 76 };
+/** Room for one short word. With that, five tiles fit across the smallest phone. */
+const NARROWEST = 44;
 
 type ActionTileProps = {
   icon: IconName;
   label: string;
   isOn?: boolean;
-  isWide?: boolean;
+
+  /** What the label needs to fit on two lines at the normal text size. */
+  minWidth?: number;
   onPress(): void;
 };
 
-export function ActionTile({ icon, label, isOn, isWide, onPress }: ActionTileProps): ReactNode {
+export function ActionTile({
+  icon,
+  label,
+  isOn,
+  minWidth = NARROWEST,
+  onPress,
+}: ActionTileProps): ReactNode {
   const { primary, onStrong } = useColors();
   const { fontScale } = useWindowDimensions();
   const color = isOn ? onStrong : primary.strong;
   const backgroundColor = isOn ? primary.strong : primary.soft;
-  const flexBasis = (isWide ? WIDTHS.wide : WIDTHS.narrow) * Math.min(fontScale, MAX_FONT_SCALE);
+  const flexBasis = minWidth * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Tappable
       aria-label={label}
+      hitSlop={SPACE.xs}
       onPress={onPress}
       style={[styles.tile, { backgroundColor, flexBasis }]}
     >

@@ -14,6 +14,7 @@ import {
   CLOSED_TO_LABELS,
   closesLabel,
   closurePeriod,
+  reasonUnderName,
 } from '@/utils/closures/closureWording';
 
 /** As on the map, a seasonal closure has the thinner hatch. */
@@ -37,7 +38,7 @@ export function ClosureNotice({
   const { url } = closure;
   const terms = (
     <>
-      <AppText>{closure.reason}</AppText>
+      <AppText>{reasonUnderName(closure)}</AppText>
       <AppText variant="captionStrong">{CLOSED_TO_LABELS[closure.closedTo]}</AppText>
       <AppText variant="caption" muted>
         {closurePeriod(closure, now, timeZone)}

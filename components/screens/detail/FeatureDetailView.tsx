@@ -9,6 +9,7 @@ import type { FeatureDetail } from '@/data/finder/readDetail';
 import { useNow } from '@/hooks/app/useNow';
 import { useHighlight } from '@/hooks/finder/useHighlight';
 import { useUnits } from '@/hooks/settings/useUnits';
+import { formatEventTime } from '@/utils/events/eventWording';
 import { agencyFacts, type Fact, leadingFacts, visitFacts } from '@/utils/features/featureFacts';
 import { describeKindAndPlace } from '@/utils/features/featureWording';
 import { isDrivenTo } from '@/utils/features/isDrivenTo';
@@ -41,12 +42,17 @@ export function FeatureDetailView({ detail, tappedAt }: FeatureDetailViewProps):
       <SelectionHeader title={name} subtitle={describeKindAndPlace(feature)} />
       <DetailBody>
         {feature.kind === 'station' && <ConditionsButton station={feature} />}
+        {feature.event && (
+          <AppText variant="rowTitle">
+            {formatEventTime(feature.event, now, feature.timeZone)}
+          </AppText>
+        )}
         <StatusNotices closures={feature.closures} feature={feature} />
         <PlaceActions place={{ name, geometry, position }} isDrivenTo={isDrivenTo(feature)}>
           <SaveTile feature={feature} />
         </PlaceActions>
         <View>
-          <FactRows facts={leadingFacts(feature, units, now)} />
+          <FactRows facts={leadingFacts(feature, units)} />
           <PassRow feature={feature} />
           <NearestStationRow feature={feature} station={nearestStation} />
           <AvalancheRows links={feature.links} />

@@ -4,23 +4,23 @@ import { useColors } from '@/context/ThemeContext';
 import { useNow } from '@/hooks/app/useNow';
 import { useFeed } from '@/hooks/feed/useFeed';
 import { lastChecked } from '@/utils/closures/closureWording';
-import { joinFacts } from '@/utils/format/phrases';
 
 /** When closures were last checked, after what that check found. It turns to caution when stale. */
 export function LastChecked({ finding }: { finding?: string }): ReactNode {
   const { caution } = useColors();
   const lastSyncAt = useFeed((feed) => feed.lastSyncAt);
-  const { text, isStale } = lastChecked(lastSyncAt, useNow());
+  const { text, isStale } = lastChecked(lastSyncAt, useNow(), finding && `${finding} ·`);
+
   if (isStale) {
     return (
       <AppText variant="captionStrong" color={caution.strong}>
-        {joinFacts([finding, `${text}, so this may be out of date`])}
+        {`${text}, so this may be out of date`}
       </AppText>
     );
   }
   return (
     <AppText variant="caption" muted>
-      {joinFacts([finding, text])}
+      {text}
     </AppText>
   );
 }

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 import type { FeatureProperties } from '@/common/feature';
+import type { Subkind } from '@/common/vocabulary';
 import { Notice } from '@/components/layout/Notice';
 import { AppText } from '@/components/text/AppText';
 import { keepsOwnHours } from '@/utils/features/featureWording';
 import { LastChecked } from './LastChecked';
+
+const PARTS_MAY_BE_CLOSED = 'Parts may be closed. Look for red hatching on the map.';
+const CAVEATS: Partial<Record<Subkind, string>> = {
+  road: 'This road is not known to be plowed.',
+  forest: PARTS_MAY_BE_CLOSED,
+  wilderness: PARTS_MAY_BE_CLOSED,
+};
 
 type OpenNoticeProps = { feature?: FeatureProperties; closesSoon: boolean };
 
@@ -17,9 +25,10 @@ export function OpenNotice({ feature, closesSoon }: OpenNoticeProps): ReactNode 
       </Notice>
     );
   }
+  const caveat = feature?.subkind && CAVEATS[feature.subkind];
   return (
     <Notice tone="open" icon="check-circle" title="Open">
-      {feature?.subkind === 'road' && <AppText>This road is not known to be plowed.</AppText>}
+      {caveat && <AppText>{caveat}</AppText>}
       <LastChecked finding={finding} />
     </Notice>
   );

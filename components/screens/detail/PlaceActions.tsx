@@ -39,12 +39,13 @@ export function PlaceActions({ place, isDrivenTo, children }: PlaceActionsProps)
       <ActionTile
         icon="map-marker-plus-outline"
         label="Add to tour"
+        minWidth={49}
         onPress={() => addToTour(place)}
       />
       <ActionTile
         icon="directions"
         label="Directions from here"
-        isWide
+        minWidth={74}
         onPress={() => directionsFrom(place)}
       />
       {isDrivenTo && <ActionTile icon="car" label="Drive here" onPress={drive} />}

@@ -28,7 +28,9 @@ type RelatedPlacesProps = {
 export function RelatedPlaces({ title, ids, from, children }: RelatedPlacesProps): ReactNode {
   const { follow } = useStores().selection.getState();
   const units = useUnits();
-  const firstIds = ids.slice(0, ROWS_IN_DETAIL);
+  // One more row takes no more room than the button that would lead to it.
+  const firstIds = ids.length === ROWS_IN_DETAIL + 1 ? ids : ids.slice(0, ROWS_IN_DETAIL);
+  const moreCount = ids.length - firstIds.length;
   const { data: summaries = [] } = useFeedQuery(
     ['summaries', firstIds],
     (db) => readSummaries(db, firstIds),
@@ -49,9 +51,9 @@ export function RelatedPlaces({ title, ids, from, children }: RelatedPlacesProps
           onPress={() => follow({ type: 'feature', featureId: summary.id })}
         />
       ))}
-      {ids.length > ROWS_IN_DETAIL && (
+      {moreCount > 0 && (
         <Button
-          label={`Show ${formatNumber(ids.length - ROWS_IN_DETAIL)} more`}
+          label={`Show ${formatNumber(moreCount)} more`}
           emphasis="soft"
           onPress={() => follow({ type: 'shortList', title, featureIds: ids, from })}
         />

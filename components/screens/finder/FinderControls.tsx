@@ -3,11 +3,17 @@ import { MapControls } from '@/components/map/MapControls';
 import { BackToTrailheadButton } from '@/components/screens/navigation/BackToTrailheadButton';
 import { ClosuresButton } from './ClosuresButton';
 
-export function FinderControls({ sheetHeight }: { sheetHeight?: number }): ReactNode {
+type FinderControlsProps = {
+  sheetHeight?: number;
+  /** With half of the map covered, there is room only for the buttons that help to choose. */
+  isCramped?: boolean;
+};
+
+export function FinderControls({ sheetHeight, isCramped }: FinderControlsProps): ReactNode {
   return (
     <MapControls sheetHeight={sheetHeight}>
       <ClosuresButton />
-      <BackToTrailheadButton />
+      {!isCramped && <BackToTrailheadButton />}
     </MapControls>
   );
 }

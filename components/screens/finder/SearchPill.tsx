@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SettingsButton } from '@/components/buttons/SettingsButton';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Icon } from '@/components/icons/Icon';
@@ -9,9 +9,13 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
 import { useAppNavigation } from '@/hooks/screens/useAppNavigation';
 
+/** The screen's width at the normal text size. */
+const ROOM_FOR_WHOLE_PROMPT = 380;
+
 /** Looks like a field, and opens the Search screen. */
 export function SearchPill(): ReactNode {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   return (
     <View style={[styles.pill, floatingSurface(colors)]}>
@@ -22,7 +26,7 @@ export function SearchPill(): ReactNode {
       >
         <Icon name="magnify" />
         <AppText muted numberOfLines={1} style={styles.prompt}>
-          Search places, trails
+          {width / fontScale < ROOM_FOR_WHOLE_PROMPT ? 'Search' : 'Search places, trails'}
         </AppText>
       </Tappable>
       <SettingsButton color={colors.mutedText} />

@@ -44,7 +44,7 @@ export function ResultHeader({
             {count ? formatMatches(count.total) : 'Matches'}
           </AppText>
           {count && count.total > 0 && (
-            <AppText variant="caption" muted numberOfLines={1}>
+            <AppText variant="caption" muted numberOfLines={2}>
               {joinFacts([formatInView(count.inView), order])}
             </AppText>
           )}

@@ -50,8 +50,8 @@ export function ResultSheet({ filter, isCovered }: ResultSheetProps): ReactNode 
 
   return (
     <View aria-hidden={isCovered} style={[styles.layer, isCovered && styles.covered]}>
-      <FinderControls sheetHeight={sheetHeight} />
-      <MapSheet ref={sheet} label="Results" heights={heights} onRest={setRestingAt}>
+      <FinderControls sheetHeight={sheetHeight} isCramped={restingAt !== LOWERED} />
+      <MapSheet ref={sheet} label="Results" heights={heights} onSnap={setRestingAt}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
           <ResultHeader filter={filter} origin={origin} sheetHeight={sheetHeight} onFrame={frame} />
         </View>

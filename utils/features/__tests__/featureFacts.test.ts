@@ -1,11 +1,10 @@
-import { aFeature, aTrail } from '@/test/builders/feed';
+import { aFeature, anEvent, aTrail } from '@/test/builders/feed';
 import { agencyFacts, type Fact, leadingFacts, visitFacts } from '../featureFacts';
 
-const NOW = new Date('2027-01-07T20:00:00Z');
 const byLabel = (facts: Fact[]) => Object.fromEntries(facts.map((fact) => [fact.label, fact]));
 
 it('leads with the length of a trail', () => {
-  expect(leadingFacts(aTrail({ lengthM: 8047 }), 'miles', NOW)).toMatchObject([
+  expect(leadingFacts(aTrail({ lengthM: 8047 }), 'miles')).toMatchObject([
     { label: 'Length', value: '5.0 mi' },
   ]);
 });
@@ -13,21 +12,13 @@ it('leads with the length of a trail', () => {
 it('leads with the elevation of a snow station', () => {
   const station = aFeature({ kind: 'station', elevationM: 1731 });
 
-  expect(leadingFacts(station, 'kilometres', NOW)).toMatchObject([
+  expect(leadingFacts(station, 'kilometres')).toMatchObject([
     { label: 'Elevation', value: '1,731 m' },
   ]);
 });
 
-it('leads with the time and the organizer of an event', () => {
-  const event = {
-    featureId: 'place-1',
-    startsAt: '2027-01-09T08:00:00Z',
-    endsAt: '2027-01-10T08:00:00Z',
-    organizer: 'Ski Club',
-  };
-
-  expect(leadingFacts(aFeature({ kind: 'event', event }), 'miles', NOW)).toMatchObject([
-    { label: 'When', value: 'Sat, Jan 9' },
+it('leads with the organizer of an event', () => {
+  expect(leadingFacts(anEvent({ organizer: 'Ski Club' }), 'miles')).toMatchObject([
     { label: 'Organizer', value: 'Ski Club' },
   ]);
 });

@@ -10,7 +10,7 @@ it('backs "Open" with what was found and when', async () => {
   await openDetail(aTrail(), { lastSyncAt: '2027-01-07T06:00:00Z' });
 
   expect(screen.getByText('Open')).toBeOnTheScreen();
-  expect(screen.getByText('No closure listed · Closures checked 14 h ago')).toBeOnTheScreen();
+  expect(screen.getByText('No closure listed · checked 14 h ago')).toBeOnTheScreen();
 });
 
 it('turns the last check to caution after a day', async () => {
@@ -23,6 +23,12 @@ it('warns that an open road is not known to be plowed', async () => {
   await openDetail(aTrail({ subkind: 'road', seasonLayer: 'summer' }));
 
   expect(screen.getByText(/not known to be plowed/)).toBeOnTheScreen();
+});
+
+it('warns that parts of an open forest may be closed', async () => {
+  await openDetail(aFeature({ kind: 'area', subkind: 'forest' }));
+
+  expect(screen.getByText(/^Parts may be closed/)).toBeOnTheScreen();
 });
 
 it('does not call a business open, since it does not know its hours', async () => {
