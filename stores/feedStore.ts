@@ -73,8 +73,9 @@ export function createFeedStore({ network }: Services, copy: FeedCopy): FeedStor
       const hasNetwork = await network.isOnline();
       store.setState({ hasNetwork });
       if (!hasNetwork) throw new FeedError('unreachable');
-      await syncFeed(copy, store.getState().origin);
-      store.setState({ isSyncing: false, failure: null });
+      const { origin } = store.getState();
+      await syncFeed(copy, { origin, onReached: () => store.setState({ failure: null }) });
+      store.setState({ isSyncing: false });
     } catch (error) {
       const failure = error instanceof FeedError ? error.failure : 'unsaved';
       store.setState({ isSyncing: false, failure });

@@ -37,6 +37,7 @@ export async function runDownload(
   } catch (error) {
     if (signal.aborted) return;
     const failure = downloadFailureOf(error);
+    if (failure === 'unsaved') console.warn('The download could not be saved.', error);
     downloads.setState(({ failures }) => ({ failures: { ...failures, [regionId]: failure } }));
   } finally {
     stopWatching();

@@ -44,6 +44,11 @@ function forgetIncoming(db: Queryable, answer: string): Promise<void> {
   return db.run('DELETE FROM incoming WHERE answer = ?', [answer]);
 }
 
+/** Frees what a kill left half gathered. With nothing there, the WHERE saves SQLite a write. */
+export function forgetAllIncoming(db: Queryable): Promise<void> {
+  return db.run('DELETE FROM incoming WHERE true');
+}
+
 /** SQL that copies an answer's readable rows into a table. Its one parameter is the answer. */
 export function insertIncomingSql(table: string, columns: readonly string[]): string {
   const values = columns.map((column) => `row ->> '${column}'`);

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { groupBy } from '@/common/groupBy';
 import type { Database } from '@/data/database/database';
 import { queuedRegions } from '@/data/database/downloadRecords';
 import {
@@ -11,11 +10,16 @@ import {
 } from '@/data/database/packTiles';
 import type { PackedRegion } from '@/data/feed/fetchPackRange';
 import type { FileService } from '@/services/files';
+import { inBatches } from '@/utils/inBatches';
+import { nextTurn } from '@/utils/nextTurn';
 import { stopIfCancelled } from './downloadError';
 import { packPathOf } from './fetchPack';
 import { openPack } from './openPack';
 import { packFolderOf, PACKS_FOLDER, TILE_FOLDER } from './paths';
 import { requireSpace } from './requireSpace';
+
+/** The phone lists and deletes files on the JavaScript thread, so the screen gets turns between. */
+const FILE_CALLS_PER_TURN = 15;
 
 /** The tile folder that all regions share, and the packs on their way into it. */
 export class TileStorage {
@@ -53,7 +57,7 @@ export class TileStorage {
     return this.queue(async () => {
       for (const pack of await abandonedPacks(db)) {
         const paths = await tilesOnlyOfPack(db, pack);
-        for (const path of paths) await files.remove(`${TILE_FOLDER}/${path}`);
+        await inTurns(paths, (path) => files.remove(`${TILE_FOLDER}/${path}`));
         await forgetManifest(db, pack);
       }
 
@@ -67,12 +71,19 @@ export class TileStorage {
 
   async holdsAllOf(region: PackedRegion): Promise<boolean> {
     const paths = await tilesOfPack(this.db, region);
-    const pathsByFolder = groupBy(paths, (path) => path.slice(0, path.lastIndexOf('/')));
-    for (const [folder, wanted] of pathsByFolder) {
+    const folders = new Set(paths.map((path) => path.slice(0, path.lastIndexOf('/'))));
+    const present = new Set<string>();
+    await inTurns([...folders], async (folder) => {
       const names = await this.files.list(`${TILE_FOLDER}/${folder}`);
-      const present = new Set(names.map((name) => `${folder}/${name}`));
-      if (!wanted.every((path) => present.has(path))) return false;
-    }
-    return true;
+      for (const name of names) present.add(`${folder}/${name}`);
+    });
+    return paths.every((path) => present.has(path));
+  }
+}
+
+async function inTurns(paths: string[], work: (path: string) => Promise<void>): Promise<void> {
+  for (const batch of inBatches(paths, FILE_CALLS_PER_TURN)) {
+    await Promise.all(batch.map(work));
+    await nextTurn();
   }
 }

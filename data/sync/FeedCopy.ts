@@ -9,6 +9,7 @@ import {
 } from '@/data/database/featureSets';
 import { type FeedDatabase, isDamage, openFeedDatabase } from '@/data/database/feedDatabase';
 import { readFeedFact, saveFeedFact } from '@/data/database/feedFacts';
+import { forgetAllIncoming } from '@/data/database/incoming';
 import { replaceLandmarks } from '@/data/database/writeLandmarks';
 import type { FeedAccess } from '@/data/feed/feedRequest';
 import { fetchAbout, fetchFeatureSet, fetchLandmarks, fetchRegions } from '@/data/feed/feedRoutes';
@@ -30,6 +31,8 @@ export class FeedCopy {
 
   static async open(services: Services): Promise<FeedCopy> {
     const db = await openFeedDatabase(services.databases);
+    // The app must open even on a phone that is too full to write to.
+    await Promise.allSettled([forgetAllIncoming(db)]);
     const catalog = await readCatalog(db).catch((error) => {
       if (!isDamage(error)) throw error;
       return EMPTY_CATALOG;

@@ -4,11 +4,17 @@ import { findById } from '@/utils/byId';
 import { nearestFirst } from '@/utils/regions/regionsNear';
 import type { FeedCopy } from './FeedCopy';
 
+type SyncOptions = {
+  origin: Position | null;
+  /** Called as soon as the feed has answered at all. */
+  onReached(): void;
+};
+
 /**
  * One sync: closures first, then every region's winter features, from the nearest outwards. An
  * answer that is refused does not hold back the others, though the sync still rejects at its end.
  */
-export async function syncFeed(copy: FeedCopy, origin: Position | null): Promise<void> {
+export async function syncFeed(copy: FeedCopy, { origin, onReached }: SyncOptions): Promise<void> {
   const errors: unknown[] = [];
 
   function goOnIfConnected(error: unknown): void {
@@ -17,6 +23,7 @@ export async function syncFeed(copy: FeedCopy, origin: Position | null): Promise
   }
 
   await copy.refreshClosures().catch(goOnIfConnected);
+  onReached();
   await copy.refreshRegions();
   await copy.refreshAbout().catch(goOnIfConnected);
 

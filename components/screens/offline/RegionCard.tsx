@@ -11,8 +11,10 @@ import { AppText } from '@/components/text/AppText';
 import { SPACE } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
 import { useDownloadActions } from '@/hooks/offline/useDownloadActions';
+import { useDownloads } from '@/hooks/offline/useDownloads';
 import { useRegionStatus } from '@/hooks/offline/useRegionStatus';
 import type { RegionStatus } from '@/stores/regionStatus';
+import { findById } from '@/utils/byId';
 import { DeleteRegionButton } from './DeleteRegionButton';
 import { RegionOutline } from './RegionOutline';
 
@@ -23,6 +25,8 @@ const LEAST_HEADING_WIDTH = 190;
 
 export function RegionCard({ region }: { region: Region }): ReactNode {
   const status = useRegionStatus(region);
+  const hasTiles = useDownloads(({ installed }) => findById(installed, region.id) !== undefined);
+  const isUpdateHeldUp = hasTiles && (status === 'failed' || status === 'waitingForNetwork');
   const { fontScale } = useWindowDimensions();
   return (
     <Card role="group" aria-label={region.name} style={styles.card}>
@@ -41,7 +45,7 @@ export function RegionCard({ region }: { region: Region }): ReactNode {
       {status === 'downloading' && <DownloadProgress region={region} />}
       <View style={styles.foot}>
         <AppText variant="caption" muted style={styles.words}>
-          {region.knownPlaces.join(', ')}
+          {isUpdateHeldUp ? 'The map on this phone still works.' : region.knownPlaces.join(', ')}
         </AppText>
         <View style={styles.footButton}>
           {INSTALLED.includes(status) && <DeleteRegionButton region={region} />}

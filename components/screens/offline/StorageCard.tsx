@@ -9,12 +9,10 @@ import { formatBytes } from '@/utils/format/numbers';
 
 export function StorageCard(): ReactNode {
   const storage = useStorage();
-  if (!storage) return null;
-
-  const { usedBytes, freeBytes } = storage;
+  const { usedBytes = 0, freeBytes = 0 } = storage ?? {};
   const fraction = usedBytes === 0 ? 0 : usedBytes / (usedBytes + freeBytes);
   return (
-    <Card style={styles.card}>
+    <Card aria-hidden={!storage} style={[styles.card, !storage && styles.unmeasured]}>
       <View style={styles.figures}>
         <AppText variant="rowTitle">{`${formatBytes(usedBytes)} used`}</AppText>
         <AppText variant="caption" muted>{`${formatBytes(freeBytes)} free`}</AppText>
@@ -26,6 +24,8 @@ export function StorageCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
+  // It keeps its room, so that the list does not jump under a thumb.
+  unmeasured: { opacity: 0 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -114,6 +114,15 @@ it('leaves no tile or road behind when cancelled during the unzip', async () => 
   expect(await app.feature('south-road')).toBeNull();
 });
 
+it('frees at launch the features that a kill left half gathered', async () => {
+  const app = await syncedApp(feed);
+  await app.killDuring(() => app.feed.loadSummerFeatures([-122, 44, -121, 44.5]), 2);
+
+  const relaunched = await app.relaunch();
+
+  expect(await relaunched.stores.feedDatabase.all('SELECT id FROM incoming')).toEqual([]);
+});
+
 it('lets the screen sleep once the download is done', async () => {
   const app = await syncedApp(feed, SOUTH);
 

@@ -52,6 +52,17 @@ describe('an unreachable feed', () => {
     expect(app.feed.lastSyncAt).toEqual(lastSyncAt);
   });
 
+  it('stops reading as offline at its first answer, before the sync is done', async () => {
+    wire.interfere('/', dropConnection);
+    const app = await syncedApp(feed);
+    wire.mend();
+
+    void app.refresh();
+    await wire.hang('/features');
+
+    expect(app.feedStatus()).toBe('online');
+  });
+
   it('is found again within minutes', async () => {
     wire.interfere('/', dropConnection);
     const app = await syncedApp(feed);

@@ -133,6 +133,14 @@ describe('an update', () => {
     expect(screen.getByRole('button', { name: 'Update Central Oregon' })).toBeVisible();
   });
 
+  it('that has to wait says that the old map still works', async () => {
+    await openScreen({ offered: [newer(BEND)], installed: [BEND] });
+
+    await tap('Update Central Oregon');
+
+    expect(screen.getByText('The map on this phone still works.')).toBeVisible();
+  });
+
   it('is queued for every outdated region by Update all', async () => {
     await openScreen({ offered: [newer(BEND), newer(HOOD)], installed: [BEND, HOOD] });
 
