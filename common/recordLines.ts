@@ -3,6 +3,9 @@
  * in slices. The first line opens the list and the last one closes it.
  */
 
+/** Asked for with `?page=`, such an answer comes in parts, and this header says how many. */
+export const PAGE_COUNT_HEADER = 'page-count';
+
 export function joinRecordLines(opening: string, records: string[], closing: string): string {
   return `${opening}\n${records.join(',\n')}\n${closing}`;
 }

@@ -2,7 +2,7 @@ import type { Feature } from '@/common/feature';
 import type { SeasonLayer } from '@/common/vocabulary';
 import type { Database, Queryable } from './database';
 import { FEATURE_COLUMNS, toFeatureRow } from './featureRow';
-import { insertIncomingSql, type Slice, writeWhenWhole } from './incoming';
+import { insertIncomingSql, type Slices, writeWhenWhole } from './incoming';
 
 /** One region's features of one season. */
 export type FeatureSetName = { regionId: string; season: SeasonLayer };
@@ -36,7 +36,7 @@ export function bytesOfSets(sets: FeatureSet[]): number {
 export function replaceFeatureSet(
   db: Database,
   set: FeatureSetVersion,
-  slices: Iterable<Slice<Feature>>,
+  slices: Slices<Feature>,
 ): Promise<void> {
   const answer = `${set.regionId} ${set.season}`;
   return writeWhenWhole(db, { answer, slices, toRow: toFeatureRow }, async (tx) => {

@@ -7,10 +7,12 @@ export type Slice<Item> = {
   unreadableIds: string[];
 };
 
+export type Slices<Item> = Iterable<Slice<Item>> | AsyncIterable<Slice<Item>>;
+
 type Incoming<Item> = {
   /** Names the answer in the `incoming` table. Only one of a name may be on its way at a time. */
   answer: string;
-  slices: Iterable<Slice<Item>>;
+  slices: Slices<Item>;
   /** An item's values by column name. */
   toRow(item: Item): object;
 };
@@ -25,7 +27,7 @@ export async function writeWhenWhole<Item>(
   putInPlace: (tx: Queryable) => Promise<void>,
 ): Promise<void> {
   await forgetIncoming(db, answer);
-  for (const { items, unreadableIds } of slices) {
+  for await (const { items, unreadableIds } of slices) {
     await db.run(
       `INSERT INTO incoming (answer, id, row)
        SELECT ?, value ->> 'id', value FROM json_each(?)

@@ -1,7 +1,7 @@
 import type { Closure } from '@/common/closure';
 import type { Database } from './database';
 import { saveFeedFact } from './feedFacts';
-import { insertIncomingSql, type Slice, writeWhenWhole } from './incoming';
+import { insertIncomingSql, type Slices, writeWhenWhole } from './incoming';
 import { PLACE_COLUMNS, placeColumnsOf } from './placeColumns';
 
 const ANSWER = 'closures';
@@ -35,7 +35,7 @@ function toRow({ geometry, ...properties }: Closure): object {
 }
 
 /** Adds closures, or changes them by id. */
-export function mergeClosures(db: Database, slices: Iterable<Slice<Closure>>): Promise<void> {
+export function mergeClosures(db: Database, slices: Slices<Closure>): Promise<void> {
   return writeWhenWhole(db, { answer: ANSWER, slices, toRow }, async (tx) => {
     await tx.run(SAVE_INCOMING, [ANSWER]);
     // The phone no longer holds the set that this ETag named, though a restored server might.
@@ -46,7 +46,7 @@ export function mergeClosures(db: Database, slices: Iterable<Slice<Closure>>): P
 /** Makes the phone's closures the same as the feed's whole set. */
 export function replaceClosures(
   db: Database,
-  slices: Iterable<Slice<Closure>>,
+  slices: Slices<Closure>,
   etag: string | null,
 ): Promise<void> {
   return writeWhenWhole(db, { answer: ANSWER, slices, toRow }, async (tx) => {

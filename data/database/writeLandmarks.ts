@@ -2,7 +2,7 @@ import type { Landmark } from '@/common/landmark';
 import { searchKeyOf, searchTextOf } from '@/utils/search/searchText';
 import type { Database } from './database';
 import { saveFeedFact } from './feedFacts';
-import { insertIncomingSql, type Slice, writeWhenWhole } from './incoming';
+import { insertIncomingSql, type Slices, writeWhenWhole } from './incoming';
 
 const ANSWER = 'landmarks';
 const COLUMNS = ['name', 'search_text', 'search_key', 'type', 'whereabouts', 'lon', 'lat'] as const;
@@ -22,7 +22,7 @@ function toRow(landmark: Landmark): Record<(typeof COLUMNS)[number], unknown> {
 
 export function replaceLandmarks(
   db: Database,
-  slices: Iterable<Slice<Landmark>>,
+  slices: Slices<Landmark>,
   etag: string | null,
 ): Promise<void> {
   return writeWhenWhole(db, { answer: ANSWER, slices, toRow }, async (tx) => {

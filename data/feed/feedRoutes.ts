@@ -7,15 +7,16 @@ import { type Region, regionSchema } from '@/common/region';
 import type { FeatureSetName } from '@/data/database/featureSets';
 import { FeedError } from './feedError';
 import { type FeedAccess, requestFeed } from './feedRequest';
-import { idOf, type LongAnswer, readLongAnswer, readShortAnswer } from './readAnswer';
-
-const NOT_MODIFIED = 304;
+import { fetchIfChanged, fetchLongAnswer, type LongAnswer } from './fetchLongAnswer';
+import { idOf, readShortAnswer } from './readAnswer';
 
 const listSchema = z.array(z.unknown());
 const versionSchema = regionSchema.pick({ dataVersion: true, dataChecksum: true });
 
+const CLOSURES = { route: '/closures', envelopeSchema: listSchema, itemSchema: closureSchema };
+const LANDMARKS = { route: '/landmarks', envelopeSchema: listSchema, itemSchema: landmarkSchema };
+
 type List<Item> = LongAnswer<unknown, Item>;
-type TaggedList<Item> = List<Item> & { etag: string | null };
 
 /** A region that cannot be read stays as it was known. A feed with none has not been filled yet. */
 export async function fetchRegions(feed: FeedAccess, known: Region[] = []): Promise<Region[]> {
@@ -33,41 +34,32 @@ export async function fetchAbout(feed: FeedAccess): Promise<About> {
   return readShortAnswer(data, aboutSchema);
 }
 
-export async function fetchFeatureSet(
+export function fetchFeatureSet(
   feed: FeedAccess,
   { regionId, season }: FeatureSetName,
 ): Promise<LongAnswer<z.infer<typeof versionSchema>, Feature>> {
-  const { data } = await requestFeed(feed, `/regions/${regionId}/features`, { params: { season } });
-  return readLongAnswer(data, versionSchema, featureSchema);
+  return fetchLongAnswer(feed, {
+    route: `/regions/${regionId}/features`,
+    params: { season },
+    envelopeSchema: versionSchema,
+    itemSchema: featureSchema,
+  });
 }
 
-export async function fetchClosuresSince(feed: FeedAccess, since: Date): Promise<List<Closure>> {
-  const { data } = await requestFeed(feed, '/closures', { params: { since: since.toISOString() } });
-  return readLongAnswer(data, listSchema, closureSchema);
+export function fetchClosuresSince(feed: FeedAccess, since: Date): Promise<List<Closure>> {
+  return fetchLongAnswer(feed, { ...CLOSURES, params: { since: since.toISOString() } });
 }
 
 export function fetchAllClosures(
   feed: FeedAccess,
   knownEtag: string | null,
-): Promise<TaggedList<Closure> | 'unchanged'> {
-  return fetchListIfChanged(feed, '/closures', closureSchema, knownEtag);
+): Promise<List<Closure> | 'unchanged'> {
+  return fetchIfChanged(feed, CLOSURES, knownEtag);
 }
 
 export function fetchLandmarks(
   feed: FeedAccess,
   knownEtag: string | null,
-): Promise<TaggedList<Landmark> | 'unchanged'> {
-  return fetchListIfChanged(feed, '/landmarks', landmarkSchema, knownEtag);
-}
-
-async function fetchListIfChanged<Item>(
-  feed: FeedAccess,
-  route: string,
-  itemSchema: z.ZodType<Item>,
-  knownEtag: string | null,
-): Promise<TaggedList<Item> | 'unchanged'> {
-  const response = await requestFeed(feed, route, { headers: { 'If-None-Match': knownEtag } });
-  if (response.status === NOT_MODIFIED) return 'unchanged';
-  const etag: string | null = response.headers.etag ?? null;
-  return { ...readLongAnswer(response.data, listSchema, itemSchema), etag };
+): Promise<List<Landmark> | 'unchanged'> {
+  return fetchIfChanged(feed, LANDMARKS, knownEtag);
 }

@@ -8,7 +8,7 @@ const SLICE_CHARACTERS = 60_000;
 
 const identifiedSchema = z.object({ id: z.string() });
 
-export type LongAnswer<Envelope, Item> = {
+type Page<Envelope, Item> = {
   envelope: Envelope;
   isEmpty: boolean;
   /** Each slice is parsed only when it is asked for. */
@@ -23,12 +23,12 @@ export function readShortAnswer<Answer>(text: string, schema: z.ZodType<Answer>)
   }
 }
 
-/** Reads an answer that has one record a line. A bad record is left out, and the rest are kept. */
-export function readLongAnswer<Envelope, Item>(
+/** Reads text with one record a line. A bad record is left out, and the rest are kept. */
+export function readPage<Envelope, Item>(
   text: string,
   envelopeSchema: z.ZodType<Envelope>,
   itemSchema: z.ZodType<Item>,
-): LongAnswer<Envelope, Item> {
+): Page<Envelope, Item> {
   try {
     const { envelope, records } = splitRecordLines(text);
     return {

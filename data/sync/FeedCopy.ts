@@ -13,6 +13,7 @@ import { forgetAllIncoming } from '@/data/database/incoming';
 import { replaceLandmarks } from '@/data/database/writeLandmarks';
 import type { FeedAccess } from '@/data/feed/feedRequest';
 import { fetchAbout, fetchFeatureSet, fetchLandmarks, fetchRegions } from '@/data/feed/feedRoutes';
+import { onceMoreIfChanged } from '@/data/feed/fetchLongAnswer';
 import type { Services } from '@/services/services';
 import { createListeners } from '@/utils/listeners';
 import { type Catalog, EMPTY_CATALOG, readCatalog } from './catalog';
@@ -69,11 +70,13 @@ export class FeedCopy {
     this.announce({ about });
   }
 
-  async refreshLandmarks(): Promise<void> {
-    const answer = await fetchLandmarks(this.feed, await readFeedFact(this.db, 'landmarksEtag'));
-    if (answer === 'unchanged') return;
-    await replaceLandmarks(this.db, answer.slices, answer.etag);
-    this.announce({}, ['landmarks']);
+  refreshLandmarks(): Promise<void> {
+    return this.oneAtATime('landmarks', async () => {
+      const answer = await fetchLandmarks(this.feed, await readFeedFact(this.db, 'landmarksEtag'));
+      if (answer === 'unchanged') return;
+      await replaceLandmarks(this.db, answer.slices, answer.etag);
+      this.announce({}, ['landmarks']);
+    });
   }
 
   /** Fetches nothing if the phone has these very features. Versions cannot tell: they start again. */
@@ -97,7 +100,7 @@ export class FeedCopy {
   private oneAtATime(subject: string, work: () => Promise<void>): Promise<void> {
     const queue = this.queues.get(subject) ?? pLimit(1);
     this.queues.set(subject, queue);
-    return queue(work);
+    return queue(() => onceMoreIfChanged(work));
   }
 
   private async announceFeatures(season: SeasonLayer): Promise<void> {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { joinRecordLines } from '@/common/recordLines';
-import { readLongAnswer } from '@/data/feed/readAnswer';
+import { readPage } from '@/data/feed/readAnswer';
 
-it('reads a long answer in several slices that hold each record once, in order', () => {
+it('reads a long page in several slices that hold each record once, in order', () => {
   const records = Array.from({ length: 500 }, (_, index) => `${index}`.padEnd(1000, '.'));
   const text = joinRecordLines(
     '[',
@@ -10,7 +10,7 @@ it('reads a long answer in several slices that hold each record once, in order',
     ']',
   );
 
-  const slices = [...readLongAnswer(text, z.array(z.unknown()), z.string()).slices];
+  const slices = [...readPage(text, z.array(z.unknown()), z.string()).slices];
 
   expect(slices.length).toBeGreaterThan(5);
   expect(slices.flatMap((slice) => slice.items)).toEqual(records);
