@@ -60,7 +60,7 @@ function drawHatches({ map, closed }: Palette): Record<'line-hatch' | 'area-hatc
 }
 
 export function drawThemedImages(colors: Palette): Record<ThemedImage, Drawing> {
-  const { map, surface, mutedText, primary } = colors;
+  const { map, surface, mutedText } = colors;
   return {
     ...drawHatches(colors),
     town: square(8, disc(2.8, map.ground, colors.text, 1.4)),
@@ -82,7 +82,7 @@ export function drawThemedImages(colors: Palette): Record<ThemedImage, Drawing> 
       `<rect x="-6" y="-1.6" width="12" height="3.2" rx="1" fill="${map.onMarker}"/>`,
     ),
     heading: square(16, icon('navigation', 15, map.onMarker)),
-    'destinations-cluster': square(34, diamond(24.5, surface, primary.strong)),
+    'destinations-cluster': square(34, diamond(24.5, map.onMarker, map.blueBlaze)),
     'amenities-cluster': square(24, disc(11, map.facility, map.onMarker)),
     'businesses-cluster': square(24, disc(11, map.business, map.onMarker)),
   };

@@ -46,10 +46,10 @@ export function seasonalHatch(level: MapLevel, colors: Palette): OverlayLayer[] 
       minzoom: SEASONAL_BADGE_ZOOM,
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 400,
+        'symbol-spacing': 300,
         'icon-image': themedImage('closure-badge', colors),
         'icon-size': 0.62,
-        'icon-padding': 24,
+        'icon-padding': 12,
         'icon-rotation-alignment': 'viewport',
       },
       paint: { 'icon-opacity': dimmable() },

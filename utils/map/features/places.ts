@@ -63,7 +63,7 @@ function clusters(group: PlaceGroup, colors: Palette): OverlayLayer {
     },
     paint: {
       'icon-opacity': dimmable(),
-      'text-color': group.id === 'destinations' ? colors.primary.strong : colors.map.onMarker,
+      'text-color': group.id === 'destinations' ? colors.map.blueBlaze : colors.map.onMarker,
     },
   };
 }

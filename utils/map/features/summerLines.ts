@@ -32,7 +32,7 @@ function dashed(id: string, filter: Expression, dashes: number[], { map }: Palet
       'line-color': map.summerLine,
       'line-width': byZoom({ 9: 0.7, 11: 1.1, 14: 1.7 }),
       'line-dasharray': dashes,
-      'line-opacity': dimmable(),
+      'line-opacity': byZoom({ 9: dimmable(0.6), 11: dimmable() }),
     },
   };
 }
@@ -54,7 +54,6 @@ export const SUMMER_LINES: MapOverlay = {
     },
     dashed('summer-roads', isRoad, SUMMER_DASHES.road, colors),
     dashed('summer-trails', ['!', isRoad], SUMMER_DASHES.trail, colors),
-    ...seasonalHatch(level, colors),
     {
       id: 'summer-names',
       type: 'symbol',
@@ -63,5 +62,6 @@ export const SUMMER_LINES: MapOverlay = {
       layout: nameAlongLine(MAP_FONTS.regular, 11.5),
       paint: { ...haloedText(colors.map.summerLabel, colors), 'text-opacity': DIMMABLE_TEXT },
     },
+    ...seasonalHatch(level, colors),
   ],
 };
