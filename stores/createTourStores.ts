@@ -31,6 +31,7 @@ export async function createTourStores(services: Services, needed: Needed): Prom
   const router = new Router(feedDatabase, services.files);
   const planner = await createPlannerStore(services, toasts);
   const tours = createToursStore(services, userDatabase, router);
+  const navigation = createNavigationStore(services, location);
 
   feed.subscribe(({ revisions }, { revisions: before }) => {
     if (revisions.winter !== before.winter || revisions.summer !== before.summer)
@@ -40,11 +41,14 @@ export async function createTourStores(services: Services, needed: Needed): Prom
   planner.subscribe(({ draft }) => {
     if (draft === null) router.forgetAll();
   });
+  navigation.subscribe(({ journey }) => {
+    if (journey === null) router.forgetAll();
+  });
   downloads.subscribe(({ installed }, before) => {
     if (installed === before.installed) return;
     const { addMissingClimbs } = tours.getState();
     addMissingClimbs().catch((error) => console.warn('Could not add climbs to tours.', error));
   });
 
-  return { router, planner, tours, navigation: createNavigationStore(services, location) };
+  return { router, planner, tours, navigation };
 }

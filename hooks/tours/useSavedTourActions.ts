@@ -31,7 +31,9 @@ export function useSavedTourActions(): SavedTourActions {
       showMap();
     },
     edit({ id, name, sport, waypoints }) {
-      planner.getState().open({ tourId: id, name, sport, waypoints });
+      const { draft, open } = planner.getState();
+      if (draft?.waypoints.length) showToast('Save or discard this draft first');
+      else open({ tourId: id, name, sport, waypoints });
       showMap();
     },
     exportGpx(tour) {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { bboxAround } from '@/common/bbox';
 import { useStores } from '@/context/AppContext';
 import { useFeed } from '@/hooks/feed/useFeed';
-import { LEAST_MARGIN_M } from '@/utils/routing/routeLeg';
+import { NEAR_MARGIN_M } from '@/utils/routing/routeLeg';
 import { positionOf, type Waypoint } from '@/utils/tours/tour';
 
 /** Fetches the summer roads and trails that routes between these waypoints may need, if it can. */
@@ -13,7 +13,7 @@ export function useSummerLinesAround(waypoints: Waypoint[]): void {
   useEffect(() => {
     if (!hasNetwork) return;
     for (const waypoint of waypoints) {
-      void feed.getState().loadSummerFeatures(bboxAround(positionOf(waypoint), LEAST_MARGIN_M));
+      void feed.getState().loadSummerFeatures(bboxAround(positionOf(waypoint), NEAR_MARGIN_M));
     }
   }, [feed, hasNetwork, waypoints]);
 }

@@ -29,7 +29,6 @@ export async function findLeg({
   area,
   barredIds,
 }: Search): Promise<Leg | null> {
-  if (start.entries.length === 0 || goal.entries.length === 0) return null;
   const edgesAt = tieIn(start, goal);
 
   function costOf({ trail, from, lengthM }: Edge): number {

@@ -9,9 +9,10 @@ import { type LegEnd, legEnd } from './legEnds';
 
 /** Waypoints further apart than a long day's ride are joined by a straight line, with no search. */
 const LONGEST_ROUTED_LEG_M = 100_000;
-/** The search looks this far beyond the two waypoints, or half the way between them if that is more. */
-export const LEAST_MARGIN_M = 6000;
-const GREATEST_MARGIN_M = 15_000;
+/** The search looks this far beyond the waypoints, or a quarter of the leg if that is more. */
+export const NEAR_MARGIN_M = 6000;
+/** If that finds no way, it looks this far: round a mountain, or a Wilderness. */
+const FAR_MARGIN_M = 25_000;
 /** Trails this much further than the nearest still count as being at the waypoint. */
 const AT_WAYPOINT_M = 30;
 /** A way round a closure is reasonable up to twice as long as the way through, and this much more. */
@@ -30,27 +31,33 @@ export type LegRequest = {
 
 /** The best way between two positions. Where nothing connects them it is a straight line. */
 export async function routeLeg(network: TrailNetwork, request: LegRequest): Promise<Leg> {
-  const { from, to, sport, closedIds, reachM } = request;
+  const { from, to } = request;
   const straightM = distanceM(from, to);
   if (straightM > LONGEST_ROUTED_LEG_M) return straightLeg(from, to);
 
-  const area = searchArea(from, to);
-  await network.load(area);
-  const search: Search = {
-    start: legEnd(from, network.pointsNear(from, reachM, sport)),
-    goal: legEnd(to, network.pointsNear(to, reachM, sport)),
-    area,
-    sport,
-  };
-
-  const leg = await findLeg(search);
-  if (leg === null || offTrailM(leg) >= straightM) return straightLeg(from, to);
-  return usesAny(leg, closedIds) ? goRound(leg, search, closedIds) : leg;
+  const leg = await legOnTrails(network, request);
+  return leg !== null && offTrailM(leg) < straightM ? leg : straightLeg(from, to);
 }
 
-function searchArea(from: Position, to: Position): Bbox {
-  const marginM = Math.min(Math.max(distanceM(from, to) / 2, LEAST_MARGIN_M), GREATEST_MARGIN_M);
-  return growBbox(bboxOf({ type: 'LineString', coordinates: [from, to] }), marginM);
+async function legOnTrails(network: TrailNetwork, request: LegRequest): Promise<Leg | null> {
+  const { from, to, sport, closedIds, reachM } = request;
+  for (const area of searchAreas(from, to)) {
+    await network.load(area);
+    const start = legEnd(from, network.pointsNear(from, reachM, sport));
+    const goal = legEnd(to, network.pointsNear(to, reachM, sport));
+    if (start.entries.length === 0 || goal.entries.length === 0) return null;
+
+    const search = { start, goal, sport, area };
+    const leg = await findLeg(search);
+    if (leg !== null) return usesAny(leg, closedIds) ? goRound(leg, search, closedIds) : leg;
+  }
+  return null;
+}
+
+function searchAreas(from: Position, to: Position): Bbox[] {
+  const between = bboxOf({ type: 'LineString', coordinates: [from, to] });
+  const nearMarginM = Math.max(NEAR_MARGIN_M, distanceM(from, to) / 4);
+  return [growBbox(between, nearMarginM), growBbox(between, FAR_MARGIN_M)];
 }
 
 /** The way round the closed trails if there is a reasonable one, and otherwise the way through. */

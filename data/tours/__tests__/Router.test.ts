@@ -54,6 +54,12 @@ describe('a leg', () => {
     ]);
   });
 
+  it('goes a long way round a mountain when there is no other way', async () => {
+    const features = [aRoad('Up', '0,0 0,20000'), aRoad('Down', '0,20000 3000,0')];
+
+    expect(namesAlong(await legOver({ features }, '0,0 3000,0'))).toEqual(['Up', 'Down']);
+  });
+
   it('is straight and off-trail between trails that do not connect', async () => {
     const features = [BEND, aSkiTrail('Island', '3000,0 4000,0')];
 

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { aFeature } from '@/test/builders/feed';
+import { point } from '@/test/builders/shapes';
+import { aSkiTrail, aTour } from '@/test/builders/tours';
+import { renderApp, tap } from '@/test/support/renderApp';
+import { renderTours, walk } from '@/test/support/renderTours';
+
+const LOT = aFeature({ name: 'Elk Sno-Park', geometry: point(0, 0) });
+const RIDGE = aSkiTrail('Ridge Trail', '0,0 3219,0 3219,1609');
+
+async function askFromTheMap(features, here) {
+  const { phone } = await renderApp({ features });
+  await tap('Back to trailhead');
+  await walk(phone, here);
+}
+
+async function headBackFromTour(here) {
+  const { phone } = await renderTours([aTour({ name: 'Ridge run' })], { features: [RIDGE] });
+  await tap(/^Ridge run/);
+  await walk(phone, here);
+  await tap('Back to trailhead');
+  await tap(/Start of the tour/);
+  await screen.findByText('Back to the start');
+}
+
+it('routes along the trails to a chosen trailhead, with no tour', async () => {
+  await askFromTheMap([LOT, RIDGE], '3219,1609');
+
+  await tap(/Elk Sno-Park/);
+
+  expect(await screen.findByText('Back to Elk Sno-Park')).toBeOnTheScreen();
+  expect(screen.getByLabelText('To go: 3.0 mi')).toBeOnTheScreen();
+});
+
+it('gives a bearing and a distance when no trail connects', async () => {
+  await askFromTheMap([LOT], '1609,1609');
+
+  await tap(/Elk Sno-Park/);
+
+  expect(await screen.findByText('No trail connects · Head 1.4 mi SW (225°)')).toBeOnTheScreen();
+});
+
+it('keeps someone on a snowmobile off the ski trail', async () => {
+  await askFromTheMap([LOT, RIDGE], '3219,1609');
+
+  await tap('On a snowmobile', 'switch');
+  await tap(/Elk Sno-Park/);
+
+  expect(await screen.findByText(/^No trail connects/)).toBeOnTheScreen();
+});
+
+it('says that it starts from the centre of the map when location is denied', async () => {
+  const { phone } = await renderApp({ features: [LOT] });
+  phone.location.answer = { permission: 'denied', canAskAgain: false };
+
+  await tap('Back to trailhead');
+
+  expect(await screen.findByText('Elk Sno-Park')).toBeOnTheScreen();
+  expect(screen.getByText('The way starts from the centre of the map.')).toBeOnTheScreen();
+});
+
+it('routes to the start of the tour', async () => {
+  await headBackFromTour('805,0');
+
+  expect(screen.getByLabelText('To go: 0.5 mi')).toBeOnTheScreen();
+});
+
+it('resumes the tour where it was broken off', async () => {
+  await headBackFromTour('805,0');
+
+  await tap('Resume tour');
+
+  expect(await screen.findByLabelText('To go: 1.5 mi')).toBeOnTheScreen();
+});
