@@ -108,7 +108,10 @@ export async function createCameraStore(
     screen: { width: 390, height: 844, top: 0, bottom: 0 },
     reducesMotion: false,
 
-    measure: (measured) => set({ screen: { ...get().screen, ...measured } }),
+    measure(measured) {
+      // A screen that is covered by another can report no size at all.
+      if (!Object.values(measured).includes(0)) set({ screen: { ...get().screen, ...measured } });
+    },
     flyTo(position, approach) {
       pauseFollowing();
       move(cameraOn(position, approach));

@@ -21,7 +21,6 @@ export function useMeasuredScreen(): (event: LayoutChangeEvent) => void {
 
   return ({ nativeEvent }) => {
     const { width, height } = nativeEvent.layout;
-    // A screen that is covered by another can report no size at all.
-    if (height > 0) measure({ width, height });
+    measure({ width, height });
   };
 }

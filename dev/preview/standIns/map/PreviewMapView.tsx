@@ -37,7 +37,8 @@ export function PreviewMapView(props: PreviewMapViewProps): ReactNode {
     if (loadedMap) showSources(loadedMap, sourceVisibility);
   }, [loadedMap, sourceVisibility]);
 
-  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+  // With no GPU, Chromium blanks the top of a canvas whose foot is covered, unless it has a filter.
+  return <div ref={container} style={{ position: 'absolute', inset: 0, filter: 'blur(0)' }} />;
 }
 
 function createGlMap(container: HTMLElement, props: PreviewMapViewProps): GlMap {
@@ -52,6 +53,7 @@ function createGlMap(container: HTMLElement, props: PreviewMapViewProps): GlMap 
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
     fadeDuration: 0,
+    trackResize: false,
     attributionControl: false,
   });
   map.on('movestart', ({ originalEvent }) => originalEvent && props.onGestureStart());
@@ -60,7 +62,21 @@ function createGlMap(container: HTMLElement, props: PreviewMapViewProps): GlMap 
   // A tile that cannot be fetched is no fault of the app: the phone's map only logs it too.
   map.on('error', (event) => ('tile' in event ? console.debug : console.error)(event.error));
   reportPresses(map, props.scene);
+  resizeWhileShown(map);
   return map;
+}
+
+/** A page that covers the map takes its size away in a browser, but not on a phone. */
+function resizeWhileShown(map: GlMap): void {
+  const [container, canvas] = [map.getContainer(), map.getCanvas()];
+  const observer = new ResizeObserver(() => {
+    const fits =
+      canvas.clientWidth === container.clientWidth &&
+      canvas.clientHeight === container.clientHeight;
+    if (container.clientHeight > 0 && !fits) map.resize();
+  });
+  observer.observe(container);
+  map.on('remove', () => observer.disconnect());
 }
 
 function rendererOf(map: GlMap): Renderer {
