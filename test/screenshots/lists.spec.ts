@@ -4,6 +4,7 @@ import { scene } from './support/scene';
 scene('saved places', async ({ phone, page, shoot }) => {
   await phone.launch({ location: 'granted' });
   await phone.openTab('Saved');
+  await phone.text('No saved places yet').waitFor();
   await shoot('saved-empty');
 
   await phone.openTab('Map');
@@ -46,4 +47,10 @@ scene('events, settings and about', async ({ phone, page, shoot }) => {
   await shoot('about');
   await phone.text('Other data sources').scrollIntoViewIfNeeded();
   await shoot('about-sources');
+});
+
+scene('crash', async ({ phone, page, shoot }) => {
+  await page.route('**/sqlite3.wasm', (route) => route.abort());
+  await phone.launch();
+  await shoot('crash');
 });

@@ -11,15 +11,18 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
 import { useNow } from '@/hooks/app/useNow';
 import { useShowFeature } from '@/hooks/finder/useShowFeature';
+import { useUnits } from '@/hooks/settings/useUnits';
 import type { EventSummary } from '@/utils/events/eventSections';
 import { formatEventTime } from '@/utils/events/eventWording';
 import { formatInstant } from '@/utils/format/dates';
 import { joinFacts } from '@/utils/format/phrases';
+import { formatDistance } from '@/utils/format/units';
 
 export function EventCard({ summary, from }: { summary: EventSummary; from: Position }): ReactNode {
   const now = useNow();
+  const units = useUnits();
   const showFeature = useShowFeature();
-  const { id, name, event, near, closures, position, timeZone } = summary;
+  const { id, name, event, closures, position, timeZone } = summary;
   return (
     <Card style={styles.card}>
       <PlaceRow
@@ -27,11 +30,10 @@ export function EventCard({ summary, from }: { summary: EventSummary; from: Posi
         name={name}
         caption={formatEventTime(event, now, timeZone)}
         badge={closures.length > 0 && <StatusBadge closures={closures} timeZone={timeZone} />}
-        distanceM={distanceM(from, position)}
         onPress={() => showFeature(id)}
       >
         <AppText variant="caption" muted>
-          {joinFacts([event.organizer, near])}
+          {joinFacts([event.organizer, formatDistance(distanceM(from, position), units)])}
         </AppText>
         <TraitIcons feature={summary} />
       </PlaceRow>

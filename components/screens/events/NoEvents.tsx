@@ -12,7 +12,7 @@ export function NoEvents(): ReactNode {
     <ScrollView contentContainerStyle={listStyles.cards}>
       <EmptyState
         icon="calendar-blank-outline"
-        title={hasSynced ? 'No upcoming events' : 'Events have not loaded yet'}
+        title={hasSynced ? 'No upcoming events' : 'Events not loaded yet'}
         message="Races, rides and festivals show here once they are listed, and stay with no signal."
         action={{ label: refreshing ? 'Checking…' : 'Check for events', onPress: onRefresh }}
       />

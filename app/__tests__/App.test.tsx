@@ -1,0 +1,38 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { FakePhone } from '@/test/fakes/fakePhone';
+import { tap } from '@/test/support/renderApp';
+import { temporaryFolder } from '@/test/support/temporaryFolder';
+import { App } from '../App';
+
+async function launchWithBrokenStorage() {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = new FakePhone(temporaryFolder());
+  phone.databases.open = () => Promise.reject(new Error('disk I/O error'));
+  await renderAsync(<App services={phone} />);
+  await screen.findByText('Snowblaze hit a problem');
+  return phone;
+}
+
+it('takes the splash screen down once the map shows', async () => {
+  const phone = new FakePhone(temporaryFolder());
+
+  await renderAsync(<App services={phone} />);
+  await screen.findByRole('button', { name: 'Search' });
+
+  expect(phone.showsSplashScreen).toBe(false);
+});
+
+it('takes the splash screen down when the launch fails', async () => {
+  const phone = await launchWithBrokenStorage();
+
+  expect(phone.showsSplashScreen).toBe(false);
+});
+
+it('offers a restart after a crash', async () => {
+  const phone = await launchWithBrokenStorage();
+
+  await tap('Restart');
+
+  expect(phone.restarts).toBe(1);
+});
