@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
@@ -12,6 +11,7 @@ import { columnOf, SheetRow } from './SheetRow';
 const MAX_FILE_MB = 10;
 /** How far down the headings may be, under titles and notes. */
 const MAX_HEADER_ROW = 20;
+const UNREADABLE_CHARACTER = '\ufffd';
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Quotes stay strict: one that is left open would otherwise swallow the rows below it. */
@@ -29,9 +29,10 @@ export function refuseIfTooLarge(file: string): void {
 /** The filled rows of a CSV file as a spreadsheet saves it, numbered as the spreadsheet shows them. */
 export function readSheet(file: string, knownColumns: string[], tally: Tally): SheetRow[] {
   refuseIfTooLarge(file);
-  const bytes = readFileSync(file);
-  // Excel's plain "CSV" is Windows-1252. A byte-order mark overrules either.
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  const text = legacyHookDecode(readFileSync(file));
+  if (text.includes(UNREADABLE_CHARACTER)) {
+    throw new InputError(`${file} is not UTF-8 text. In Excel, save it as "CSV UTF-8".`);
+  }
 
   const isHeader = (cells: string[]): boolean => namesColumns(cells, knownColumns);
   const delimiter = DELIMITERS.find((candidate) => topRows(text, candidate).some(isHeader));

@@ -26,7 +26,6 @@ describe('a sheet as people save it', () => {
   it.each([
     ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
     ['a byte-order mark and Windows line ends', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
-    ["Excel's Windows-1252", Buffer.from(CLEAN.replace('’', '\x92'), 'latin1')],
     ['UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
     ['a title and blank rows', `Places in WA, OR, ID\n\n${HEADER}\n,,,\n${ROW}\n\n`],
     ['headings in words', `ID,Name,Kind,Lat,Long,Activities,Days Open\n${ROW}`],
@@ -51,6 +50,10 @@ describe('a sheet as people save it', () => {
 });
 
 describe('a sheet with a fault', () => {
+  it('says how to save a file whose accents are not UTF-8', async () => {
+    await expect(rowsOf(Buffer.from(CLEAN, 'latin1'))).rejects.toThrow('save it as "CSV UTF-8"');
+  });
+
   it.each([
     ['activities', 'luge', '"luge" is not one of: Snowmobile, Nordic ski'],
     ['kind', 'castle', '"castle" is not one of'],
