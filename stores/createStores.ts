@@ -114,7 +114,7 @@ function createQueryClient(): QueryClient {
         retry: false,
         structuralSharing: false,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -13,6 +13,13 @@ type Options = {
   prepare?(stores: Stores): unknown;
 };
 
+const launched: Stores[] = [];
+
+// The map writes its files in the background, and must finish before their folder is removed.
+afterEach(async () => {
+  for (const { mapData } of launched.splice(0)) await mapData.getState().catchUp();
+});
+
 /** The whole app, on a phone in airplane mode that once synced these contents. */
 export async function renderApp(
   contents: FeedContents = {},
@@ -20,6 +27,7 @@ export async function renderApp(
 ) {
   await fillFeed(await openFeedDatabase(phone.databases), contents);
   const stores = await createStores(phone);
+  launched.push(stores);
   await prepare?.(stores);
   await renderAsync(
     <GestureHandlerRootView>
