@@ -29,7 +29,7 @@ export function guidanceFor(situation: Situation, units: Units): Guidance {
   const [start, end] = endsOf(course.line.positions);
   const here = fix?.position ?? start;
 
-  if (isHeadingBack && course.trip.legs.every(isOffTrail) && progress.stage !== 'arrived') {
+  if (isHeadingBack && isStraight(course) && progress.stage !== 'arrived') {
     const text = joinFacts(['No trail connects', `Head ${formatBeeline(here, end, units)}`]);
     return { text, icon: 'compass-outline', tone: 'caution' };
   }
@@ -64,6 +64,20 @@ function stageGuidance({ course, progress }: Situation, here: Position, units: U
     case 'arrived':
       return { text: 'You have arrived', icon: 'flag-checkered', tone: 'open' };
   }
+}
+
+/** Trails may go a long way round, so someone heading back is also told the straight line. */
+export function beelineNote(
+  { course, progress, fix, isHeadingBack }: Situation,
+  units: Units,
+): string | null {
+  if (!isHeadingBack || isStraight(course) || progress.stage === 'arrived') return null;
+  const [start, end] = endsOf(course.line.positions);
+  return `${formatBeeline(fix?.position ?? start, end, units)} in a straight line`;
+}
+
+function isStraight({ trip }: Course): boolean {
+  return trip.legs.every(isOffTrail);
 }
 
 /** Far from a trip the map frames it. Near it, the map follows the user. */

@@ -1,16 +1,12 @@
-import { distanceM } from '@/common/distance';
 import type { MapPress } from '@/services/map';
+import { pressedMarkers } from '@/utils/map/presses';
 import { TOUR_PINS } from '@/utils/map/tourOverlays';
 
 type TapTarget = { waypointIndex?: number; placeId?: string };
 
 /** The pin and the marker nearest to a tap, of those under the finger. */
 export function tapTarget(press: MapPress): TapTarget {
-  const markers = press.hits
-    .flatMap((hit) =>
-      hit.position ? [{ ...hit, awayM: distanceM(hit.position, press.position) }] : [],
-    )
-    .sort((a, b) => a.awayM - b.awayM);
+  const markers = pressedMarkers(press);
   const pin = markers.find(({ sourceId }) => sourceId === TOUR_PINS.id);
   const place = markers.find(({ properties }) => typeof properties.featureId === 'string');
   return {

@@ -6,12 +6,14 @@ import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
 import { useUnits } from '@/hooks/settings/useUnits';
-import { guidanceFor, type Situation } from '@/utils/navigation/guidance';
+import { beelineNote, guidanceFor, type Situation } from '@/utils/navigation/guidance';
 
 /** The trip's name, and where the user stands on it. */
 export function GuidanceCard({ situation }: { situation: Situation }): ReactNode {
   const colors = useColors();
-  const { text, icon, tone } = guidanceFor(situation, useUnits());
+  const units = useUnits();
+  const { text, icon, tone } = guidanceFor(situation, units);
+  const beeline = beelineNote(situation, units);
   const isUrgent = tone === 'caution';
   const isOffRoute = situation.progress.stage === 'offRoute';
 
@@ -39,6 +41,11 @@ export function GuidanceCard({ situation }: { situation: Situation }): ReactNode
         >
           {text}
         </AppText>
+        {beeline && (
+          <AppText variant="caption" muted>
+            {beeline}
+          </AppText>
+        )}
       </View>
     </View>
   );

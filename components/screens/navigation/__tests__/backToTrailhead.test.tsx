@@ -65,6 +65,12 @@ it('routes to the start of the tour', async () => {
   expect(screen.getByLabelText('To go: 0.5 mi')).toBeOnTheScreen();
 });
 
+it('also gives the straight line while it leads along a trail', async () => {
+  await headBackFromTour('805,0');
+
+  expect(screen.getByText('0.5 mi W (270°) in a straight line')).toBeOnTheScreen();
+});
+
 it('resumes the tour where it was broken off', async () => {
   await headBackFromTour('805,0');
 
