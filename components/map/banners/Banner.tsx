@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Icon } from '@/components/icons/Icon';
@@ -18,7 +18,7 @@ export function Banner({ icon, message, strong, action, onDismiss }: BannerConte
   const ground = strong ? { backgroundColor: colors.inverse } : floatingSurface(colors);
   return (
     <View role="status" aria-live="polite" style={[styles.banner, ground]}>
-      {icon ? <Icon name={icon} size={20} color={color} /> : <ActivityIndicator color={color} />}
+      <Icon name={icon} size={20} color={color} />
       <AppText
         variant="captionStrong"
         color={color}

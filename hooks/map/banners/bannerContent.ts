@@ -1,8 +1,7 @@
 import type { IconName } from '@/constants/icons';
 
 export type BannerContent = {
-  /** With no icon it shows a spinner. */
-  icon?: IconName;
+  icon: IconName;
   message: string;
   /** Dark, for the one banner that must not be missed. */
   strong?: boolean;

@@ -38,7 +38,9 @@ export function useDownloadBanner({ center, zoom }: Viewport): BannerContent | n
   if (failures[region.id]) {
     return { icon, message: `${region.name} did not download`, action: seeRegions, onDismiss };
   }
-  if (findById(queue, region.id)) return { message: `Getting ${region.name}…`, action: seeRegions };
+  if (findById(queue, region.id)) {
+    return { icon: 'progress-download', message: `Getting ${region.name}…`, action: seeRegions };
+  }
   return {
     icon,
     message: `Get ${region.name} (${formatBytes(downloadBytesOf(region))}) for use with no signal`,

@@ -17,7 +17,7 @@ export function useFeedBanner(): BannerContent | null {
   const isWhole = regions.length > 0 && loaded.length === regions.length;
   if (isSyncing && !isWhole) {
     const progress = regions.length > 0 ? ` ${loaded.length} of ${regions.length} regions` : '';
-    return { message: `Loading trails and places…${progress}` };
+    return { icon: 'progress-download', message: `Loading trails and places…${progress}` };
   }
   if (status === 'online') return null;
 

@@ -9,7 +9,7 @@ export function useSummerBanner(viewport: Viewport): BannerContent | null {
     case 'tooFarOut':
       return { icon: 'magnify-plus-outline', message: 'Zoom in to see summer roads and trails' };
     case 'loading':
-      return { message: 'Loading summer roads and trails…' };
+      return { icon: 'progress-download', message: 'Loading summer roads and trails…' };
     case 'missing':
       return {
         icon: 'road-variant',

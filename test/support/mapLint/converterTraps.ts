@@ -29,5 +29,8 @@ const TRAPS: Record<string, (call: Call) => boolean> = {
 /** A layer added at run time goes through Android's and iOS's converters, which mangle these. */
 export function converterTraps(layer: AnyLayer): string[] {
   const calls = expressionsOf(layer);
-  return Object.keys(TRAPS).filter((trap) => calls.some(TRAPS[trap]));
+  const traps = Object.keys(TRAPS).filter((trap) => calls.some(TRAPS[trap]));
+  // Android's wrapper reads it as a list, and crashes on a number.
+  if (typeof layer.layout?.['icon-padding'] === 'number') traps.push('a bare icon-padding');
+  return traps;
 }

@@ -27,6 +27,12 @@ describe('the check of layers against the phone', () => {
     expect(unsupportedParts(layer)).toEqual(['global-state']);
   });
 
+  it('refuses an icon-padding that is not a list', () => {
+    const layer = { id: 'icons', type: 'symbol', layout: { 'icon-padding': 4 } };
+
+    expect(converterTraps(layer)).toEqual(['a bare icon-padding']);
+  });
+
   it.each([
     ['a match label that is not text', ['match', ['get', 'rank'], [1, 2], true, false]],
     ['an empty list', ['in', ['get', 'id'], ['literal', []]]],

@@ -56,7 +56,7 @@ export const EMERGENCY_CLOSURES: MapOverlay = {
       layout: {
         'icon-image': themedImage('closure-badge', colors),
         'icon-size': byZoom({ 5: 0.7, 11: 1 }),
-        'icon-padding': 14,
+        'icon-padding': [14],
         'symbol-sort-key': ['-', 1, ['get', 'isOrder']],
       },
     },

@@ -49,7 +49,7 @@ export function seasonalHatch(level: MapLevel, colors: Palette): OverlayLayer[] 
         'symbol-spacing': 300,
         'icon-image': themedImage('closure-badge', colors),
         'icon-size': 0.62,
-        'icon-padding': 12,
+        'icon-padding': [12],
         'icon-rotation-alignment': 'viewport',
       },
       paint: { 'icon-opacity': dimmable() },
