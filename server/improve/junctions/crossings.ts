@@ -5,7 +5,7 @@ import { groupBy } from '@/common/groupBy';
 import type { LineIndex } from '@/common/lines/LineIndex';
 import { endsOf, lineOf } from '@/common/lines/parts';
 import { roundPosition } from '@/common/lines/roundPosition';
-import { crossingOf, type Segment, segmentBbox } from '@/common/lines/segments';
+import { crossingOf, nearestOnSegment, type Segment, segmentBbox } from '@/common/lines/segments';
 import { LINE_TOLERANCE_M } from '@/server/improve/geometry/tidyLine';
 import { compareAlongPart, type Meeting, NEAR_MISS_M } from './Junctions';
 
@@ -32,7 +32,7 @@ export function findCrossings(
   }
   crossings.sort((first, second) => compareAlongPart(first.spot, second.spot));
   const byOtherPart = groupBy(crossings, ({ otherSpot }) => otherSpot.part);
-  return [...byOtherPart.values()].flatMap((pairCrossings) => thinOut(pairCrossings, lines));
+  return [...byOtherPart.values()].flatMap(thinOut);
 }
 
 /** Each segment of the part with each other segment that its box overlaps. */
@@ -64,7 +64,7 @@ function isAtAnEnd(position: Position, part: Position[]): boolean {
 }
 
 /** Where two parts run side by side, keeps their first and last crossing and a few between. */
-function thinOut(crossings: Meeting[], lines: LineIndex): Meeting[] {
+function thinOut(crossings: Meeting[]): Meeting[] {
   const kept = [crossings[0]];
   for (let index = 1; index < crossings.length; index++) {
     const [previous, crossing, next] = crossings.slice(index - 1, index + 2);
@@ -72,15 +72,20 @@ function thinOut(crossings: Meeting[], lines: LineIndex): Meeting[] {
     const isNeedless =
       next !== undefined &&
       sinceKeptM < SIDE_BY_SIDE_SPACING_M &&
-      runSideBySide(previous, crossing, lines) &&
-      runSideBySide(crossing, next, lines);
+      runSideBySide(previous, crossing) &&
+      runSideBySide(crossing, next);
     if (!isNeedless) kept.push(crossing);
   }
   return kept;
 }
 
-function runSideBySide(from: Meeting, to: Meeting, lines: LineIndex): boolean {
+function runSideBySide(from: Meeting, to: Meeting): boolean {
   if (from.spot.index === to.spot.index) return true;
   const halfway = from.spot.part[Math.ceil((from.spot.index + to.spot.index) / 2)];
-  return lines.segmentsNear(halfway, NEAR_MISS_M).some(({ part }) => part === from.otherSpot.part);
+  const { part } = from.otherSpot;
+  const otherIndexes = [from.otherSpot.index, to.otherSpot.index];
+  for (let index = Math.min(...otherIndexes); index <= Math.max(...otherIndexes); index++) {
+    if (nearestOnSegment({ part, index }, halfway).distanceM <= NEAR_MISS_M) return true;
+  }
+  return false;
 }
