@@ -5,7 +5,7 @@ import type { RegionDefinition } from '@/server/regions';
 import { ROWS_FILE, filesOf } from '@/server/sources/rows';
 
 /** Raise this with any change to how tiles are cut, so that the next `tiles` builds them again. */
-const RECIPE_REVISION = 5;
+const RECIPE_REVISION = 6;
 
 /** The files that tiles are made from, by source. */
 export type Inputs = Record<'basemap' | 'land' | 'terrain', string[]>;

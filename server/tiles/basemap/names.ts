@@ -15,6 +15,9 @@ const LABELS: Record<Landmark['type'], { minZoom: number; rank: number }> = {
 };
 export const LAKE_RANK = 400;
 
+/** The terrain cannot tell a mountain from a named bump on its summit, but "Mount" can. */
+const MOUNT_LIFT_M = 100;
+
 /** The height of the ground in metres, or null where there is no terrain. */
 export type HeightAt = (position: Position) => number | null;
 
@@ -31,15 +34,16 @@ export function nameFeatures(
   const { minZoom, rank } = LABELS[type];
   const headStart =
     type === 'peak'
-      ? headStartByHeight(heightAt(geometry.coordinates))
+      ? headStartOfPeak(name, heightAt(geometry.coordinates))
       : headStartByPopulation(row);
   const properties = { class: type, name, rank: rank - headStart };
   return [{ layer: 'names', properties, minZoom, geometry }];
 }
 
 /** A rank for each 50 m. Few peaks have their height tagged, so it comes from the terrain. */
-function headStartByHeight(heightM: number | null): number {
-  return Math.round((heightM ?? 0) / 50);
+function headStartOfPeak(name: string, heightM: number | null): number {
+  const liftM = /^(Mount|Mt)\b/.test(name) ? MOUNT_LIFT_M : 0;
+  return Math.round(((heightM ?? 0) + liftM) / 50);
 }
 
 /** Ten ranks for each tenfold of population. */

@@ -95,6 +95,15 @@ it('ranks the higher of two peaks first', async () => {
   expect(summit.properties.rank).toBeLessThan(shoulder.properties.rank);
 });
 
+it('ranks a mountain before a bump on its own summit', async () => {
+  const [bump, mountain] = await drawn(
+    point(HERE, { natural: 'peak', name: 'Rim Peak' }),
+    point(HERE, { natural: 'peak', name: 'Mount Ash' }),
+  );
+
+  expect(mountain.properties.rank).toBeLessThan(bump.properties.rank);
+});
+
 describe('the sea', () => {
   const shores = [bboxPolygon([-123, 44, -122, 45]), bboxPolygon([-121, 44, -120, 45])];
 
