@@ -13,7 +13,7 @@ export type PackFacts = z.infer<typeof packFactsSchema>;
 const indexSchema = z.object({ version: z.string(), packs: z.record(z.string(), packFactsSchema) });
 type BuildIndex = z.infer<typeof indexSchema>;
 
-export type BuiltPack = PackFacts & { path: string };
+type BuiltPack = PackFacts & { path: string };
 
 export type BuiltTiles = {
   /** The `{version}` of `/tiles/{version}/…`. */

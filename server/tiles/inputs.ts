@@ -8,7 +8,7 @@ import { ROWS_FILE, filesOf } from '@/server/sources/rows';
 const RECIPE_REVISION = 6;
 
 /** The files that tiles are made from, by source. */
-export type Inputs = Record<'basemap' | 'land' | 'terrain', string[]>;
+type Inputs = Record<'basemap' | 'land' | 'terrain', string[]>;
 
 export function findInputs(sourcesDir: string): Inputs {
   const inputs = {
