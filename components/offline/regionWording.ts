@@ -9,7 +9,7 @@ import { formatBytes } from '@/utils/format/numbers';
 import { joinFacts } from '@/utils/format/phrases';
 import { downloadBytesOf } from '@/utils/regions/regionSizes';
 
-export type StatusWords = {
+type StatusWords = {
   /** Shown first, in the colour of caution. */
   warning?: string;
   detail: string;

@@ -14,7 +14,7 @@ export type Database = Queryable & {
 };
 
 /** Lends a connection to a piece of work. */
-export type WithConnection = <Result>(
+type WithConnection = <Result>(
   work: (connection: SqlConnection) => Promise<Result>,
 ) => Promise<Result>;
 

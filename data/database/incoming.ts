@@ -27,7 +27,9 @@ export async function writeWhenWhole<Item>(
   putInPlace: (tx: Queryable) => Promise<void>,
 ): Promise<void> {
   await forgetIncoming(db, answer);
+  let written = 0;
   for await (const { items, unreadableIds } of slices) {
+    written += items.length + unreadableIds.length;
     await db.run(
       `INSERT INTO incoming (answer, id, row)
        SELECT ?, value ->> 'id', value FROM json_each(?)
@@ -37,9 +39,20 @@ export async function writeWhenWhole<Item>(
     );
   }
   await db.transaction(async (tx) => {
+    if ((await countIncoming(tx, answer)) !== written) {
+      throw new Error('The database was replaced while an answer was being gathered.');
+    }
     await putInPlace(tx);
     await forgetIncoming(tx, answer);
   });
+}
+
+async function countIncoming(db: Queryable, answer: string): Promise<number> {
+  const [{ count }] = await db.all<{ count: number }>(
+    'SELECT count(*) AS count FROM incoming WHERE answer = ?',
+    [answer],
+  );
+  return count;
 }
 
 function forgetIncoming(db: Queryable, answer: string): Promise<void> {

@@ -2,11 +2,17 @@ import type { DatabaseName, DatabaseService, SqlConnection } from '@/services/da
 import { inTransaction } from './database';
 
 /** The vacuum and the limit on the journal give space back to the phone after a delete. */
-const SETTINGS = `
+const SHARED_SETTINGS = `
   PRAGMA auto_vacuum = FULL;
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 4000000;
   PRAGMA foreign_keys = ON;`;
+
+const SETTINGS: Record<DatabaseName, string> = {
+  // It is written in bulk, and a last write that a flat battery loses is simply fetched again.
+  feed: `PRAGMA page_size = 32768; PRAGMA synchronous = NORMAL; ${SHARED_SETTINGS}`,
+  user: SHARED_SETTINGS,
+};
 
 /** Opens a database and applies, in order, the migrations that it has not had yet. */
 export async function openMigrated(
@@ -16,7 +22,7 @@ export async function openMigrated(
 ): Promise<SqlConnection> {
   const connection = await databases.open(name);
   try {
-    await connection.exec(SETTINGS);
+    await connection.exec(SETTINGS[name]);
     await migrate(connection, migrations);
     return connection;
   } catch (error) {

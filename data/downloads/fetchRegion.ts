@@ -1,10 +1,14 @@
 import type { Region } from '@/common/region';
-import { SEASON_LAYERS } from '@/common/vocabulary';
 import { isConnectionFailure } from '@/data/feed/feedError';
 import type { PackedRegion } from '@/data/feed/fetchPackRange';
 import type { FeedCopy } from '@/data/sync/FeedCopy';
 import type { Services } from '@/services/services';
-import { featureRoomBytesOf, needsPack } from '@/utils/regions/regionSizes';
+import {
+  featureBytesOf,
+  featureRoomBytesOf,
+  needsPack,
+  packBytesOf,
+} from '@/utils/regions/regionSizes';
 import { DownloadError, stopIfCancelled } from './downloadError';
 import { fetchPack, type Watch } from './fetchPack';
 import { requireSpace } from './requireSpace';
@@ -23,10 +27,13 @@ export async function fetchRegion(
 ): Promise<PackedRegion> {
   const region = await fetchNewestPack(services, copy, order);
   await requireSpace(services.files, featureRoomBytesOf(region));
-  for (const season of SEASON_LAYERS) {
-    stopIfCancelled(order.signal);
-    await copy.refreshFeatures(region, season);
-  }
+  await copy.refreshFeatures(region, 'winter');
+
+  stopIfCancelled(order.signal);
+  const packBytes = packBytesOf(region, order.installed);
+  await copy.refreshFeatures(region, 'summer', (share) =>
+    order.onProgress(packBytes + share * featureBytesOf(region)),
+  );
   await copy.refreshClosures();
   return region;
 }

@@ -4,7 +4,7 @@ import type { Services } from '@/services/services';
 import { FeedError } from './feedError';
 
 /** Not axios's own `timeout`, which on Android also ends a long download that is going well. */
-export const SILENCE_LIMIT_MS = 15 * SECOND_MS;
+const SILENCE_LIMIT_MS = 15 * SECOND_MS;
 
 export type FeedAccess = Pick<Services, 'feedUrl' | 'clock'>;
 

@@ -7,7 +7,12 @@ import { type Region, regionSchema } from '@/common/region';
 import type { FeatureSetName } from '@/data/database/featureSets';
 import { FeedError } from './feedError';
 import { type FeedAccess, requestFeed } from './feedRequest';
-import { fetchIfChanged, fetchLongAnswer, type LongAnswer } from './fetchLongAnswer';
+import {
+  fetchIfChanged,
+  fetchLongAnswer,
+  type LongAnswer,
+  type PageProgress,
+} from './fetchLongAnswer';
 import { idOf, readShortAnswer } from './readAnswer';
 
 const listSchema = z.array(z.unknown());
@@ -37,12 +42,14 @@ export async function fetchAbout(feed: FeedAccess): Promise<About> {
 export function fetchFeatureSet(
   feed: FeedAccess,
   { regionId, season }: FeatureSetName,
+  onProgress?: PageProgress,
 ): Promise<LongAnswer<z.infer<typeof versionSchema>, Feature>> {
   return fetchLongAnswer(feed, {
     route: `/regions/${regionId}/features`,
     params: { season },
     envelopeSchema: versionSchema,
     itemSchema: featureSchema,
+    onProgress,
   });
 }
 

@@ -8,11 +8,15 @@ import { readPage } from './readAnswer';
 
 const NOT_MODIFIED = 304;
 
+/** Hears what share of an answer's pages has been read, from 0 to 1. */
+export type PageProgress = (share: number) => void;
+
 type LongRequest<Envelope, Item> = {
   route: string;
   params?: Record<string, string>;
   envelopeSchema: z.ZodType<Envelope>;
   itemSchema: z.ZodType<Item>;
+  onProgress?: PageProgress;
 };
 
 export type LongAnswer<Envelope, Item> = {
@@ -80,6 +84,7 @@ function answerFrom<Envelope, Item>(
   async function* slicesOfEveryPage(): AsyncIterable<Slice<Item>> {
     yield* firstPage.slices;
     for (let page = 2; page <= pageCount; page++) {
+      request.onProgress?.((page - 1) / pageCount);
       const next = await requestPage(feed, request, page);
       if (next.headers.etag !== headers.etag) throw new AnswerChangedError();
       yield* readPage(next.data, envelopeSchema, itemSchema).slices;

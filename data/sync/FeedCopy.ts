@@ -13,7 +13,7 @@ import { forgetAllIncoming } from '@/data/database/incoming';
 import { replaceLandmarks } from '@/data/database/writeLandmarks';
 import type { FeedAccess } from '@/data/feed/feedRequest';
 import { fetchAbout, fetchFeatureSet, fetchLandmarks, fetchRegions } from '@/data/feed/feedRoutes';
-import { onceMoreIfChanged } from '@/data/feed/fetchLongAnswer';
+import { onceMoreIfChanged, type PageProgress } from '@/data/feed/fetchLongAnswer';
 import type { Services } from '@/services/services';
 import { createListeners } from '@/utils/listeners';
 import { type Catalog, EMPTY_CATALOG, readCatalog } from './catalog';
@@ -80,12 +80,17 @@ export class FeedCopy {
   }
 
   /** Fetches nothing if the phone has these very features. Versions cannot tell: they start again. */
-  refreshFeatures({ id: regionId, dataChecksum }: Region, season: SeasonLayer): Promise<void> {
+  refreshFeatures(
+    { id: regionId, dataChecksum }: Region,
+    season: SeasonLayer,
+    onProgress?: PageProgress,
+  ): Promise<void> {
     return this.oneAtATime(`${regionId} ${season}`, async () => {
       const onPhone = findFeatureSet(this.catalog.featureSets, regionId, season);
       if (onPhone?.dataChecksum === dataChecksum) return;
-      const { envelope, slices } = await fetchFeatureSet(this.feed, { regionId, season });
-      await replaceFeatureSet(this.db, { regionId, season, ...envelope }, slices);
+      const name = { regionId, season };
+      const { envelope, slices } = await fetchFeatureSet(this.feed, name, onProgress);
+      await replaceFeatureSet(this.db, { ...name, ...envelope }, slices);
       await this.announceFeatures(season);
     });
   }

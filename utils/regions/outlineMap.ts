@@ -2,7 +2,7 @@ import { bboxCenter, bboxOf } from '@/common/bbox';
 import type { AreaGeometry, Bbox, Position } from '@/common/geometry';
 
 /** SVG paths that fit a square. */
-export type OutlineMap = { state: string; region: string };
+type OutlineMap = { state: string; region: string };
 
 /** Draws a state with one of its regions on it, both centred in a square of `size` points. */
 export function outlineMap(state: AreaGeometry, regionBbox: Bbox, size: number): OutlineMap {

@@ -7,15 +7,22 @@ export function needsPack(region: Region, installed: Region | undefined): boolea
   return region.tileChecksum !== installed?.tileChecksum;
 }
 
+export function packBytesOf(region: Region, installed: Region | undefined): number {
+  return needsPack(region, installed) ? region.tileBytes : 0;
+}
+
+export function featureBytesOf(region: Region): number {
+  return region.dataSizeMb * BYTES_PER_MB;
+}
+
 /** What a download, or an update of the installed version, brings over the network. */
 export function downloadBytesOf(region: Region, installed?: Region): number {
-  const packBytes = needsPack(region, installed) ? region.tileBytes : 0;
-  return packBytes + region.dataSizeMb * BYTES_PER_MB;
+  return packBytesOf(region, installed) + featureBytesOf(region);
 }
 
 /** The most room that writing a region's features takes. */
 export function featureRoomBytesOf(region: Region): number {
-  return region.dataSizeMb * BYTES_PER_MB * FEATURE_GROWTH;
+  return featureBytesOf(region) * FEATURE_GROWTH;
 }
 
 /** The room that a region takes beside its zip: the unzipped tiles and the features. */

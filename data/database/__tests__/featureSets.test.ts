@@ -37,7 +37,7 @@ it('takes nothing over from an answer that was never finished', async () => {
 });
 
 it('gives the space of a deleted set back to the phone', async () => {
-  const db = await feedDatabaseWith({ features: [aTrail({ description: 'x'.repeat(1_000_000) })] });
+  const db = await feedDatabaseWith({ features: [aTrail({ description: 'x'.repeat(5_000_000) })] });
   const pages = async () => (await db.first('PRAGMA page_count')).page_count;
   const pagesBefore = await pages();
 

@@ -1,4 +1,4 @@
-import { featureById, featuresInBbox } from '@/data/database/readFeatures';
+import { featureById, OVERLAPS_BBOX } from '@/data/database/readFeatures';
 import { aFeature, aTrail } from '@/test/builders/feed';
 import { feedDatabaseWith } from '@/test/support/feedDatabaseWith';
 
@@ -24,7 +24,10 @@ it('finds the features of both seasons in a box, and none outside it', async () 
     ],
   });
 
-  const found = await featuresInBbox(db, [-121.6, 43.994, -121.5, 43.996]);
+  const found = await db.all(
+    `SELECT id FROM features WHERE ${OVERLAPS_BBOX}`,
+    [-121.6, 43.994, -121.5, 43.996],
+  );
 
   expect(found.map(({ id }) => id).sort()).toEqual(['summer', 'winter']);
 });

@@ -15,6 +15,8 @@ const opened = {} as Record<DatabaseName, Database>;
 const sqliteWorker = {
   async open(name: DatabaseName): Promise<void> {
     opened[name] = new (await storage).OpfsSAHPoolDb(`/${name}.db`);
+    // With no shared memory here, only this lets the app's write-ahead log work as on the phone.
+    opened[name].exec('PRAGMA locking_mode = EXCLUSIVE');
   },
   query(name: DatabaseName, sql: string, bind?: SqlValue[]): unknown[] {
     return opened[name].exec(sql, { bind, rowMode: 'object', returnValue: 'resultRows' });

@@ -2,7 +2,14 @@ import { RANGE_BYTES } from '@/data/feed/fetchPackRange';
 import { aClosure } from '@/test/builders/feed';
 import { syncedApp } from '@/test/offline/support/runningApp';
 import { refuse, unreliableFeedForEachTest } from '@/test/offline/support/unreliableFeed';
-import { largeTiles, NORTH, NORTH_TILES, SOUTH, SOUTH_TILES } from '@/test/offline/support/world';
+import {
+  featuresWith,
+  largeTiles,
+  NORTH,
+  NORTH_TILES,
+  SOUTH,
+  SOUTH_TILES,
+} from '@/test/offline/support/world';
 
 const { feed, wire } = unreliableFeedForEachTest();
 
@@ -45,6 +52,15 @@ describe('while a region downloads', () => {
     const app = await appHalfwayThrough(SOUTH);
 
     expect(app.downloads.active).toEqual({ regionId: SOUTH.id, receivedBytes: RANGE_BYTES });
+  });
+
+  it('the count goes on past the pack while the roads arrive', async () => {
+    await feed.publishFeatures(featuresWith('south-road', { description: 'x'.repeat(3_000_000) }));
+    const app = await syncedApp(feed);
+
+    await Promise.all([wire.hang('page=2'), app.startDownload(SOUTH)]);
+
+    expect(app.downloads.active.receivedBytes).toBeGreaterThan(app.feed.regions[0].tileBytes);
   });
 
   it('the screen stays awake', async () => {

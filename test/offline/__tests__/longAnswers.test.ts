@@ -1,5 +1,5 @@
 import { aClosure } from '@/test/builders/feed';
-import { syncedApp } from '@/test/offline/support/runningApp';
+import { aNewPhone, launch, syncedApp } from '@/test/offline/support/runningApp';
 import { dropConnection, unreliableFeedForEachTest } from '@/test/offline/support/unreliableFeed';
 
 const { feed, wire } = unreliableFeedForEachTest();
@@ -22,6 +22,22 @@ it('misses nothing when the connection drops between two pages', async () => {
   wire.mend();
 
   await app.refresh();
+
+  expect(await app.closureIds()).toEqual(['b', 'c', 'd']);
+});
+
+it('takes no half of an answer for the whole when the database is replaced between two pages', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const app = await launch(aNewPhone(feed));
+  const runIntoDamage = () =>
+    app.stores.feedDatabase.transaction(() => Promise.reject('database disk image is malformed'));
+  wire.interfere('page=2', async (_request, _response, next) => {
+    wire.mend();
+    await Promise.allSettled([runIntoDamage()]);
+    next();
+  });
+
+  await app.settle();
 
   expect(await app.closureIds()).toEqual(['b', 'c', 'd']);
 });
