@@ -3,9 +3,10 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
 import type { Feature as GeoJsonFeature } from 'geojson';
-import { type Geometry, geometrySchema } from '@/common/geometry';
+import type { Geometry } from '@/common/geometry';
 import { InputError } from '@/server/inputError';
 import type { SourceId } from './catalog';
+import { rowGeometry } from './rowGeometry';
 import type { Tally } from './tally';
 
 /** `SOURCES_DIR`, and the count of what has been read from it. */
@@ -63,7 +64,7 @@ function toRow({ id, geometry, properties }: GeoJsonFeature): SourceRow {
   for (const [name, value] of Object.entries(properties ?? {})) fields[name.toLowerCase()] = value;
   return {
     id: id?.toString() ?? null,
-    geometry: geometrySchema.safeParse(geometry).data ?? null,
+    geometry: rowGeometry(geometry),
     fields,
   };
 }

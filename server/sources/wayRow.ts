@@ -20,7 +20,7 @@ export type WayRow = {
   season?: Season;
 };
 
-export type LineRow = SourceRow & { geometry: LineGeometry };
+type LineRow = SourceRow & { geometry: LineGeometry };
 
 /** The rows of a source that should hold nothing but lines. */
 export async function* readLineRows(
