@@ -45,9 +45,13 @@ function datesOf({ start, end }: Span, seasons: Season[]): Dates {
   };
 }
 
-/** It has no real start. New Year's Day stands in, because every import that year agrees on it. */
+/**
+ * It has no real start. New Year's Day stands in, because every import that year agrees on it. Each
+ * year has its own, so that lifting it once does not open the way for good.
+ */
 function untilFurtherNotice(key: string, reason: string, now: DateTime): Dates {
-  return { key, reason, startsAt: now.startOf('year').toJSDate().toISOString(), endsAt: null };
+  const startsAt = now.startOf('year').toJSDate().toISOString();
+  return { key: `${key}-${now.year}`, reason, startsAt, endsAt: null };
 }
 
 function closedDates(seasons: Season[], now: DateTime): Dates[] {

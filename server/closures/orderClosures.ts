@@ -1,39 +1,45 @@
-import { bboxOf, growBbox } from '@/common/bbox';
-import { distanceM } from '@/common/distance';
 import type { Feature } from '@/common/feature';
-import { isArea, isLine } from '@/common/geometry';
+import { isArea } from '@/common/geometry';
 import type { Queryable } from '@/server/db/database';
-import { featureById, featuresOverlapping } from '@/server/db/features';
+import { featureById } from '@/server/db/features';
 import type { UnstampedClosure } from '@/server/db/writeClosures';
 import { timeZoneAt } from '@/server/timeZoneAt';
-import { closedByArea } from './closedByArea';
-import { closedByRoute } from './closedByRoute';
+import { closedByShape } from './closedByShape';
 import type { DatedOrder } from './order';
-
-/** An order's point and the site that it means lie this far apart at most. */
-const SAME_SITE_M = 100;
 
 type Subject = Pick<Feature, 'id' | 'name' | 'geometry'>;
 
-async function featuresCaughtBy(db: Queryable, order: DatedOrder): Promise<Feature[]> {
-  const { geometry, featureId } = order;
-  // An operator who names one trail or place means that one, and not its neighbours.
-  if (featureId !== null && !isArea(geometry)) return [];
-
-  const nearby = await featuresOverlapping(db, growBbox(bboxOf(geometry), SAME_SITE_M));
-  const others = nearby.filter((feature) => feature.id !== featureId);
-  if (isArea(geometry)) return closedByArea(geometry, others);
-  if (isLine(geometry)) return closedByRoute(geometry, others);
-  return others.filter(
-    ({ geometry: site }) =>
-      site.type === 'Point' && distanceM(site.coordinates, geometry.coordinates) <= SAME_SITE_M,
-  );
+/** A closed feature may have been redrawn or renamed since. One that is gone stays as it was. */
+async function subjectOf(db: Queryable, order: DatedOrder): Promise<Subject> {
+  const { id, featureId, name, geometry } = order;
+  if (featureId === null) return { id, name, geometry };
+  return (await featureById(db, featureId)) ?? { id: featureId, name, geometry };
 }
 
-/** A closed feature may have been redrawn or renamed since. One that is gone stays as it was. */
-async function withCurrentFeature(db: Queryable, order: DatedOrder): Promise<DatedOrder> {
-  const feature = order.featureId === null ? undefined : await featureById(db, order.featureId);
-  return feature ? { ...order, name: feature.name, geometry: feature.geometry } : order;
+/**
+ * A publisher may renumber a closed trail, or split a stretch off it. The closure passes to what
+ * now bears its name on the ground that it has given up.
+ */
+async function successorsOf(db: Queryable, closed: Subject): Promise<Feature[]> {
+  const current = await featureById(db, closed.id);
+  const onItsGround = current ? await closedByShape(db, current.geometry) : [];
+  const onItsFormerGround = await closedByShape(db, closed.geometry);
+  return onItsFormerGround
+    .filter(({ name }) => name === closed.name)
+    .filter(({ id }) => !onItsGround.some((feature) => feature.id === id));
+}
+
+async function featuresCaughtBy(
+  db: Queryable,
+  order: DatedOrder,
+  subject: Subject,
+): Promise<Feature[]> {
+  // An operator who names one trail or place means that one, and not its neighbours.
+  const closesOnlyItself = order.featureId !== null && !isArea(subject.geometry);
+  const caught = closesOnlyItself
+    ? await successorsOf(db, { ...order, id: subject.id })
+    : await closedByShape(db, subject.geometry);
+  return caught.filter((feature) => feature.id !== subject.id);
 }
 
 function toClosure(id: string, order: DatedOrder, subject: Subject): UnstampedClosure {
@@ -55,14 +61,11 @@ function toClosure(id: string, order: DatedOrder, subject: Subject): UnstampedCl
 }
 
 /** The order's own closure, which has its id, and then one for each feature that it catches. */
-export async function orderClosures(
-  db: Queryable,
-  stored: DatedOrder,
-): Promise<UnstampedClosure[]> {
-  const order = await withCurrentFeature(db, stored);
-  const caught = await featuresCaughtBy(db, order);
+export async function orderClosures(db: Queryable, order: DatedOrder): Promise<UnstampedClosure[]> {
+  const subject = await subjectOf(db, order);
+  const caught = await featuresCaughtBy(db, order, subject);
   return [
-    toClosure(order.id, order, { ...order, id: order.featureId ?? order.id }),
+    toClosure(order.id, order, subject),
     ...caught.map((feature) => toClosure(`${order.id}.${feature.id}`, order, feature)),
   ];
 }

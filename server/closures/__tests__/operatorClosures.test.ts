@@ -2,6 +2,7 @@ import { inTransaction } from '@/server/db/database';
 import { lockFeatures } from '@/server/db/locks';
 import { aFeature, aTrail } from '@/test/builders/feed';
 import { aClosureRequest, aForestOrderRow, AROUND_THE_LOT } from '@/test/builders/orders';
+import { eastward } from '@/test/builders/shapes';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
 import { IMPORT_TIME, importsForEachTest } from '@/test/support/importsForEachTest';
 import { addClosure, liftClosure } from '../operatorClosures';
@@ -45,6 +46,22 @@ describe("an operator's closure", () => {
 
     const closures = await feed.getJson('/closures');
     expect(closures).toMatchObject([{ endsAt: null, geometry: trail.geometry }]);
+  });
+
+  it('passes to its trail under a new id, and not to the road along it', async () => {
+    await add({ featureId: 'trail' });
+    await runImport([{ ...trail, id: 'renumbered' }, aTrail({ id: 'road', name: 'Mill Road' })]);
+
+    expect(await closedIds()).toEqual(['renumbered', 'trail']);
+  });
+
+  it('also covers a stretch that is split off its trail', async () => {
+    const stretch = (id, fromM, toM) => aTrail({ id, geometry: eastward(fromM, toM) });
+    await runImport([lot, stretch('trail', 0, 2000)]);
+    await add({ featureId: 'trail', geometry: eastward(0, 2000) });
+    await runImport([stretch('trail', 0, 1000), stretch('east', 1000, 2000)]);
+
+    expect(await closedIds()).toEqual(['east', 'trail']);
   });
 
   it('of an area closes a trail that a later import adds inside it', async () => {
@@ -113,6 +130,15 @@ describe('a lifting', () => {
     await runImport([closedLot], { now: new Date('2027-03-01') });
 
     expect(await closedIds(new Date('2027-03-01'))).toEqual(['lot']);
+  });
+
+  it('of a season with no dates lasts only until New Year', async () => {
+    const seasons = [{ dates: null, datesAre: 'open', closedTo: 'wheeled_vehicles' }];
+    await runImport([{ ...trail, seasons }]);
+    await liftFeature('trail');
+    await runImport([{ ...trail, seasons }], { now: new Date('2028-01-02') });
+
+    expect(await closedIds(new Date('2028-01-02'))).toEqual(['trail']);
   });
 
   it('of a closure that has not begun leaves nothing still to come', async () => {
