@@ -3,7 +3,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { geomEach } from '@turf/meta';
 import { type AreaGeometry, areaGeometrySchema } from '@/common/geometry';
 import { BYTES_PER_MB } from '@/common/region';
-import { mergeAreas } from '@/server/closures/mergeAreas';
+import { mergeAreas } from '@/server/closures/mergeShapes';
 import { InputError } from '@/server/inputError';
 import { regionsTouched } from '@/server/publish/regionsTouched';
 import { REGIONS } from '@/server/regions';

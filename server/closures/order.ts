@@ -22,3 +22,10 @@ export type Order = {
 };
 
 export type DatedOrder = Order & { startsAt: Date };
+
+/** What the order sources hold. */
+export type OrderReading = {
+  drawn: Order[];
+  /** Orders with a row that came without its shape. What they closed before stays closed. */
+  incompleteIds: string[];
+};

@@ -20,8 +20,7 @@ export async function saveOrders({ tx, now }: ClosureWriter, orders: Order[]): P
 }
 
 /** The operator's own orders stay. */
-export async function deleteOrdersOtherThan({ tx }: ClosureWriter, orders: Order[]): Promise<void> {
-  const ids = orders.map((order) => order.id);
+export async function deleteOrdersOtherThan({ tx }: ClosureWriter, ids: string[]): Promise<void> {
   await tx.query(`DELETE FROM orders WHERE source <> 'operator' AND id <> ALL($1)`, [ids]);
 }
 

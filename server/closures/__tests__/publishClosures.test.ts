@@ -1,3 +1,4 @@
+import { bboxesOverlap, bboxOf } from '@/common/bbox';
 import { aFeature, aTrail } from '@/test/builders/feed';
 import { aForestOrderRow, noonUtc, rectangle } from '@/test/builders/orders';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
@@ -58,6 +59,35 @@ describe('an order over an area', () => {
 
     const ended = { endsAt: IMPORT_TIME.toISOString() };
     expect(await feed.getJson('/closures')).toMatchObject([ended, ended, ended]);
+  });
+
+  it('stays in force when its row comes without its shape', async () => {
+    writeOrders([aForestOrderRow({ geometry: null })]);
+    await refresh();
+
+    expect(await closedIds()).toEqual(['lot', 'trail']);
+  });
+
+  it('does not shrink while one of its rows lacks its shape', async () => {
+    writeOrders([null, TOP_OF_THE_TRAIL].map((geometry) => aForestOrderRow({ geometry })));
+    await refresh();
+
+    expect(await closedIds()).toEqual(['lot', 'trail']);
+  });
+
+  it('ends when a row with no shape says that it was rescinded', async () => {
+    writeOrders([aForestOrderRow({ geometry: null, rescinddate: noonUtc('2027-01-05') })]);
+    await refresh();
+
+    expect(await closedIds()).toEqual([]);
+  });
+
+  it('keeps all of its outline through an import that the guard stops', async () => {
+    writeOrders([aForestOrderRow({ geometry: TOP_OF_THE_TRAIL })]);
+    await expect(runImport([])).rejects.toThrow('shrank');
+
+    const [{ geometry }] = await feed.getJson('/closures');
+    expect(bboxesOverlap(bboxOf(geometry), bboxOf(lot.geometry))).toBe(true);
   });
 
   it('closes again when it returns to the source', async () => {

@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import type { Order } from '@/server/closures/order';
 import type { OrderRow } from './orderFormat';
 
-type OrderDates = Pick<Order, 'startsAt' | 'endsAt'>;
+export type OrderDates = Pick<Order, 'startsAt' | 'endsAt'>;
 
 /** The Forest Service writes a bare day as noon UTC, and other tools write it as midnight. */
 const TIMES_THAT_MEAN_A_DAY = ['12:00:00.000Z', '00:00:00.000Z'];

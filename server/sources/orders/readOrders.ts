@@ -1,20 +1,30 @@
 import { type Geometry, isArea, isLine } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { roundPosition } from '@/common/lines/roundPosition';
-import type { Order } from '@/server/closures/order';
+import { mergeShapes } from '@/server/closures/mergeShapes';
+import type { Order, OrderReading } from '@/server/closures/order';
 import { lastingId } from '@/server/improve/lastingId';
 import { webUrl } from '@/server/improve/text/links';
 import { plainText } from '@/server/improve/text/plainText';
 import type { SourceId } from '@/server/sources/catalog';
-import { readRows, type SourceFolder, type SourceRow } from '@/server/sources/rows';
-import type { Tally } from '@/server/sources/tally';
+import { readRows, type SourceFolder } from '@/server/sources/rows';
 import { timeZoneAt } from '@/server/timeZoneAt';
 import { closedToOf } from './closedToOf';
 import { FIRE_CLOSURES } from './fireClosures';
 import { FOREST_ORDERS } from './forestOrders';
 import { mergeOrderRows } from './mergeOrderRows';
-import { orderDates, unreadableDates } from './orderDates';
+import { type OrderDates, orderDates, unreadableDates } from './orderDates';
 import type { OrderFormat, OrderRow } from './orderFormat';
+
+/** For a row with no shape to place it by: of our two zones, the one where a day ends last. */
+const WESTERN_ZONE = 'America/Los_Angeles';
+
+/** A row that closes something, now or later. */
+type ClosingRow = OrderRow & OrderDates & { source: SourceId; geometry: Geometry | null };
+
+function drawsSomething(geometry: Geometry | null): geometry is Geometry {
+  return geometry !== null && mergeShapes([geometry]) !== null;
+}
 
 /** A closure has one shape, so an order's areas, its routes and each of its sites stand apart. */
 function partOfOrder(geometry: Geometry): string {
@@ -23,11 +33,17 @@ function partOfOrder(geometry: Geometry): string {
   return roundPosition(geometry.coordinates).join();
 }
 
-function toOrder(source: SourceId, row: OrderRow, geometry: Geometry): Order {
+function idOf(row: ClosingRow, part: string): string {
+  // A name comes round again, and lifting one year's order must not lift the next year's.
+  const key = row.number ?? `${row.name} ${row.startsAt?.toISOString()}`;
+  return lastingId('order', row.source, key, closedToOf(row.name), part);
+}
+
+function toOrder(row: ClosingRow, geometry: Geometry): Order {
   const description = plainText(row.description ?? '').replace(/\s+/g, ' ');
   return {
-    id: lastingId('order', source, row.number ?? row.name, partOfOrder(geometry)),
-    source,
+    id: idOf(row, partOfOrder(geometry)),
+    source: row.source,
     featureId: null,
     name: row.name,
     type: row.type,
@@ -35,57 +51,57 @@ function toOrder(source: SourceId, row: OrderRow, geometry: Geometry): Order {
     closedTo: closedToOf(row.name),
     url: row.url && webUrl(row.url.replaceAll(' ', '%20')),
     geometry,
-    ...orderDates(row, timeZoneAt(geometry)),
+    startsAt: row.startsAt,
+    endsAt: row.endsAt,
   };
 }
 
-/** What one row closes, or null when it closes nothing. The tally hears why. */
-function readRow(row: SourceRow, format: OrderFormat, tally: Tally, now: Date): Order | null {
+async function readClosingRows(
+  folder: SourceFolder,
+  format: OrderFormat,
+  now: Date,
+): Promise<ClosingRow[]> {
   const { source } = format;
-  const reasonToDrop = format.reasonToDrop(row);
-  if (reasonToDrop) {
-    tally.drop(source, reasonToDrop);
-    return null;
+  const rows: ClosingRow[] = [];
+  for await (const row of readRows(folder, source)) {
+    const fields = format.read(row);
+    const dates = orderDates(fields, row.geometry ? timeZoneAt(row.geometry) : WESTERN_ZONE);
+    // The dates decide, because rows stay marked "Active" long after their order has expired.
+    const hasEnded = dates.endsAt !== null && dates.endsAt <= now;
+    const reasonToDrop = format.reasonToDrop(row) ?? (hasEnded ? 'has ended' : null);
+    if (reasonToDrop) {
+      folder.tally.drop(source, reasonToDrop);
+      continue;
+    }
+    for (const date of unreadableDates(fields)) {
+      folder.tally.reportProblem(source, `${fields.name}: the date "${date}" cannot be read.`);
+    }
+    rows.push({ ...fields, ...dates, source, geometry: row.geometry });
   }
-
-  const fields = format.read(row);
-  if (!row.geometry) {
-    reportShapeless(tally, source, fields.name);
-    return null;
-  }
-  for (const date of unreadableDates(fields)) {
-    tally.reportProblem(source, `${fields.name}: the date "${date}" cannot be read.`);
-  }
-
-  // The dates decide, because rows stay marked "Active" long after their order has expired.
-  const order = toOrder(source, fields, row.geometry);
-  if (order.endsAt === null || order.endsAt > now) return order;
-  tally.drop(source, 'has ended');
-  return null;
-}
-
-function reportShapeless(tally: Tally, source: SourceId, name: string): void {
-  tally.drop(source, 'no geometry');
-  tally.reportProblem(source, `${name} has no shape. If it is in force, use "closure add".`);
-}
-
-async function readSource(folder: SourceFolder, format: OrderFormat, now: Date): Promise<Order[]> {
-  const rows: Order[] = [];
-  for await (const row of readRows(folder, format.source)) {
-    const order = readRow(row, format, folder.tally, now);
-    if (order) rows.push(order);
-  }
-
-  return [...groupBy(rows, (row) => row.id).values()].flatMap((rowsOfOneOrder) => {
-    const order = mergeOrderRows(rowsOfOneOrder);
-    if (!order) reportShapeless(folder.tally, format.source, rowsOfOneOrder[0].name);
-    return order ?? [];
-  });
+  return rows;
 }
 
 /** The forest orders and fire closures that close something, now or later. */
-export async function readOrders(folder: SourceFolder, now: Date): Promise<Order[]> {
-  const forestOrders = await readSource(folder, FOREST_ORDERS, now);
-  const fireClosures = await readSource(folder, FIRE_CLOSURES, now);
-  return [...forestOrders, ...fireClosures];
+export async function readOrders(folder: SourceFolder, now: Date): Promise<OrderReading> {
+  const rows = [
+    ...(await readClosingRows(folder, FOREST_ORDERS, now)),
+    ...(await readClosingRows(folder, FIRE_CLOSURES, now)),
+  ];
+
+  const drawnRows: Order[] = [];
+  const incompleteIds: string[] = [];
+  for (const row of rows) {
+    if (drawsSomething(row.geometry)) {
+      drawnRows.push(toOrder(row, row.geometry));
+    } else {
+      folder.tally.drop(row.source, 'no geometry');
+      folder.tally.reportProblem(
+        row.source,
+        `${row.name} has no shape. If it is new, use "closure add".`,
+      );
+      incompleteIds.push(idOf(row, 'areas'), idOf(row, 'routes'));
+    }
+  }
+  const rowsById = groupBy(drawnRows, (row) => row.id);
+  return { drawn: [...rowsById.values()].map(mergeOrderRows), incompleteIds };
 }

@@ -7,7 +7,7 @@ const NEAR_BOISE = rectangle([-116, 43.7, -115.9, 43.8]);
 
 async function read(source, rows) {
   const folder = sourceFolder({ [source]: rows });
-  const orders = await readOrders(folder, new Date('2027-01-07T20:00:00Z'));
+  const { drawn: orders } = await readOrders(folder, new Date('2027-01-07T20:00:00Z'));
   return { orders, order: orders[0], ...folder.tally.sources[source] };
 }
 
@@ -61,6 +61,22 @@ describe('a forest order', () => {
     expect(orders).toMatchObject([{ geometry: { type: 'MultiPolygon' } }]);
   });
 
+  it('keeps apart its rows that close to different users', async () => {
+    const { orders } = await readForest(
+      { ordername: 'Elk Ridge Snowmobile Closure' },
+      { ordername: 'Elk Ridge Closure', geometry: NEAR_BOISE },
+    );
+
+    expect(orders.map((order) => order.closedTo)).toEqual(['motorized', 'everyone']);
+  });
+
+  it('with no number is a new order when it comes round again', async () => {
+    const first = await readForest({ ordernum: null, startdate: noonUtc('2027-01-01') });
+    const next = await readForest({ ordernum: null, startdate: noonUtc('2028-01-01') });
+
+    expect(next.order.id).not.toBe(first.order.id);
+  });
+
   it('is the same when its rows are reordered and renumbered', async () => {
     const first = await readForest({ objectid: 1 }, { objectid: 2, geometry: NEAR_BOISE });
     const second = await readForest({ objectid: 8, geometry: NEAR_BOISE }, { objectid: 9 });
@@ -90,6 +106,8 @@ describe('a forest order', () => {
   it.each([
     ['Elk Ridge Closure', 'everyone'],
     ['Elk Ridge Motorized Vehicle Closure', 'motorized'],
+    ['Elk Ridge Snowmobile Closure', 'motorized'],
+    ['Elk Ridge Snowmobile Trail Closure', 'everyone'],
     ['Elk Ridge Wheeled Vehicle Closure', 'wheeled_vehicles'],
     ['Elk Ridge Motorized and Non-Motorized Closure', 'everyone'],
   ])('named "%s" is closed to %s', async (ordername, closedTo) => {
