@@ -44,5 +44,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
 });

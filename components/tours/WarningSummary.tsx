@@ -24,7 +24,7 @@ export function WarningSummary({ warnings }: { warnings: RouteWarning[] }): Reac
         {lines[0]}
       </AppText>
       {warnings.length > 1 && (
-        <AppText variant="captionStrong">{`See all ${warnings.length}`}</AppText>
+        <AppText variant="captionStrong">{`See ${warnings.length - 1} more`}</AppText>
       )}
     </Notice>
   );

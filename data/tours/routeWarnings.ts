@@ -3,7 +3,7 @@ import { obstacleBoxesIn, obstaclesById } from '@/data/database/obstacles';
 import { inBatches } from '@/utils/inBatches';
 import { RouteTrack } from '@/utils/tours/RouteTrack';
 import type { Tour } from '@/utils/tours/tour';
-import { type RouteWarning, warningsAbout } from '@/utils/tours/warnings';
+import { type RouteWarning, warningsAbout, withoutRepeatedOrders } from '@/utils/tours/warnings';
 
 /** Few enough that testing them against the route does not hold up the screen. */
 const OBSTACLES_PER_READ = 15;
@@ -24,5 +24,5 @@ export async function routeWarnings(
       if (track.touches(obstacle)) warnings.push(...warningsAbout(obstacle, sport, now));
     }
   }
-  return warnings.sort((a, b) => a.name.localeCompare(b.name));
+  return withoutRepeatedOrders(warnings).sort((a, b) => a.name.localeCompare(b.name));
 }

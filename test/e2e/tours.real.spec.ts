@@ -8,6 +8,7 @@ import { SWAMPY_LAKES_SNO_PARK, SWAMPY_SHELTER, SWEDE_RIDGE_SHELTER } from './su
 import { expect, test } from './support/test';
 import {
   drawTour,
+  findTrailsAt,
   figure,
   milesIn,
   returnToStart,
@@ -31,6 +32,7 @@ test('a loop from Swampy Lakes Sno-Park is planned, walked, left and rejoined in
   phone,
 }) => {
   await phone.launch({ location: 'granted', position: SWAMPY_LAKES_SNO_PARK });
+  await findTrailsAt(phone, SWAMPY_LAKES_SNO_PARK);
   await downloadRegion(phone, 'Central Oregon');
   await phone.relaunch({ airplaneMode: true });
 

@@ -1,12 +1,12 @@
 import { samplePosition } from '@/dev/sample/areas';
 import {
-  drawTour,
   lookAtTour,
   returnToStart,
   saveTour,
   strayingWestOf,
   walk,
 } from '@/test/e2e/support/tours';
+import { drawWithRoom } from './support/drawWithRoom';
 import { scene } from './support/scene';
 
 const STOPS = ['Larkspur Sno-Park', 'Chickadee Shelter', 'Trestle Trail'].map(samplePosition);
@@ -20,7 +20,7 @@ scene('planning, keeping and following a tour', async ({ phone, page, shoot }) =
   await phone.tap('Plan a tour');
   await shoot('planner-empty');
 
-  await drawTour(phone, STOPS);
+  await drawWithRoom(phone, STOPS);
   await lookAtTour(phone, STOPS, 10.5);
   await shoot('planner-without-terrain');
   await phone.tap('Download Central Oregon');

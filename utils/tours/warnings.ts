@@ -65,3 +65,10 @@ function nounOf({ geometry, subkind }: Obstacle): RouteWarning['noun'] {
 export function isGrave({ type }: RouteWarning): boolean {
   return type !== 'vehicles';
 }
+
+/** An order drawn along a trail, or at a place, says nothing that the trail or place does not. */
+export function withoutRepeatedOrders(warnings: RouteWarning[]): RouteWarning[] {
+  const isToldByAnother = ({ id }: RouteWarning): boolean =>
+    warnings.some((other) => other.id !== id && other.closure?.orderId === id);
+  return warnings.filter((warning) => warning.noun === 'area' || !isToldByAnother(warning));
+}

@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/buttons/Button';
 import { MapPanel } from '@/components/tours/MapPanel';
 import { useStores } from '@/context/AppContext';
 import { type RouteQuery, settledRoute } from '@/hooks/tours/useDraftRoute';
 import type { Draft } from '@/stores/plannerStore';
+import { PlannerButtons } from './PlannerButtons';
 import { RouteSummary } from './RouteSummary';
 import { SaveTourDialog } from './SaveTourDialog';
 import { WaypointsSheet } from './WaypointsSheet';
@@ -23,29 +22,12 @@ export function PlannerPanel({ draft, route, onHeightChange }: PlannerPanelProps
   }
 
   const buttons = (
-    <>
-      <Button
-        label="Waypoints"
-        icon="format-list-numbered"
-        emphasis="soft"
-        onPress={() => setShown('waypoints')}
-        style={styles.side}
-      />
-      <Button
-        label="Go"
-        spokenLabel="Go without saving"
-        emphasis="soft"
-        disabled={settled === null}
-        onPress={go}
-        style={styles.side}
-      />
-      <Button
-        label="Save tour"
-        disabled={settled === null}
-        onPress={() => setShown('save')}
-        style={styles.save}
-      />
-    </>
+    <PlannerButtons
+      hasRoute={settled !== null}
+      onWaypoints={() => setShown('waypoints')}
+      onGo={go}
+      onSave={() => setShown('save')}
+    />
   );
 
   return (
@@ -60,8 +42,3 @@ export function PlannerPanel({ draft, route, onHeightChange }: PlannerPanelProps
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  side: { flexGrow: 1 },
-  save: { flexGrow: 12 },
-});

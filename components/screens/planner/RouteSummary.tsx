@@ -65,8 +65,8 @@ export function RouteSummary({
           { label: 'Waypoints', value: String(waypoints.length) },
         ]}
       />
-      {heightsM && <ElevationProfile heightsM={heightsM} />}
       <WarningSummary warnings={warnings} />
+      {heightsM && <ElevationProfile heightsM={heightsM} />}
       {offTrail && (
         <AppText variant="caption" muted>{`Includes ${offTrail}, drawn dashed`}</AppText>
       )}

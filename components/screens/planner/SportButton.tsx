@@ -14,6 +14,8 @@ import { useStores } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
 
 const SHEET_HEIGHT = 380;
+/** The largest at which every sport's name fits between the two round buttons. */
+const PILL_FONT_SCALE = 1.3;
 
 /** Shows the draft's sport, and opens the sheet that changes it. */
 export function SportButton({ sport }: { sport: Activity }): ReactNode {
@@ -34,7 +36,12 @@ export function SportButton({ sport }: { sport: Activity }): ReactNode {
         style={[styles.pill, floatingSurface(colors)]}
       >
         <Icon name={ACTIVITY_ICONS[sport]} color={colors.map.sports[sport]} />
-        <AppText variant="rowTitle" numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="rowTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={PILL_FONT_SCALE}
+          style={styles.label}
+        >
           {ACTIVITY_LABELS[sport]}
         </AppText>
         <Icon name="chevron-down" />

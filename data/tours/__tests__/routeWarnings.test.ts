@@ -38,6 +38,17 @@ it('names a closed trail that the route uses, with its reason', async () => {
   ]);
 });
 
+it('names a trail once when its order is drawn along it too', async () => {
+  const closures = [orderOver(RIDGE.geometry), closureOf('Ridge', { orderId: 'order-1' })];
+
+  const notices = await noticesFor(
+    { features: [RIDGE], closures },
+    { leg: aLeg(null, '900,-300 900,300') },
+  );
+
+  expect(notices).toEqual(['Crosses a closed trail', 'Ridge · Slide']);
+});
+
 it('names each closed trail that an off-trail leg crosses', async () => {
   const features = [aSkiTrail('Birch', '500,-300 500,300'), aSkiTrail('Alder', '900,-300 900,300')];
   const closures = [closureOf('Birch'), closureOf('Alder')];

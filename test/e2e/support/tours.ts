@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
-import { bboxCenter, bboxOf } from '@/common/bbox';
+import { bboxOf } from '@/common/bbox';
 import type { Position } from '@/common/geometry';
 import type { Phone } from './phone';
+
+const FIRST_SYNC_MS = 4 * 60_000;
 
 /** One of the large numbers in the planner's or navigation's panel. */
 export const figure = (phone: Phone, label: string) => phone.page.getByLabel(`${label}: `);
@@ -11,14 +13,25 @@ export async function milesIn(phone: Phone, label: string) {
   return text.includes(' mi') ? parseFloat(text) : 0;
 }
 
-/** Long-presses the first position and taps the others, each with the map centred on it. */
+/** Puts a position a little above the middle of the screen, which a panel may reach up to. */
+function lookAt(phone: Phone, [lon, lat]: Position) {
+  return phone.map.jumpTo([lon, lat - 0.004], 14);
+}
+
+export async function findTrailsAt(phone: Phone, position: Position) {
+  await lookAt(phone, position);
+  await expect
+    .poll(() => phone.map.rendered('winter-lines'), { timeout: FIRST_SYNC_MS })
+    .not.toEqual([]);
+}
+
+/** Long-presses the first position and taps the others. */
 export async function drawTour(phone: Phone, [start, ...others]: Position[]) {
-  await phone.map.jumpTo(start, 14);
-  await expect.poll(() => phone.map.rendered('winter-lines'), { timeout: 120_000 }).not.toEqual([]);
+  await findTrailsAt(phone, start);
   await phone.map.longPress(start);
   await expect(phone.text('Where to?')).toBeVisible();
   for (const position of others) {
-    await phone.map.jumpTo(position, 14);
+    await lookAt(phone, position);
     await phone.map.tap(position);
   }
   await expect(figure(phone, 'Waypoints')).toContainText(String(others.length + 1));
@@ -27,8 +40,8 @@ export async function drawTour(phone: Phone, [start, ...others]: Position[]) {
 
 /** Puts the positions in the part of the map that the planner's panel leaves open. */
 export async function lookAtTour(phone: Phone, coordinates: Position[], zoom: number) {
-  await phone.map.jumpTo(bboxCenter(bboxOf({ type: 'LineString', coordinates })), zoom);
-  await phone.map.pan(0, -phone.page.viewportSize()!.height / 10);
+  const [west, south, east] = bboxOf({ type: 'LineString', coordinates });
+  await phone.map.jumpTo([(west + east) / 2, south], zoom);
 }
 
 export async function returnToStart(phone: Phone) {
