@@ -9,6 +9,7 @@ import { webPageLinks } from '@/server/improve/text/links';
 import { signName } from '@/server/improve/text/signName';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import { type Dossier, dossierOf, firstGiven } from './dossier';
+import { type Listing, ownListings } from './listings';
 import { ownFacilities } from './ownFacilities';
 import { ownPass } from './ownPass';
 import { type OwnSports, ownSports } from './ownSports';
@@ -39,6 +40,7 @@ export function describePlace(
     businessServices: servicesOf(dossier),
     ...ownPass(dossier, seasonLayer, state),
     ...publishedFacts(records),
+    closedReason: closedReasonOf(listings),
   });
   if (role === 'ski_area') return { ...place, subkind: 'ski_area', daysOpen: [] };
   if (role === 'resort') return { ...place, owner: '', manager: '', daysOpen: [] };
@@ -69,8 +71,13 @@ function publishedFacts(records: RecreationRecord[]): Partial<PlaceDraft> {
       ...articleLinksIn(records.map((record) => record.descriptionHtml).join('\n')),
     ],
     statusNote: firstGiven(records, 'statusNote'),
-    closedReason: firstGiven(records, 'closedReason'),
   };
+}
+
+/** Where the site list has the sno-park itself, a closed summer trailhead there does not close it. */
+function closedReasonOf(listings: Listing[]): string | undefined {
+  const ownFirst = [...ownListings(listings), ...listings];
+  return ownFirst.find(({ record }) => record.source === 'usfs-sites')?.record.closedReason;
 }
 
 function lotFacts({ description }: Dossier, { activities, ruledOut }: OwnSports): LotFacts {

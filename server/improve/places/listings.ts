@@ -1,7 +1,7 @@
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import { groupTwins } from './groupTwins';
 import { isLikeName, isSameName } from './nameWords';
-import { type Role, ROLES } from './placeRole';
+import { type Role, ROLES, SNOW_PLAY_WORD } from './placeRole';
 
 /** A Forest Service record that the map has a use for. */
 export type Listing = { record: RecreationRecord; role: Role; name: string };
@@ -44,11 +44,27 @@ export function sameNameReachM({ role }: Listing): number {
   return role === 'snopark' ? SAME_SNO_PARK_NAME_M : SAME_NAME_M;
 }
 
+/** A sledding hill often has a lot of its own, beside the main sno-park of the same name. */
+function isSnowPlayLot({ role, name }: Listing): boolean {
+  return role === 'snopark' && SNOW_PLAY_WORD.test(name);
+}
+
+/** The listings of the place itself, without those of a summer trailhead that shares its lot. */
+export function ownListings(listings: Listing[]): Listing[] {
+  const [lead] = listings;
+  const withRole = (role: Role): Listing[] => listings.filter((listing) => listing.role === role);
+  // The hill comes first, because the lists give its lot the main lot's position.
+  return [...(isSnowPlayLot(lead) ? withRole('snow_play') : []), ...withRole(lead.role)];
+}
+
 function areTwins(listing: Listing, lead: Listing, distanceM: number): boolean {
   const hasSameName = isSameName(listing.name, lead.name);
   const hasLikeName = hasSameName || isLikeName(listing.name, lead.name);
   const isSameList = listing.record.source === lead.record.source;
 
+  if (isSnowPlayLot(listing) || isSnowPlayLot(lead)) {
+    return hasSameName && [listing, lead].every(({ name }) => SNOW_PLAY_WORD.test(name));
+  }
   if (listing.role !== lead.role) {
     const reachM = hasSameName ? LIKE_NAME_M : SAME_LOT_M;
     return areOneFamily(listing.role, lead.role) && hasLikeName && distanceM <= reachM;
@@ -67,9 +83,9 @@ function areOneFamily(role: Role, other: Role): boolean {
 
 function isRenamedSnoPark(group: Listing[], other: Listing[]): boolean {
   const [lists, otherLists] = [group, other].map((listings) =>
-    listings.filter(({ role }) => role === 'snopark').map(({ record }) => record.source),
+    ownListings(listings).map(({ record }) => record.source),
   );
-  const areSnoParks = lists.length > 0 && otherLists.length > 0;
+  const areSnoParks = group[0].role === 'snopark' && other[0].role === 'snopark';
   return areSnoParks && !lists.some((list) => otherLists.includes(list));
 }
 

@@ -4,7 +4,7 @@ import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import type { Tally } from '@/server/sources/tally';
 import { bestPosition, type Ways } from './bestPosition';
 import { describePlace } from './describePlace';
-import { groupListings, type Listing } from './listings';
+import { groupListings, type Listing, ownListings } from './listings';
 import type { PlaceDraft } from './placeDraft';
 import { type LocatedPlace, placeIds, type PublishedPoint } from './placeIds';
 import { placeName } from './placeName';
@@ -35,11 +35,8 @@ export function officialPlaces(
     .sort((a, b) => a.id.localeCompare(b.id, 'en'));
 }
 
-/** A sno-park takes no position from the summer trailhead that shares its name. */
 function locate(listings: Listing[], ways: Ways): LocatedPlace {
-  const positions = listings
-    .filter(({ role }) => role === listings[0].role)
-    .map(({ record }) => record.position);
+  const positions = ownListings(listings).map(({ record }) => record.position);
   return { listings, position: bestPosition(positions, ways) };
 }
 

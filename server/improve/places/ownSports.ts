@@ -13,7 +13,7 @@ const SHARED_USE = /\bmotorized and non.motorized/i;
 export function ownSports(dossier: Dossier): OwnSports {
   const named = namedSports(dossier);
   const prose = [...dossier.names, ...dossier.description, ...dossier.rules];
-  const ruledOut = new Set(sportsBanned(prose));
+  const ruledOut = new Set(sportsBanned(prose, dossier.name));
   if (!named.has('snowmobile') && isNonMotorized(prose)) ruledOut.add('snowmobile');
   return {
     activities: ACTIVITIES.filter((sport) => named.has(sport) && !ruledOut.has(sport)),

@@ -19,15 +19,16 @@ const TYPE_WORDS: Partial<Record<Role, { suffix: string; unless: RegExp }>> = {
   ski_area: { suffix: 'Ski Area', unless: /\bski/i },
   campground: { suffix: 'Campground', unless: /camp/i },
 };
+const SHORT_FOR_LOOKOUT = / L\.?O\.?$/i;
 const BUILDING = /cabin|lookout|station|house|lodge|frame|yurt/i;
 
 /** The name that the sign at the place would show, such as "Koshko Sno-Park". */
 export function placeName(record: RecreationRecord, role: Role): string {
   const name = typeLast(signName(record.name));
-  if (role === 'snopark') return lotName(name, PARK_N_SKI.test(name) ? "Park N' Ski" : 'Sno-Park');
+  if (role === 'snopark') return lotName(name, snoParkSuffix(name));
   if (role === 'snow_play') return lotName(name, 'Snow Play Area');
   if (role === 'shelter') return name.replace(/(?<=Shelter|Hut) .*/, '');
-  if (role === 'rental_cabin') return cabinName(name.replace(FOR_RENT, ''), record.descriptionHtml);
+  if (role === 'rental_cabin') return cabinName(name, record.descriptionHtml);
   const type = TYPE_WORDS[role];
   const lacksType = type && record.source === 'usfs-sites' && !type.unless.test(name);
   return lacksType ? withSuffix(name, type.suffix) : name;
@@ -36,6 +37,11 @@ export function placeName(record: RecreationRecord, role: Role): string {
 function typeLast(name: string): string {
   const [, type, ownName] = TYPE_FIRST.exec(name) ?? [];
   return type ? withSuffix(ownName, type) : name;
+}
+
+function snoParkSuffix(name: string): string {
+  if (PARK_N_SKI.test(name)) return "Park N' Ski";
+  return SNOW_PLAY_WORD.test(name) ? 'Snow Play Area Sno-Park' : 'Sno-Park';
 }
 
 function lotName(name: string, suffix: string): string {
@@ -51,7 +57,8 @@ function lotName(name: string, suffix: string): string {
   return withSuffix(words.join(' ') + remark, suffix);
 }
 
-function cabinName(name: string, description: string): string {
+function cabinName(listedName: string, description: string): string {
+  const name = listedName.replace(FOR_RENT, '').replace(SHORT_FOR_LOOKOUT, ' Lookout');
   if (BUILDING.test(name)) return name;
   return withSuffix(name, description.includes(`${name} Lookout`) ? 'Lookout' : 'Cabin');
 }

@@ -20,7 +20,9 @@ const SPELLED_OUT = new Map(
     CYN: 'Canyon',
     FK: 'Fork',
     GS: 'Guard Station',
+    HWY: 'Highway',
     JCT: 'Junction',
+    JUNCT: 'Junction',
     LK: 'Lake',
     LKS: 'Lakes',
     MDW: 'Meadow',
@@ -35,6 +37,7 @@ const SPELLED_OUT = new Map(
     SNOWSHOW: 'Snowshoe',
     SPRS: 'Springs',
     TH: 'Trailhead',
+    TR: 'Trail',
     TRAIHEAD: 'Trailhead',
   }),
 );

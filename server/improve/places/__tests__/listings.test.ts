@@ -38,6 +38,25 @@ describe('merging the two lists', () => {
     expect(placesFrom(records).map(({ kind }) => kind)).toEqual(['snopark', 'trailhead']);
   });
 
+  it("keeps a sledding hill's lot apart from the main lot, and puts it at the hill", () => {
+    const records = [
+      aSite({ name: 'MARTEN', position: at(0, 500) }),
+      aRecreationArea({ name: 'Marten Snow Play Sno-Park', position: at(0, 500) }),
+      aSite({ name: 'MARTEN SNOPLAY', listedAs: 'snow_play', position: at(600, 500) }),
+    ];
+
+    expect(placesFrom(records)).toMatchObject([
+      { name: 'Marten Snow Play Area Sno-Park', geometry: { coordinates: at(600, 500) } },
+      { name: 'Marten Sno-Park', geometry: { coordinates: at(0, 500) } },
+    ]);
+  });
+
+  it('leaves a sno-park open when only the summer trailhead at its lot is closed', () => {
+    const records = [aSite(), aSite({ listedAs: 'trailhead', closedReason: 'Closed for winter' })];
+
+    expect(placesFrom(records)).toMatchObject([{ kind: 'snopark', closedReason: undefined }]);
+  });
+
   it('keeps the position nearest a road or trail', () => {
     const records = [aRecreationArea({ position: at(0, 900) }), aSite({ position: at(0, 20) })];
 

@@ -53,6 +53,15 @@ describe("a place's own sports", () => {
     expect(placeFrom({ rulesHtml }).lot?.ruledOut).toEqual([]);
   });
 
+  it.each([
+    ['MARTEN SNOW PLAY', ['snowmobile']],
+    ['MARTEN', []],
+  ])('at "%s" rule out %j after a ban in the snow play area', (name, ruledOut) => {
+    const rulesHtml = 'No snowmobiles allowed in the snow play area.';
+
+    expect(placeFrom({ name, rulesHtml }).lot?.ruledOut).toEqual(ruledOut);
+  });
+
   it('speak of snowmobile trails only in prose, never by the list alone', () => {
     const listed = placeFrom({ listedSports: ['snowmobile'] });
     const described = placeFrom({

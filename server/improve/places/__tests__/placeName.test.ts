@@ -22,6 +22,8 @@ describe('placeName', () => {
     ['MARTEN CR (EAST)', 'trailhead', 'Marten Creek Trailhead (East)'],
     ['Trailhead: Marten Lake', 'trailhead', 'Marten Lake Trailhead'],
     ['Marten Warming Shelter Snowpark', 'shelter', 'Marten Warming Shelter'],
+    ['MARTEN RIDGE L.O.', 'rental_cabin', 'Marten Ridge Lookout'],
+    ['MARTEN HWY JUNCT.', 'trailhead', 'Marten Highway Junction Trailhead'],
     ['Marten Guard Station - Rental Cabin', 'rental_cabin', 'Marten Guard Station'],
   ] as const)('calls "%s", a %s, "%s"', (name, role, expected) => {
     expect(placeName(aSite({ name }), role)).toBe(expected);
