@@ -4,13 +4,13 @@ import { CLOSED_TO, type ClosedTo, CLOSURE_TYPES, type ClosureType } from '@/com
 import { isArea } from '@/common/geometry';
 import { addClosure, type ClosureRequest } from '@/server/closures/operatorClosures';
 import type { Database } from '@/server/db/database';
-import { featureById } from '@/server/db/features';
 import { webUrl } from '@/server/improve/text/links';
 import { InputError } from '@/server/inputError';
 import { timeZoneAt } from '@/server/timeZoneAt';
 import { readAreaFile } from './areaFile';
 import { closureDates } from './closureDates';
 import { describeDates } from './describeDates';
+import { typedFeature } from './typedFeature';
 import { withDatabase } from './withDatabase';
 
 /** Every feature inside a closed area carries its own copy of the text to every phone. */
@@ -46,12 +46,11 @@ async function findPlace(db: Database, { feature: id, area, name }: AddOptions):
   if (area !== undefined) {
     // npm runs scripts from the package's folder, and says here where the operator typed the command.
     const file = path.resolve(process.env.INIT_CWD ?? '', area);
-    return { featureId: null, name, geometry: readAreaFile(file) };
+    return { featureId: null, name, geometry: readAreaFile(file, console.log) };
   }
   if (id === undefined) throw new InputError('Say what is closed, with --feature or --area.');
 
-  const feature = await featureById(db, id.trim());
-  if (!feature) throw new InputError(`No feature has the id "${id}". "find NAME" looks one up.`);
+  const feature = await typedFeature(db, id);
   return { featureId: feature.id, name: feature.name, geometry: feature.geometry };
 }
 
@@ -66,6 +65,7 @@ async function add(db: Database, options: AddOptions): Promise<void> {
   const { id, caught } = await addClosure(db, request, now);
   console.log(`Published: ${place.name}, ${describeDates(dates, timeZone)}.`);
   if (isArea(place.geometry)) console.log(`Trails, roads and places closed with it: ${caught}.`);
+  if (dates.endsAt && dates.endsAt <= now) console.log('It is already over, so it shows as open.');
   console.log(id);
 }
 

@@ -3,27 +3,32 @@ import { closuresNotEnded, type ListedClosure } from '@/server/db/closureListing
 import type { Database } from '@/server/db/database';
 import { inColumns } from './columns';
 import { describeDates } from './describeDates';
+import { typedFeature } from './typedFeature';
 import { withDatabase } from './withDatabase';
 
 type ListOptions = { all?: true; feature?: string };
-
-function isAskedFor(closure: ListedClosure, { all, feature }: ListOptions): boolean {
-  if (feature !== undefined) return closure.featureId === feature.trim();
-  return all ?? closure.isOrder;
-}
 
 function toRow(closure: ListedClosure): string[] {
   const { id, type, closedTo, name, reason, timeZone } = closure;
   return [id, type, closedTo, describeDates(closure, timeZone), name, reason.replace(/\s+/g, ' ')];
 }
 
-async function list(db: Database, options: ListOptions): Promise<void> {
-  const closures = await closuresNotEnded(db, new Date());
-  const shown = closures.filter((closure) => isAskedFor(closure, options));
-  console.log(shown.length > 0 ? inColumns(shown.map(toRow)) : 'None.');
+function show(closures: ListedClosure[]): void {
+  console.log(closures.length > 0 ? inColumns(closures.map(toRow)) : 'None.');
+}
 
-  const others = closures.length - shown.length;
-  if (others > 0 && options.feature === undefined) {
+async function list(db: Database, { all, feature }: ListOptions): Promise<void> {
+  const closures = await closuresNotEnded(db, new Date());
+  if (feature !== undefined) {
+    const { id } = await typedFeature(db, feature);
+    return show(closures.filter((closure) => closure.featureId === id));
+  }
+  if (all) return show(closures);
+
+  const orders = closures.filter((closure) => closure.isOrder);
+  const others = closures.length - orders.length;
+  show(orders);
+  if (others > 0) {
     console.log(
       `--all adds seasons, closed sites and what lies inside the orders: ${others} more.`,
     );

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { ORDER_SOURCES } from '@/server/closures/order';
 import type { Database } from '@/server/db/database';
 import { publishedSources } from '@/server/db/sources';
 import { refreshClosures } from '@/server/publish/refreshClosures';
@@ -13,6 +14,10 @@ type ImportFlags = { closuresOnly?: true; confirm?: true };
 async function importClosures(db: Database, { confirm }: ImportFlags): Promise<void> {
   const options = { now: new Date(), isLossConfirmed: confirm };
   showProgress(describeClosureChanges(await refreshClosures(db, filledSourcesDir(), options)));
+
+  // Nobody reads a report every hour, and each of these may be a closure that no phone shows.
+  const copies = (await publishedSources(db)).filter(({ id }) => ORDER_SOURCES.includes(id));
+  for (const problem of copies.flatMap((copy) => copy.problems)) showProgress(problem);
 }
 
 async function importEverything(db: Database, { confirm }: ImportFlags): Promise<void> {

@@ -22,6 +22,8 @@ export type SourceRow = {
 
 /** One GeoJSON feature a line, gzipped or not. */
 export const ROWS_FILE = /\.geojsonl(\.gz)?$/i;
+/** Some tools, such as `osmium export`, start each of those lines with this. */
+export const RECORD_SEPARATOR = '\u001e';
 
 /** A source's files whose names match, in a fixed order. An absent source has none. */
 export function filesOf(sourcesDir: string, source: SourceId, name: RegExp): string[] {
@@ -50,8 +52,7 @@ export async function* readFileRows(file: string): AsyncGenerator<SourceRow> {
   try {
     for await (const line of createInterface({ input, crlfDelay: Infinity })) {
       lineNumber++;
-      // `osmium export` starts each line with a record separator.
-      const json = line.replace('\u001e', '').trim();
+      const json = line.replace(RECORD_SEPARATOR, '').trim();
       if (json !== '') yield toRow(JSON.parse(json));
     }
   } catch (cause) {

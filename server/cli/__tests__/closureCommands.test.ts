@@ -101,3 +101,13 @@ it.each([
 it('refuses to lift a closure that does not exist', async () => {
   expect(await run('closure', 'end', 'loop')).toEqual(aRefusal('no closure "loop"'));
 });
+
+it('does not call a mistyped id free of closures', async () => {
+  expect(await run('closure', 'list', '--feature', 'lop')).toEqual(aRefusal('No feature has'));
+});
+
+it('says so when a closure is over before it is published', async () => {
+  const { stdout } = await add('--feature', 'loop', '--starts', '12/1/2025', '--ends', '3/31/2026');
+
+  expect(stdout).toContain('already over');
+});

@@ -64,6 +64,14 @@ describe('import', () => {
     expect(await feed.getJson('/closures')).toMatchObject([{}, { featureId: 'published' }]);
   });
 
+  it('names an order that it cannot draw when it refreshes closures', async () => {
+    const sources = withSources({ 'usfs-forest-orders': [aForestOrderRow({ geometry: null })] });
+
+    const { stdout } = await run(['import', '--closures-only'], sources);
+
+    expect(stdout).toContain('Slide Creek Closure has no shape');
+  });
+
   it('refuses a folder that holds no sources', async () => {
     expect(await run(['import'], withSources({}))).toEqual(aRefusal('SOURCES_DIR'));
   });
