@@ -74,7 +74,9 @@ export function createDocumentSender(): DocumentSender {
       ? part(source, encoding, page)
       : whole(source, encoding));
     if (pageCount) response.set(PAGE_COUNT_HEADER, String(pageCount));
-    if (encoding === 'gzip') response.set('Content-Encoding', 'gzip');
-    response.type('json').vary('Accept-Encoding').set('ETag', etag).send(body);
+    response.type('json').vary('Accept-Encoding').set('ETag', etag);
+    // A 304 must name no encoding: React Native on Android would unzip its empty body, and fail.
+    if (encoding === 'gzip' && !response.req.fresh) response.set('Content-Encoding', 'gzip');
+    response.send(body);
   };
 }

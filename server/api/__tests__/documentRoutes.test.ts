@@ -60,6 +60,15 @@ describe("a region's features", () => {
     expect((await feed.get(FEATURES, ifNoneMatch(first))).status).toBe(304);
   });
 
+  it('are not called compressed when they are not sent', async () => {
+    await feed.publishFeatures([aFeature()]);
+    const first = await feed.get(FEATURES);
+
+    const again = await feed.get(FEATURES, ifNoneMatch(first));
+
+    expect(again.headers.get('Content-Encoding')).toBeNull();
+  });
+
   it('are new on the first request after an import', async () => {
     await feed.publishFeatures([aFeature({ name: 'Old Sno-Park' })]);
     const first = await feed.get(FEATURES);
