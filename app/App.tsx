@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +11,6 @@ import { launch } from './launch';
 
 /** The root. The splash screen stays up until the first screen, or the crash screen, can show. */
 export function App({ services }: { services: Services }): ReactNode {
-  const [launching] = useState(() => launch(services));
   const phonePalette = usePalette('automatic');
   return (
     <GestureHandlerRootView>
@@ -22,7 +21,7 @@ export function App({ services }: { services: Services }): ReactNode {
             onError={() => services.hideSplashScreen()}
           >
             <Suspense>
-              <LaunchedApp launching={launching} />
+              <LaunchedApp launching={launch(services)} />
             </Suspense>
           </ErrorBoundary>
         </ThemeContext>

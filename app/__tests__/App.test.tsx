@@ -23,6 +23,19 @@ it('takes the splash screen down once the map shows', async () => {
   expect(phone.showsSplashScreen).toBe(false);
 });
 
+it('opens each database once, though Android mounts the app again', async () => {
+  const phone = new FakePhone(temporaryFolder());
+  const open = jest.spyOn(phone.databases, 'open');
+  await renderAsync(<App services={phone} />);
+  await screen.findByRole('button', { name: 'Search' });
+
+  await screen.unmountAsync();
+  await renderAsync(<App services={phone} />);
+  await screen.findByRole('button', { name: 'Search' });
+
+  expect(open.mock.calls.flat().sort()).toEqual(['feed', 'user']);
+});
+
 it('takes the splash screen down when the launch fails', async () => {
   const phone = await launchWithBrokenStorage();
 
