@@ -11,7 +11,12 @@ import {
 } from 'expo/config-plugins';
 import { OFFLINE_FOLDER } from '@/common/offlineFolder';
 
-const EXCLUDE = `<exclude domain="file" path="${OFFLINE_FOLDER}/" />`;
+/** MapLibre keeps up to 50 MB of viewed tiles in this file. On iOS it excludes the file itself. */
+const TILE_CACHE = 'mbgl-offline.db';
+
+const EXCLUDE = [`${OFFLINE_FOLDER}/`, TILE_CACHE]
+  .map((excluded) => `<exclude domain="file" path="${excluded}" />`)
+  .join('');
 
 /** Android 11 and earlier read the first file, and later versions the second. */
 const ANDROID_RULES = {

@@ -54,6 +54,12 @@ describe('Android', () => {
     );
   });
 
+  it.each(['backup_rules', 'data_extraction_rules'])('leaves the tile cache out in %s', (rules) => {
+    expect(read(`android/app/src/main/res/xml/${rules}.xml`)).toContain(
+      '<exclude domain="file" path="mbgl-offline.db" />',
+    );
+  });
+
   it('allows no plain http in a release', () => {
     expect(androidManifest().application.usesCleartextTraffic).toBeUndefined();
   });
