@@ -6,11 +6,25 @@ function isOnline(state: NetworkState): boolean {
   return state.isConnected !== false;
 }
 
+function isSame(one: NetworkState, other: NetworkState): boolean {
+  return (
+    one.type === other.type &&
+    one.isConnected === other.isConnected &&
+    one.isInternetReachable === other.isInternetReachable
+  );
+}
+
 export const network: NetworkService = {
   isOnline: async () => isOnline(await getNetworkStateAsync()),
 
   onChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
+    let last: NetworkState = {};
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state whenever the signal wavers, and each report retries what has failed.
+      if (isSame(state, last)) return;
+      last = state;
+      listener(isOnline(state));
+    });
     return () => subscription.remove();
   },
 };

@@ -20,3 +20,25 @@ it('reports the loss of the network', () => {
 
   expect(listener).toHaveBeenCalledWith(false);
 });
+
+it('says nothing when the system repeats itself', () => {
+  const listener = jest.fn();
+  network.onChange(listener);
+  const [report] = addNetworkStateListener.mock.lastCall;
+
+  report({ isConnected: true });
+  report({ isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('reports that a network has become reachable, as after a Wi-Fi login', () => {
+  const listener = jest.fn();
+  network.onChange(listener);
+  const [report] = addNetworkStateListener.mock.lastCall;
+
+  report({ isConnected: true, isInternetReachable: false });
+  report({ isConnected: true, isInternetReachable: true });
+
+  expect(listener.mock.calls).toEqual([[true], [true]]);
+});
