@@ -1,13 +1,19 @@
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 import type { AppStateService } from '@/services/device';
 
 export const appState: AppStateService = {
   onChange(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
+    const change = AppState.addEventListener('change', (state) => {
       // iOS is "inactive" under a system prompt or Control Centre, where the app still shows.
       if (state !== 'inactive') listener(state === 'active');
     });
-    return () => subscription.remove();
+    // Android stays "active" under its quick settings, where location may be switched on or off.
+    const focus =
+      Platform.OS === 'android' ? AppState.addEventListener('focus', () => listener(true)) : null;
+    return () => {
+      change.remove();
+      focus?.remove();
+    };
   },
 
   onBackPress(listener) {
