@@ -9,7 +9,8 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
   const key = JSON.stringify(options);
   const formatter = formatters.get(key) ?? new Intl.DateTimeFormat('en-US', options);
-  formatters.set(key, formatter);
+  // A formatter keeps the zone that it was made in, and the phone's changes on a drive to Idaho.
+  if (options.timeZone !== undefined) formatters.set(key, formatter);
   return formatter.format(new Date(instant));
 }
 

@@ -15,6 +15,19 @@ it('shows a time in the zone of the place', () => {
   expect(formatTime('2027-01-08T00:44:00Z', 'America/Boise')).toBe('5:44 pm');
 });
 
+it('follows the phone into another zone', () => {
+  const { DateTimeFormat } = Intl;
+  const inBoise = (locale, options) =>
+    new DateTimeFormat(locale, { ...options, timeZone: 'America/Boise' });
+  formatTime(NOW);
+
+  const moved = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(inBoise);
+  const time = formatTime(NOW);
+  moved.mockRestore();
+
+  expect(time).toBe('1:00 pm');
+});
+
 it('counts late tonight as today, though it is tomorrow in UTC', () => {
   expect(calendarDaysUntil('2027-01-08T07:00:00Z', NOW, PACIFIC)).toBe(0);
 });
