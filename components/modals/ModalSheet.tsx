@@ -51,6 +51,7 @@ export function ModalSheet({
       enableDynamicSizing={false}
       stackBehavior="push"
       topInset={insets.top + SPACE.lg}
+      containerComponent={OverApp}
       backdropComponent={Scrim}
       onDismiss={closeIfMounted}
       {...sheetLook(colors)}
@@ -71,6 +72,15 @@ export function ModalSheet({
   );
 }
 
+/** VoiceOver passes over the siblings of a modal view, which here are the rest of the app. */
+function OverApp({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={styles.overApp}>
+      {children}
+    </View>
+  );
+}
+
 function Scrim({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   const colors = useColors();
   return (
@@ -85,6 +95,7 @@ function Scrim({ style, ...props }: BottomSheetBackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  overApp: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   sheet: { flex: 1 },
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },
