@@ -11,7 +11,7 @@ import { placeName } from './placeName';
 import { isLodging, roleOf } from './placeRole';
 
 /** An inventory number such as "RR1190RD-006", or only "Parking Area". */
-const NO_NAME = /^[A-Z]*\d+[A-Z]*[-_]\d+[A-Z]?$|^parking area/i;
+const NO_NAME = /^[A-Z]*\d+[A-Z]*[-_]\d+[A-Z]?$|^[A-Z]+\d+RD_|^parking area/i;
 
 type Surroundings = { ways: Ways; stateAt: StateAt; published: PublishedPoint[] };
 

@@ -7,6 +7,7 @@ import { type Role, SNO_PARK_WORD, SNOW_PLAY_WORD } from './placeRole';
 const TYPE_FIRST = /^(sno-park|trailhead|campground|recreation rental): (.+)/i;
 /** A closing remark such as "(Upper)", which stays last. */
 const REMARK = / \([^()]+\)$/;
+const CUT_OFF_REMARK = / \([^)]*$/;
 /** What else a lot is, as in "Elk Trailhead / Sno-Park" or "Elk Picnic, Boating and Sno-Park". */
 const OTHER_USE =
   /^(and|[&/]|trailhead|campground|picnic|boating|snow|snowmobile|\(winter\)|snow\/\w+|sp\/\w+),?$/i;
@@ -24,14 +25,15 @@ const BUILDING = /cabin|lookout|station|house|lodge|frame|yurt/i;
 
 /** The name that the sign at the place would show, such as "Koshko Sno-Park". */
 export function placeName(record: RecreationRecord, role: Role): string {
-  const name = typeLast(signName(record.name));
+  const name = typeLast(signName(record.name).replace(CUT_OFF_REMARK, ''));
   if (role === 'snopark') return lotName(name, snoParkSuffix(name));
   if (role === 'snow_play') return lotName(name, 'Snow Play Area');
   if (role === 'shelter') return name.replace(/(?<=Shelter|Hut) .*/, '');
   if (role === 'rental_cabin') return cabinName(name, record.descriptionHtml);
   const type = TYPE_WORDS[role];
   const lacksType = type && record.source === 'usfs-sites' && !type.unless.test(name);
-  return lacksType ? withSuffix(name, type.suffix) : name;
+  const fullName = lacksType ? withSuffix(name, type.suffix) : name;
+  return fullName.replace(' Trail Trailhead', ' Trailhead');
 }
 
 function typeLast(name: string): string {

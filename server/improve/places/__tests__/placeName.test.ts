@@ -24,6 +24,8 @@ describe('placeName', () => {
     ['Marten Warming Shelter Snowpark', 'shelter', 'Marten Warming Shelter'],
     ['MARTEN RIDGE L.O.', 'rental_cabin', 'Marten Ridge Lookout'],
     ['MARTEN HWY JUNCT.', 'trailhead', 'Marten Highway Junction Trailhead'],
+    ['MARTEN LOOP TRAIL', 'trailhead', 'Marten Loop Trailhead'],
+    ['Marten Trailhead (south si', 'trailhead', 'Marten Trailhead'],
     ['Marten Guard Station - Rental Cabin', 'rental_cabin', 'Marten Guard Station'],
   ] as const)('calls "%s", a %s, "%s"', (name, role, expected) => {
     expect(placeName(aSite({ name }), role)).toBe(expected);
