@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { deleteRulesOtherThan, saveRules, storedRules } from '@/server/db/closureRules';
 import type { ClosureWriter } from '@/server/db/locks';
 import { deleteOrdersOtherThan, saveOrders, standingOrders } from '@/server/db/orders';
-import { idsOfClosuresNotEnded } from '@/server/db/readClosures';
+import { idsOfStandingClosures } from '@/server/db/readClosures';
 import { endClosures, saveClosures, type UnstampedClosure } from '@/server/db/writeClosures';
 import type { ClosureRule } from './closureRules';
 import { mergeShapes } from './mergeShapes';
@@ -53,7 +53,7 @@ export async function publishClosures(
 
   const wanted = await closuresCalledFor(writer, input);
   const wantedIds = new Set(wanted.map((closure) => closure.id));
-  const standingIds = await idsOfClosuresNotEnded(writer.tx, writer.now);
+  const standingIds = await idsOfStandingClosures(writer.tx, writer.now);
   const unwantedIds = standingIds.filter((id) => !wantedIds.has(id));
   return {
     published: await saveClosures(writer, wanted),

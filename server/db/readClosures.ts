@@ -48,9 +48,11 @@ export function closuresAPhoneNeeds(db: Queryable): Promise<Closure[]> {
   );
 }
 
-export async function idsOfClosuresNotEnded(db: Queryable, now: Date): Promise<string[]> {
-  const { rows } = await db.query('SELECT id FROM closures WHERE ends_at IS NULL OR ends_at > $1', [
-    now,
-  ]);
+/** Those that have neither ended nor been lifted. */
+export async function idsOfStandingClosures(db: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await db.query(
+    'SELECT id FROM closures WHERE (ends_at IS NULL OR ends_at > $1) AND NOT lifted',
+    [now],
+  );
   return rows.map((row) => row.id);
 }

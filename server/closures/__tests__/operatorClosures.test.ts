@@ -141,6 +141,15 @@ describe('a lifting', () => {
     expect(await closedIds(new Date('2028-01-02'))).toEqual(['trail']);
   });
 
+  it('keeps its time when an import that began before it finishes', async () => {
+    const liftedAt = '2027-01-07T20:00:30.000Z';
+    const { id } = await add({ featureId: 'trail' });
+    await liftClosure(feed.db, id, new Date(liftedAt));
+    await runImport([trail]);
+
+    expect(await feed.getJson('/closures')).toMatchObject([{ endsAt: liftedAt }]);
+  });
+
   it('of a closure that has not begun leaves nothing still to come', async () => {
     await add({ featureId: 'trail', startsAt: new Date('2027-06-01') });
     await liftFeature('trail');
