@@ -3,7 +3,7 @@ import type { LineGeometry } from '@/common/geometry';
 import { LineIndex } from '@/common/lines/LineIndex';
 import type { Queryable } from '@/data/database/database';
 import type { MapPress } from '@/services/map';
-import { featureIdsOf } from '@/utils/map/presses';
+import { featureIdsOf, pressedMarkers } from '@/utils/map/presses';
 import { TAP_RADIUS } from '@/utils/map/scene';
 
 /** A finger cannot choose between two things when one is only this many points further off. */
@@ -20,10 +20,16 @@ export async function pickTapped(
   press: MapPress,
   metresPerPoint: number,
 ): Promise<{ ids: string[]; isOnAreas: boolean }> {
-  const markers = tappedMarkers(press);
+  const ids = await withoutTracingOrders(db, featureIdsOf(press.hits));
+  const markers = pressedMarkers(press)
+    .map(({ properties, position }) => ({
+      id: String(properties.featureId),
+      distanceM: distanceM(position, press.position),
+    }))
+    .filter(({ id }) => ids.includes(id));
   if (markers.length > 0) return { ids: likeliest(markers, metresPerPoint), isOnAreas: false };
 
-  const shapes = await readShapes(db, featureIdsOf(press.hits));
+  const shapes = await readShapes(db, ids);
   const index = new LineIndex(
     shapes.flatMap(({ id, line }) => (line ? { id, geometry: line } : [])),
   );
@@ -35,16 +41,19 @@ export async function pickTapped(
   return { ids: shapes.filter(({ line }) => line === null).map(({ id }) => id), isOnAreas: true };
 }
 
-function tappedMarkers(press: MapPress): Candidate[] {
-  return press.hits.flatMap(({ position, properties: { featureId } }) =>
-    position && typeof featureId === 'string'
-      ? { id: featureId, distanceM: distanceM(press.position, position) }
-      : [],
+/** An order drawn along a trail gives way to that trail, whose Detail shows the closure too. */
+async function withoutTracingOrders(db: Queryable, ids: string[]): Promise<string[]> {
+  const orders = await db.all<{ id: string }>(
+    `SELECT orders.id FROM closures
+     JOIN closures AS orders ON orders.id = closures.properties ->> 'orderId'
+     WHERE closures.feature_id IN (SELECT value FROM json_each(?)) AND closures.id != orders.id
+       AND closures.ends_ms IS orders.ends_ms AND orders.geometry ->> 'type' NOT LIKE '%Polygon'`,
+    [JSON.stringify(ids)],
   );
+  return ids.filter((id) => !orders.some((order) => order.id === id));
 }
 
-function likeliest(candidates: Candidate[], metresPerPoint: number): string[] {
-  const nearestFirst = [...candidates].sort((a, b) => a.distanceM - b.distanceM);
+function likeliest(nearestFirst: Candidate[], metresPerPoint: number): string[] {
   const limitM = nearestFirst[0].distanceM + TOSS_UP_POINTS * metresPerPoint;
   const ids = nearestFirst.filter((candidate) => candidate.distanceM <= limitM).map(({ id }) => id);
   return [...new Set(ids)];

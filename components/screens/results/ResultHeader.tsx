@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { bboxContains } from '@/common/bbox';
 import type { Bbox } from '@/common/geometry';
 import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
 import { SPACE } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
@@ -26,10 +29,14 @@ export function ResultHeader({
   sheetHeight,
   onFrame,
 }: ResultHeaderProps): ReactNode {
-  const { apply } = useStores().filter.getState();
+  const stores = useStores();
+  const { apply } = stores.filter.getState();
   const toast = useToast();
   const count = useMatchCount(filter, sheetHeight);
-  const order = origin.isGps ? 'Nearest first' : 'Nearest to map center first';
+  const hasMapMovedOn = useStore(
+    stores.camera,
+    ({ viewport }) => !origin.isGps && !bboxContains(viewport.bounds, origin.position),
+  );
 
   function clear(): void {
     apply(NO_FILTER);
@@ -45,10 +52,13 @@ export function ResultHeader({
           </AppText>
           {count && count.total > 0 && (
             <AppText variant="caption" muted numberOfLines={2}>
-              {joinFacts([formatInView(count.inView), order])}
+              {joinFacts([formatInView(count.inView), describeOrder(origin, hasMapMovedOn)])}
             </AppText>
           )}
         </View>
+        {hasMapMovedOn && (
+          <IconButton icon="refresh" label="Sort from here" onPress={() => apply(filter)} />
+        )}
         <Button label="Clear" spokenLabel="Clear filters" emphasis="plain" onPress={clear} />
       </View>
       {count?.inView === 0 && (
@@ -56,6 +66,11 @@ export function ResultHeader({
       )}
     </>
   );
+}
+
+function describeOrder({ isGps }: Origin, hasMapMovedOn: boolean): string {
+  if (isGps) return 'Nearest first';
+  return hasMapMovedOn ? 'From earlier view' : 'From map center';
 }
 
 const styles = StyleSheet.create({

@@ -16,6 +16,8 @@ const CONTENTS = {
   ],
   closures: [
     aClosure({ id: 'a', featureId: 'order', geometry: square([-5000, -5000], 10_000) }),
+    aClosure({ id: 'washout', featureId: 'washout', geometry: eastward(-900, 900, 200) }),
+    aClosure({ id: 'c', featureId: 'trail at 200 m', orderId: 'washout' }),
     aClosure({ id: 'b', featureId: 'absent road', geometry: eastward(-900, 900, 100) }),
   ],
 };
@@ -60,6 +62,12 @@ it('offers both of two lines that are about as near', async () => {
 
 it('picks a closed road that only its closure has brought to the phone', async () => {
   expect(await picked(hit('forest'), hit('absent road'))).toEqual(['absent road']);
+});
+
+it('picks a closed trail over the order that is drawn along it', async () => {
+  expect(await picked(hit('washout', at(0, 200)), hit('trail at 200 m'))).toEqual([
+    'trail at 200 m',
+  ]);
 });
 
 it('offers a closed area first, and then the others from small to large', async () => {

@@ -66,6 +66,15 @@ it('ranks from the GPS dot as soon as there is one', async () => {
   expect(await listedNames()).toEqual(['Marten Sno-Park', 'Otter Sno-Park']);
 });
 
+it('offers to rank afresh once the map has moved on', async () => {
+  const { phone } = await showResults(SNOWSHOE);
+  await act(async () => phone.map.dragTo(at(9000, 0)));
+
+  await tap('Sort from here');
+
+  expect(await listedNames()).toEqual(['Marten Sno-Park', 'Otter Sno-Park']);
+});
+
 it('flies to a row and opens its Detail', async () => {
   const { phone } = await showResults(SNOWSHOE);
 
