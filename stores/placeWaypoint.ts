@@ -1,4 +1,6 @@
+import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
+import { nearestTrailheads } from '@/data/database/nearestTrailheads';
 import { featureById } from '@/data/database/readFeatures';
 import { WAYPOINT_REACH_M } from '@/data/tours/Router';
 import { metresPerPoint } from '@/utils/map/cameraMath';
@@ -23,7 +25,7 @@ export async function placeWaypoint(
   else move(selectedIndex, tapped);
 
   try {
-    settle(tapped, (await atPlace(stores, placeId)) ?? (await onTrail(stores, position)));
+    settle(tapped, (await atPlace(stores, placeId)) ?? (await underFinger(stores, position)));
   } catch (error) {
     console.warn('The waypoint stays where it was put.', error);
   }
@@ -36,8 +38,14 @@ async function atPlace({ feedDatabase }: Stores, placeId?: string): Promise<Wayp
     : null;
 }
 
-async function onTrail(stores: Stores, position: Position): Promise<Waypoint> {
+/** A long press names no marker, and is often aimed at the trailhead where a tour starts. */
+async function underFinger(stores: Stores, position: Position): Promise<Waypoint> {
   const fingerM = TAP_RADIUS * metresPerPoint(stores.camera.getState().current);
   const reachM = Math.min(fingerM, WAYPOINT_REACH_M);
+
+  const [trailhead] = await nearestTrailheads(stores.feedDatabase, position, 1);
+  if (trailhead && distanceM(position, trailhead.position) <= reachM) {
+    return waypointAt(trailhead.position, trailhead.name);
+  }
   return waypointAt(await stores.router.snap(position, reachM, currentSport(stores)));
 }

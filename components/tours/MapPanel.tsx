@@ -23,7 +23,11 @@ export function MapPanel({ buttons, onHeightChange, children }: MapPanelProps): 
       style={[styles.panel, floatingSurface(colors), { paddingBottom: Math.max(bottom, SPACE.md) }]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       <View style={styles.buttons}>{buttons}</View>
@@ -46,7 +50,7 @@ const styles = StyleSheet.create({
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   buttons: {
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },

@@ -1,6 +1,5 @@
 import { bboxAround } from '@/common/bbox';
 import type { Position } from '@/common/geometry';
-import { endsOf } from '@/common/lines/parts';
 import { TERRAIN_TILE_TEMPLATE, tilePath } from '@/common/tiles';
 import type { Activity } from '@/common/vocabulary';
 import type { Queryable } from '@/data/database/database';
@@ -9,7 +8,7 @@ import { TILE_FOLDER } from '@/data/downloads/paths';
 import type { FileService } from '@/services/files';
 import { nextTurn } from '@/utils/nextTurn';
 import { TrailNetwork } from '@/utils/routing/TrailNetwork';
-import { isOffTrail, joinLegs, type Leg, lengthOfM, usesAny } from '@/utils/routing/leg';
+import { endsOfLeg, isOffTrail, joinLegs, type Leg, lengthOfM, usesAny } from '@/utils/routing/leg';
 import { routeLeg } from '@/utils/routing/routeLeg';
 import { closuresThatStop } from '@/utils/routing/sportRules';
 import { Terrain } from '@/utils/terrain/Terrain';
@@ -76,6 +75,7 @@ export class Router {
       const key = [from, to, sport, reachM].join();
       let leg = keptLegs.get([from, to].join()) ?? routedLegs.get(key);
       if (leg === undefined) {
+        // A long tour may need every leg afresh, as when its sport changes.
         if (index > 1) await nextTurn();
         leg = await routeLeg(network, { from, to, sport, closedIds, reachM });
         routedLegs.set(key, leg);
@@ -102,7 +102,7 @@ export class Router {
 }
 
 function byEnds(legs: Leg[]): Map<string, Leg> {
-  return new Map(legs.map((leg) => [endsOf(joinLegs([leg]).coordinates).join(), leg]));
+  return new Map(legs.map((leg) => [endsOfLeg(leg).join(), leg]));
 }
 
 function networkOf(db: Queryable): TrailNetwork {

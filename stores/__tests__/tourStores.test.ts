@@ -85,11 +85,15 @@ it('routes round a closure that arrives after a leg was first asked for', async 
   expect(await namesRouted(stores)).toEqual(['Round']);
 });
 
-it('settles a waypoint on the marker that was tapped, and takes its name', async () => {
-  const lot = aFeature({ id: 'lot', name: 'Elk Sno-Park', geometry: point(0, 0) });
-  const { stores } = await launch({ features: [lot] });
+it.each([
+  ['the marker that was tapped', 'facility', 'elk'],
+  ['the sno-park under a long press', 'snopark', undefined],
+])('settles a waypoint on %s, and takes its name', async (_, kind, tappedId) => {
+  const { stores } = await launch({
+    features: [aFeature({ id: 'elk', kind, name: 'Elk', geometry: point(0, 0) })],
+  });
 
-  await placeWaypoint(stores, at(40, 40), 'lot');
+  await placeWaypoint(stores, at(40, 40), tappedId);
 
-  expect(stores.planner.getState().draft.waypoints).toEqual([waypointAt(at(0, 0), 'Elk Sno-Park')]);
+  expect(stores.planner.getState().draft.waypoints).toEqual([waypointAt(at(0, 0), 'Elk')]);
 });

@@ -1,5 +1,6 @@
 import { lineLengthM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
+import { endsOf } from '@/common/lines/parts';
 
 export type LineString = { type: 'LineString'; coordinates: Position[] };
 
@@ -19,6 +20,10 @@ export function joinLegs(legs: Leg[]): LineString {
     .flat()
     .flatMap(({ line }, index) => (index === 0 ? line : line.slice(1)));
   return { type: 'LineString', coordinates };
+}
+
+export function endsOfLeg(leg: Leg): [Position, Position] {
+  return endsOf(leg.flatMap(({ line }) => endsOf(line)));
 }
 
 export function lengthOfM(stretches: Stretch[]): number {

@@ -14,24 +14,26 @@ import { groupBy } from '@/common/groupBy';
 import { LineIndex } from '@/common/lines/LineIndex';
 import { endsOf } from '@/common/lines/parts';
 import { crossingOf, segmentBbox } from '@/common/lines/segments';
-import { joinLegs, type Leg } from '@/utils/routing/leg';
+import { endsOfLeg, joinLegs, type Leg } from '@/utils/routing/leg';
 
 /** A route that comes this close to a sno-park or a shelter passes through it. */
 const AT_PLACE_M = 50;
 /** A way round a closed trail must pass its mouth, and that is not crossing it. */
 const TRAIL_MOUTH_M = 20;
+/** An off-trail leg to a waypoint on a trail may stop a hair short of crossing it. */
+const ON_TRAIL_M = 5;
 
 /** The ground that a route covers, off-trail stretches included. */
 export class RouteTrack {
   readonly bbox: Bbox;
-  private readonly start: Position;
+  private readonly waypoints: Position[];
   private readonly index: LineIndex;
   private readonly usedIds: Set<string | undefined>;
 
   constructor(legs: Leg[]) {
     const geometry = joinLegs(legs);
     this.bbox = growBbox(bboxOf(geometry), AT_PLACE_M);
-    this.start = geometry.coordinates[0];
+    this.waypoints = legs.flatMap(endsOfLeg);
     this.index = new LineIndex([{ geometry }]);
     this.usedIds = new Set(legs.flat().map(({ trail }) => trail?.id));
   }
@@ -53,12 +55,18 @@ export class RouteTrack {
     const mouths = looseEnds(line);
     const isPastMouths = (crossing: Position): boolean =>
       mouths.every((mouth) => distanceM(mouth, crossing) > TRAIL_MOUTH_M);
-    return partsOf(line).some((part) => this.crossingsWith(part).some(isPastMouths));
+    const crossings = partsOf(line).flatMap((part) => this.crossingsWith(part));
+    return [...crossings, ...this.waypointsOn(line)].some(isPastMouths);
+  }
+
+  private waypointsOn(line: LineGeometry): Position[] {
+    const index = new LineIndex([{ geometry: line }]);
+    return this.waypoints.filter((waypoint) => index.near(waypoint, ON_TRAIL_M).length > 0);
   }
 
   /** A route that crosses no edge of an area lies all inside it or all outside. */
   private enters(area: AreaGeometry): boolean {
-    if (booleanPointInPolygon(this.start, area)) return true;
+    if (booleanPointInPolygon(this.waypoints[0], area)) return true;
     const rings = area.type === 'Polygon' ? area.coordinates : area.coordinates.flat();
     return rings.some((ring) => this.crossingsWith(ring).length > 0);
   }

@@ -8,6 +8,9 @@ import { useColors } from '@/context/ThemeContext';
 import { useUnits } from '@/hooks/settings/useUnits';
 import { beelineNote, guidanceFor, type Situation } from '@/utils/navigation/guidance';
 
+/** Any larger, and the card would hide the GPS dot on a small phone. */
+const CARD_FONT_SCALE = 1.4;
+
 /** The trip's name, and where the user stands on it. */
 export function GuidanceCard({ situation }: { situation: Situation }): ReactNode {
   const colors = useColors();
@@ -32,17 +35,18 @@ export function GuidanceCard({ situation }: { situation: Situation }): ReactNode
     >
       <Icon name={icon} size={28} color={colors[tone].strong} />
       <View style={styles.words}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText maxFontSizeMultiplier={CARD_FONT_SCALE} variant="rowTitle" numberOfLines={1}>
           {situation.course.trip.name}
         </AppText>
         <AppText
+          maxFontSizeMultiplier={CARD_FONT_SCALE}
           variant={isUrgent ? 'bodyStrong' : 'caption'}
           color={isUrgent ? colors.caution.strong : colors.mutedText}
         >
           {text}
         </AppText>
         {beeline && (
-          <AppText variant="caption" muted>
+          <AppText maxFontSizeMultiplier={CARD_FONT_SCALE} variant="caption" muted>
             {beeline}
           </AppText>
         )}

@@ -48,11 +48,11 @@ export function SportButton({ sport }: { sport: Activity }): ReactNode {
       </Tappable>
       {isOpen && (
         <ModalSheet title="Sport" height={SHEET_HEIGHT} onClose={() => setIsOpen(false)}>
+          <SportChips selected={sport} onSelect={choose} />
           <AppText muted>
             The route prefers this sport’s trails. Snowmobiles keep to their own trails and to
             roads.
           </AppText>
-          <SportChips selected={sport} onSelect={choose} />
         </ModalSheet>
       )}
     </>

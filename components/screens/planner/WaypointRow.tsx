@@ -28,7 +28,9 @@ export function WaypointRow({ waypoints, index, legHere }: WaypointRowProps): Re
 
   function showOnMap(): void {
     select(index);
-    camera.getState().flyTo(positionOf(waypoints[index]));
+    const { flyTo, screen } = camera.getState();
+    // The waypoint's panel is not yet measured, and takes at most half the screen.
+    flyTo(positionOf(waypoints[index]), { sheetHeight: screen.height / 2 });
   }
 
   return (

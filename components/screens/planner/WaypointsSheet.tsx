@@ -44,7 +44,7 @@ export function WaypointsSheet({ draft, route, onClose }: WaypointsSheetProps): 
   );
 
   return (
-    <ModalSheet title="Waypoints" height="70%" footer={actions} onClose={onClose}>
+    <ModalSheet title="Waypoints" height="80%" footer={actions} onClose={onClose}>
       {waypoints.length === 0 && (
         <EmptyState
           icon="map-marker-plus"

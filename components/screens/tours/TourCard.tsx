@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ACTIVITY_LABELS } from '@/common/labels';
 import { Badge } from '@/components/badges/Badge';
 import { IconButton } from '@/components/buttons/IconButton';
@@ -19,7 +19,11 @@ import { formatClimb } from '@/utils/tours/tourWording';
 import { closureBadge } from '@/utils/tours/warningWording';
 import { RouteShape } from './RouteShape';
 
+/** With less room than this for text of normal size, the words move under the thumbnail. */
+const LEAST_NAME_WIDTH = 130;
+
 export function TourCard({ tour, onOpenMenu }: { tour: Tour; onOpenMenu(): void }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const units = useUnits();
   const { follow } = useSavedTourActions();
   const closure = closureBadge(useRouteWarnings(tour), tour.updatedAt, useNow());
@@ -32,7 +36,7 @@ export function TourCard({ tour, onOpenMenu }: { tour: Tour; onOpenMenu(): void 
         style={styles.tour}
       >
         <RouteShape route={tour.geometry} sport={tour.sport} />
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LEAST_NAME_WIDTH * fontScale }]}>
           <AppText variant="rowTitle">{tour.name}</AppText>
           <AppText muted>
             {joinFacts([
@@ -65,6 +69,6 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     paddingRight: 0,
   },
-  words: { flexGrow: 1, flexBasis: 130, gap: SPACE.xs / 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs / 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { AppText } from '@/components/text/AppText';
 import { NameDialog } from '@/components/tours/NameDialog';
 import { SPACE } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
@@ -34,7 +35,10 @@ export function TourMenu({ tour, onClose }: { tour: Tour; onClose(): void }): Re
 
   const row = { emphasis: 'plain', style: styles.row } as const;
   return (
-    <ModalSheet title={tour.name} height={SHEET_HEIGHT} onClose={onClose}>
+    <ModalSheet title="Tour options" height={SHEET_HEIGHT} onClose={onClose}>
+      <AppText muted numberOfLines={1}>
+        {tour.name}
+      </AppText>
       <Button {...row} icon="map-marker-path" label="Edit route" onPress={() => choose(edit)} />
       <Button {...row} icon="pencil-outline" label="Rename" onPress={() => setNewName(tour.name)} />
       <Button {...row} icon="share-variant" label="Export GPX" onPress={() => choose(exportGpx)} />

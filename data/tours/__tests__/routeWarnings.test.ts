@@ -60,6 +60,12 @@ it('names each closed trail that an off-trail leg crosses', async () => {
   ]);
 });
 
+it('names a closed trail that an off-trail leg ends on', async () => {
+  const features = [aSkiTrail('Birch', '2002,-300 2002,300')];
+
+  expect(await noticesFor({ features, closures: [closureOf('Birch')] })).toContain('Birch · Slide');
+});
+
 it('says nothing of a closed trail whose mouth the route only passes', async () => {
   const features = [aSkiTrail('Spur', '1000,0 1000,900')];
 
