@@ -10,7 +10,7 @@ import type { LocationStore } from './locationStore';
 
 const THREE_STATES: Viewport = {
   center: [-118, 45.5],
-  zoom: 4.2,
+  zoom: 4.1,
   bearing: 0,
   bounds: [-125, 41.9, -111, 49.1],
 };

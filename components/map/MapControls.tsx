@@ -19,10 +19,10 @@ export function MapControls({ sheetHeight, children }: MapControlsProps): ReactN
   const tabBarHeight = useStore(useStores().camera, ({ screen }) => screen.bottom);
   return (
     <View style={[styles.controls, { bottom: sheetHeight ?? tabBarHeight }]}>
-      <ScaleAndCredit />
-      <View style={styles.buttons}>
-        <Compass />
-        {children}
+      <Compass />
+      {children}
+      <View style={styles.foot}>
+        <ScaleAndCredit />
         <LocateButton sheetHeight={sheetHeight} />
       </View>
     </View>
@@ -34,12 +34,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACE.lg,
     right: SPACE.lg,
-    flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
+    gap: SPACE.md,
     paddingBottom: SPACE.md,
     pointerEvents: 'box-none',
   },
-  buttons: { alignItems: 'flex-end', gap: SPACE.md, pointerEvents: 'box-none' },
+  foot: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

@@ -19,25 +19,27 @@ export function Banner({ icon, message, strong, action, onDismiss }: BannerConte
   return (
     <View role="status" aria-live="polite" style={[styles.banner, ground]}>
       <Icon name={icon} size={20} color={color} />
-      <AppText
-        variant="captionStrong"
-        color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action && (
-        <Tappable onPress={action.onPress} style={[styles.action, !onDismiss && styles.last]}>
-          <AppText
-            variant="captionStrong"
-            color={strong ? colors.actionOnInverse : colors.primary.strong}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {action.label}
-          </AppText>
-        </Tappable>
-      )}
+      <View style={[styles.words, !onDismiss && styles.wordsAtEnd]}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Tappable onPress={action.onPress} style={styles.action}>
+            <AppText
+              variant="captionStrong"
+              color={strong ? colors.actionOnInverse : colors.primary.strong}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {action.label}
+            </AppText>
+          </Tappable>
+        )}
+      </View>
       {onDismiss && (
         <IconButton icon="close" label="Dismiss" color={colors.mutedText} onPress={onDismiss} />
       )}
@@ -52,12 +54,16 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md,
     borderRadius: RADIUS.button,
   },
-  message: { flex: 1, padding: SPACE.sm },
-  action: {
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
+  // The action drops to a line of its own when large text leaves the message too little room.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
+    columnGap: SPACE.sm,
+    paddingLeft: SPACE.sm,
   },
-  last: { paddingRight: SPACE.lg },
+  wordsAtEnd: { paddingRight: SPACE.md },
+  message: { flexGrow: 1, flexBasis: 100, paddingVertical: SPACE.sm },
+  action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { SPACE } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
 import { useCoverageBanner } from '@/hooks/map/banners/useCoverageBanner';
 import { useDownloadBanner } from '@/hooks/map/banners/useDownloadBanner';
@@ -10,9 +12,13 @@ import { useNoTrailsBanner } from '@/hooks/map/banners/useNoTrailsBanner';
 import { useSummerBanner } from '@/hooks/map/banners/useSummerBanner';
 import { Banner } from './Banner';
 
+/** Past this share of the screen, as with large text, the banners scroll and leave the map its room. */
+const MAX_SHARE_OF_SCREEN = 0.28;
+
 /** At most one banner each about the feed, the place in view and location. */
 export function MapBanners(): ReactNode {
   const viewport = useStore(useStores().camera, (camera) => camera.viewport);
+  const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   const aboutFeed = useFeedBanner();
   const aboutLocation = useLocationBanner();
   const candidates = [
@@ -25,11 +31,22 @@ export function MapBanners(): ReactNode {
   // A hint, which can be dismissed, gives way to any other banner.
   const aboutPlace = candidates.find((banner) => !banner.onDismiss) ?? candidates.at(0);
 
+  if (!aboutFeed && !aboutPlace && !aboutLocation) return null;
   return (
-    <>
+    <ScrollView
+      style={[styles.stack, { maxHeight }]}
+      contentContainerStyle={styles.banners}
+      alwaysBounceVertical={false}
+    >
       {aboutFeed && <Banner {...aboutFeed} />}
       {aboutPlace && <Banner {...aboutPlace} />}
       {aboutLocation && <Banner {...aboutLocation} />}
-    </>
+    </ScrollView>
   );
 }
+
+// A scroll view clips, so it reaches out far enough to hold the banners' shadows.
+const styles = StyleSheet.create({
+  stack: { margin: -SPACE.sm },
+  banners: { gap: SPACE.sm, padding: SPACE.sm },
+});

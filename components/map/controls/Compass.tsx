@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Icon } from '@/components/icons/Icon';
 import { floatingSurface } from '@/components/layout/floatingSurface';
-import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
@@ -23,9 +22,7 @@ export function Compass(): ReactNode {
     >
       <View style={[styles.needle, { transform: [{ rotate: `${-bearing}deg` }] }]}>
         <Icon name="triangle" size={12} color={colors.primary.strong} />
-        <AppText variant="rowTitle" allowFontScaling={false}>
-          N
-        </AppText>
+        <Icon name="alpha-n" size={30} />
       </View>
     </Tappable>
   );

@@ -14,6 +14,10 @@ import { scaleBar } from '@/utils/map/scaleBar';
 
 const CREDIT = '© OpenStreetMap, USFS and others';
 
+/** Like the map's own labels, these keep their size. About repeats the credit at any size. */
+const SCALE_TYPE = { fontSize: 12, lineHeight: 14 };
+const CREDIT_TYPE = { fontSize: 10, lineHeight: 12 };
+
 /** The scale over a short credit. A tap opens the full list of sources. */
 export function ScaleAndCredit(): ReactNode {
   const colors = useColors();
@@ -33,11 +37,11 @@ export function ScaleAndCredit(): ReactNode {
         <View style={[styles.ground, { backgroundColor: colors.map.ground }]} />
         <View style={styles.scale}>
           <View style={[styles.bar, { width, borderColor: colors.text }]} />
-          <AppText variant="captionStrong" allowFontScaling={false} style={styles.label}>
+          <AppText variant="captionStrong" allowFontScaling={false} style={SCALE_TYPE}>
             {label}
           </AppText>
         </View>
-        <AppText muted allowFontScaling={false} style={styles.credit}>
+        <AppText muted allowFontScaling={false} style={CREDIT_TYPE}>
           {CREDIT}
         </AppText>
       </View>
@@ -51,6 +55,4 @@ const styles = StyleSheet.create({
   ground: { position: 'absolute', inset: 0, borderRadius: SPACE.xs, opacity: 0.8 },
   scale: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
-  label: { fontSize: 12, lineHeight: 14 },
-  credit: { fontSize: 10, lineHeight: 12 },
 });

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
+    gap: SPACE.sm,
   },
   sample: {
     width: MARKER_SIZE,

@@ -43,7 +43,7 @@ export function useDownloadBanner({ center, zoom }: Viewport): BannerContent | n
   }
   return {
     icon,
-    message: `Get ${region.name} (${formatBytes(downloadBytesOf(region))}) for use with no signal`,
+    message: `Use ${region.name} offline (${formatBytes(downloadBytesOf(region))})`,
     action: { label: 'Download', onPress: () => download(region) },
     onDismiss,
   };

@@ -56,6 +56,8 @@ export const EMERGENCY_CLOSURES: MapOverlay = {
       layout: {
         'icon-image': themedImage('closure-badge', colors),
         'icon-size': byZoom({ 5: 0.7, 11: 1 }),
+        // From far out it steps aside, or it would hide the count of the cluster beside it.
+        'icon-anchor': ['step', ['zoom'], 'bottom-left', 8, 'center'],
         'icon-padding': [14],
         'symbol-sort-key': ['-', 1, ['get', 'isOrder']],
       },

@@ -63,7 +63,7 @@ describe('about the place in view', () => {
 
     await goOnline();
 
-    expect(screen.getByText('Get Central Oregon (12 MB) for use with no signal')).toBeVisible();
+    expect(screen.getByText('Use Central Oregon offline (12 MB)')).toBeVisible();
   });
 
   it('drops the offer when it is dismissed', async () => {
@@ -72,7 +72,7 @@ describe('about the place in view', () => {
 
     await tap('Dismiss');
 
-    expect(screen.queryByText(/^Get Central Oregon/)).toBeNull();
+    expect(screen.queryByText(/^Use Central Oregon/)).toBeNull();
   });
 
   it('does not let a bare map pass for bare ground', async () => {
