@@ -3,6 +3,7 @@ import type { MapLayer, MapSource } from '@/services/map';
 
 /** Where layers go above the base map's lines, from the bottom up. */
 export const LEVELS_UNDER_NAMES = [
+  'coverage',
   'highlight',
   'tour',
   'summer-lines',
@@ -14,7 +15,6 @@ export const LEVELS_UNDER_NAMES = [
 
 /** Where layers go above the base map's names. A higher label wins when two collide. */
 export const LEVELS_OVER_NAMES = [
-  'coverage',
   'selection',
   'business-names',
   'amenity-names',

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.sm,
   },
   wordsAtEnd: { paddingRight: SPACE.md },
-  message: { flexGrow: 1, flexBasis: 100, paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACE.sm },
   action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -43,7 +43,7 @@ export function Legend(): ReactNode {
 
 const styles = StyleSheet.create({
   apart: { marginTop: SPACE.lg },
-  entries: { flexDirection: 'row', flexWrap: 'wrap' },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
   // Two to a row, until large text needs a whole one.
   entry: {
     minWidth: '50%',

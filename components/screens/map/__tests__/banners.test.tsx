@@ -63,7 +63,7 @@ describe('about the place in view', () => {
 
     await goOnline();
 
-    expect(screen.getByText('Use Central Oregon offline (12 MB)')).toBeVisible();
+    expect(screen.getByText('Use Central Oregon offline 12 MB, free')).toBeVisible();
   });
 
   it('drops the offer when it is dismissed', async () => {
