@@ -1,5 +1,5 @@
 import { distanceM } from '@/common/distance';
-import type { LineGeometry } from '@/common/geometry';
+import type { LineGeometry, Position } from '@/common/geometry';
 import { LineIndex } from '@/common/lines/LineIndex';
 import type { Queryable } from '@/data/database/database';
 import type { MapPress } from '@/services/map';
@@ -10,6 +10,8 @@ import { TAP_RADIUS } from '@/utils/map/scene';
 const TOSS_UP_POINTS = 4;
 
 type Candidate = { id: string; distanceM: number };
+/** With no `line`, it is an area. */
+type Shape = { id: string; line: LineGeometry | null };
 
 /**
  * What a tap means: the nearest marker, else the nearest line, else the areas that it fell in.
@@ -21,21 +23,11 @@ export async function pickTapped(
   metresPerPoint: number,
 ): Promise<{ ids: string[]; isOnAreas: boolean }> {
   const ids = await withoutTracingOrders(db, featureIdsOf(press.hits));
-  const markers = pressedMarkers(press)
-    .map(({ properties, position }) => ({
-      id: String(properties.featureId),
-      distanceM: distanceM(position, press.position),
-    }))
-    .filter(({ id }) => ids.includes(id));
+  const markers = nearMarkers(press).filter(({ id }) => ids.includes(id));
   if (markers.length > 0) return { ids: likeliest(markers, metresPerPoint), isOnAreas: false };
 
   const shapes = await readShapes(db, ids);
-  const index = new LineIndex(
-    shapes.flatMap(({ id, line }) => (line ? { id, geometry: line } : [])),
-  );
-  const lines = index
-    .near(press.position, TAP_RADIUS * metresPerPoint)
-    .map((point) => ({ id: point.line.id, distanceM: point.distanceM }));
+  const lines = nearLines(shapes, press.position, TAP_RADIUS * metresPerPoint);
   if (lines.length > 0) return { ids: likeliest(lines, metresPerPoint), isOnAreas: false };
 
   return { ids: shapes.filter(({ line }) => line === null).map(({ id }) => id), isOnAreas: true };
@@ -53,6 +45,20 @@ async function withoutTracingOrders(db: Queryable, ids: string[]): Promise<strin
   return ids.filter((id) => !orders.some((order) => order.id === id));
 }
 
+function nearMarkers(press: MapPress): Candidate[] {
+  return pressedMarkers(press).map(({ properties, position }) => ({
+    id: String(properties.featureId),
+    distanceM: distanceM(position, press.position),
+  }));
+}
+
+function nearLines(shapes: Shape[], position: Position, radiusM: number): Candidate[] {
+  const lines = shapes.flatMap(({ id, line }) => (line ? { id, geometry: line } : []));
+  return new LineIndex(lines)
+    .near(position, radiusM)
+    .map((point) => ({ id: point.line.id, distanceM: point.distanceM }));
+}
+
 function likeliest(nearestFirst: Candidate[], metresPerPoint: number): string[] {
   const limitM = nearestFirst[0].distanceM + TOSS_UP_POINTS * metresPerPoint;
   const ids = nearestFirst.filter((candidate) => candidate.distanceM <= limitM).map(({ id }) => id);
@@ -60,10 +66,7 @@ function likeliest(nearestFirst: Candidate[], metresPerPoint: number): string[] 
 }
 
 /** Closure orders first, then the smallest. An area's outline can be huge, and is left unread. */
-async function readShapes(
-  db: Queryable,
-  ids: string[],
-): Promise<{ id: string; line: LineGeometry | null }[]> {
+async function readShapes(db: Queryable, ids: string[]): Promise<Shape[]> {
   const rows = await db.all<{ id: string; line: string | null }>(
     `SELECT tapped.value AS id,
             CASE WHEN shape = 'line' THEN (SELECT geometry FROM feature_details WHERE key = features.key)

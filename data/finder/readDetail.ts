@@ -19,7 +19,7 @@ export type FeatureDetail = {
 /** An order's area, or a closed road or trail that is not on the phone. */
 export type ClosureDetail = { type: 'closure'; closures: Closure[]; geometry: Geometry };
 
-export type Detail = FeatureDetail | ClosureDetail;
+type Detail = FeatureDetail | ClosureDetail;
 
 /** Null when the phone holds neither the feature nor a closure that can stand in for it. */
 export async function readDetail(db: Queryable, featureId: string): Promise<Detail | null> {

@@ -10,7 +10,7 @@ import { formatCount } from '@/utils/format/numbers';
 import { countMatches } from './matches';
 
 /** A wider filter, why it is offered, and the label of the button that applies it. */
-export type Suggestion = { filter: FilterState; reason: string; action: string };
+type Suggestion = { filter: FilterState; reason: string; action: string };
 
 type Count = (filter: FilterState) => Promise<number>;
 

@@ -64,6 +64,7 @@ export function searchTextOf(name: string, roadNumber?: string): string {
   if (words.includes('snopark')) words.push(...SNO_PARK_PARTS);
   if (name.includes('Forest Road')) words.push(...FOREST_ROAD_PREFIXES);
 
+  // So that "4600370" finds 4600-370, and "coeur d alene" finds Coeur d'Alene.
   const spurNumber = /(\d+)-(\d+)/.exec(name);
   if (spurNumber) words.push(spurNumber[1] + spurNumber[2]);
   const afterApostrophe = /['’]([a-z]{3,})/i.exec(name);

@@ -35,6 +35,7 @@ export function ResultSheet({ filter, isCovered }: ResultSheetProps): ReactNode 
   const tabBarHeight = useStore(camera, ({ screen }) => screen.bottom);
   const [headerHeight, setHeaderHeight] = useState(TOUCH_TARGET);
   const partWayHeight = useSheetHeight();
+  // With very large text the header alone could outgrow the next height, and they must ascend.
   const loweredHeight = Math.min(tabBarHeight + HANDLE_HEIGHT + headerHeight, partWayHeight - 1);
   const heights = useMemo(() => [loweredHeight, partWayHeight], [loweredHeight, partWayHeight]);
 

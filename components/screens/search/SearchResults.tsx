@@ -5,6 +5,7 @@ import { Loaded } from '@/components/layout/Loaded';
 import { MissingRegionsNote } from '@/components/screens/finder/MissingRegionsNote';
 import { search } from '@/data/finder/search';
 import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
+import { useRoadsToSearch } from '@/hooks/finder/useRoadsToSearch';
 import { RoadsNote } from './RoadsNote';
 import { SearchList } from './SearchList';
 
@@ -12,13 +13,17 @@ export function SearchResults({ text, from }: { text: string; from: Position }):
   const query = useFeedQuery(['search', text, from], (db) => search(db, text, from), {
     keepsPrevious: true,
   });
-  const nothingFound = (
-    <EmptyState
-      icon="magnify"
-      title="Nothing found"
-      message="Check the spelling, or try fewer words."
-    />
-  );
+  const roads = useRoadsToSearch();
+  const nothingFound =
+    roads?.status === 'fetching' ? (
+      <EmptyState icon="magnify" title="Still looking" />
+    ) : (
+      <EmptyState
+        icon="magnify"
+        title="Nothing found"
+        message="Check the spelling, or try fewer words."
+      />
+    );
   return (
     <Loaded query={query}>
       {(results) => (
@@ -26,7 +31,7 @@ export function SearchResults({ text, from }: { text: string; from: Position }):
           results={results}
           from={from}
           header={<MissingRegionsNote />}
-          footer={<RoadsNote />}
+          footer={<RoadsNote roads={roads} />}
           whenEmpty={nothingFound}
         />
       )}

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import type { Position } from '@/common/geometry';
 import type { Phone } from './phone';
 
-/** The first sync of the real data, into a browser's storage. */
-const FIRST_SYNC_MS = 5 * 60_000;
+/** How long real data may take to reach a browser's storage. */
+export const REAL_SYNC_MS = 5 * 60_000;
 
 export const results = (phone: Phone) => phone.page.getByRole('region', { name: 'Results' });
 export const details = (phone: Phone) => phone.page.getByRole('region', { name: 'Details' });
@@ -12,7 +12,7 @@ export const details = (phone: Phone) => phone.page.getByRole('region', { name: 
 export async function launchOver(phone: Phone, center: Position, zoom = 11) {
   await phone.launch();
   await phone.map.idle();
-  await expect(phone.text(/^Loading trails and places/)).toBeHidden({ timeout: FIRST_SYNC_MS });
+  await expect(phone.text(/^Loading trails and places/)).toBeHidden({ timeout: REAL_SYNC_MS });
   await phone.map.jumpTo(center, zoom);
 }
 

@@ -1,0 +1,35 @@
+import { chooseFilter, launchOver, openPlace, searchFor } from '@/test/e2e/support/finder';
+import { scene } from './support/scene';
+
+scene('finding a Nordic start near Bend', async ({ phone, feed, shoot }) => {
+  scene.slow();
+  const found = await feed.command(['find', 'Swede Ridge Loop']);
+  const [trailId] = /trail-\w+/.exec(found) ?? [''];
+  await feed.command([
+    'closure',
+    'add',
+    '--feature',
+    trailId,
+    '--reason',
+    'Hazard trees (an example)',
+  ]);
+  await launchOver(phone, [-121.56, 43.955]);
+
+  await chooseFilter(phone, 'Nordic ski', 'Bathroom');
+  await shoot('real-filter');
+  await phone.tap('Apply');
+  await phone.button(/^Swampy Lakes Sno-Park/).waitFor();
+  await phone.map.idle();
+  await shoot('real-results');
+  await phone.tap(/^Swampy Lakes Sno-Park/);
+  await phone.button('Drive here').waitFor();
+  await phone.map.idle();
+  await shoot('real-detail-sno-park');
+
+  await openPlace(phone, 'Swede Ridge Loop');
+  await phone.map.idle();
+  await shoot('real-detail-closed');
+  await searchFor(phone, 'bear creek');
+  await phone.button(/^Bear Creek Sno-Park/).waitFor();
+  await shoot('real-search');
+});
