@@ -21,6 +21,7 @@ export type Step = { edge: Edge; from: Junction };
 /** The cheapest way found so far to a junction. */
 type Arrival = {
   junction: Junction;
+  edges: Edge[];
   cost: number;
   /** No way through here to the goal can cost less. */
   leastTotal: number;
@@ -30,19 +31,30 @@ type Arrival = {
 /** An A* search. Null when nothing joins the start to the goal. */
 export async function cheapestPath(question: PathQuestion): Promise<Step[] | null> {
   const { start, goal, edgesAt, costOf, leastCostFrom } = question;
-  const first: Arrival = { junction: start, cost: 0, leastTotal: 0, by: null };
+  const first: Arrival = {
+    junction: start,
+    edges: edgesAt(start),
+    cost: 0,
+    leastTotal: 0,
+    by: null,
+  };
   const best = new Map([[start, first]]);
   const queue = new TinyQueue([first], (a, b) => a.leastTotal - b.leastTotal);
 
   function goOnFrom(before: Arrival): void {
-    for (const edge of edgesAt(before.junction)) {
+    for (const edge of before.edges) {
       if (edge === before.by?.edge) continue;
       const junction = otherEnd(edge, before.junction);
       const cost = before.cost + costOf(edge);
       const isCheaper = cost < (best.get(junction)?.cost ?? Infinity);
       if (!isCheaper) continue;
+
+      const edges = edgesAt(junction);
+      // Forest roads are full of dead ends, which are not worth a place in the queue.
+      if (edges.length < 2 && junction !== goal) continue;
+
       const leastTotal = cost + leastCostFrom(junction);
-      const arrival = { junction, cost, leastTotal, by: { edge, before } };
+      const arrival = { junction, edges, cost, leastTotal, by: { edge, before } };
       best.set(junction, arrival);
       queue.push(arrival);
     }
