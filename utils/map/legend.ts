@@ -28,7 +28,7 @@ export type Sample =
   | { type: 'badge' };
 
 type Entry = Sample & { label: string };
-export type LegendSection = { title: string; entries: Entry[] };
+type LegendSection = { title: string; entries: Entry[] };
 
 /** What the map's symbols mean, from the definitions that its layers use. */
 export function legendOf(map: MapPalette): LegendSection[] {

@@ -4,7 +4,7 @@ import type { Camera, MapHit, MapLayer, MapPress, MapSource } from '@/services/m
 import type { Unsubscribe } from '@/services/subscription';
 import { createListeners } from '@/utils/listeners';
 
-export type ScreenPoint = [x: number, y: number];
+type ScreenPoint = [x: number, y: number];
 export type PlacedLayer = { layer: MapLayer; beforeId: string };
 export type DrawnSource = MapSource & { layers: Record<string, PlacedLayer> };
 

@@ -31,7 +31,7 @@ export const TRAIL_SPORTS = [
   'fat_bike',
   'dog_sled',
 ] as const satisfies Activity[];
-export type TrailSport = (typeof TRAIL_SPORTS)[number] | 'other';
+type TrailSport = (typeof TRAIL_SPORTS)[number] | 'other';
 
 export function sportColor(sport: TrailSport, map: MapPalette): string {
   return map.sports[sport === 'other' ? 'alpine_ski' : sport];

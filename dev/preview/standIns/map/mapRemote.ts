@@ -3,7 +3,7 @@ import type { Position } from '@/common/geometry';
 import type { Camera } from '@/services/map';
 import type { Unsubscribe } from '@/services/subscription';
 
-export type Rendered = {
+type Rendered = {
   sourceId: string;
   layerId: string;
   properties: Record<string, unknown>;
