@@ -10,10 +10,11 @@ function toClosure(featureId: string, { key, ...time }: ClosedTime): UnstampedCl
 
 /** Thousands of roads share a few hundred seasons, so each season is worked out once. */
 function seasonClosures(rules: StoredRule[], now: Date): UnstampedClosure[] {
-  const alike = groupBy(rules, ({ seasons, timeZone }) => JSON.stringify([seasons, timeZone]));
+  const alike = groupBy(rules, ({ season, timeZone }) => JSON.stringify([season, timeZone]));
   return [...alike.values()].flatMap((group) => {
-    const [{ seasons, timeZone }] = group;
-    const times = closedTimes(seasons, DateTime.fromJSDate(now, { zone: timeZone }));
+    const [{ season, timeZone }] = group;
+    if (!season) return [];
+    const times = closedTimes(season, DateTime.fromJSDate(now, { zone: timeZone }));
     return group.flatMap(({ featureId }) => times.map((time) => toClosure(featureId, time)));
   });
 }

@@ -14,7 +14,7 @@ const PERIOD = /(\d{1,2})\/(\d{1,2})\s*(?:[-–—]|to|through|thru)\s*(\d{1,2})
 const ONLY_SEPARATORS = /^(?:[\s,;&.]|and)*$/i;
 const ALL_YEAR = /^(?:year[ -]?(?:long|round)|all year)$/i;
 
-export function monthDayOf(date: DateTime): MonthDay {
+function monthDayOf(date: DateTime): MonthDay {
   return date.toFormat('MM/dd', { locale: 'en-US' });
 }
 

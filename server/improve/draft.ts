@@ -23,7 +23,7 @@ export type Draft<Shape extends Geometry = Geometry> = Omit<
   geometry: Shape;
   /** The source that the report counts it under. */
   source: SourceId;
-  seasons?: Season[];
+  season?: Season;
   /** Set when the site list says CLOSED. */
   closedReason?: string;
   /** Set when the operator typed its sports, so that none is inferred. */

@@ -133,10 +133,10 @@ describe('a lifting', () => {
   });
 
   it('of a season with no dates lasts only until New Year', async () => {
-    const seasons = [{ dates: null, datesAre: 'open', closedTo: 'wheeled_vehicles' }];
-    await runImport([{ ...trail, seasons }]);
+    const season = { dates: null, datesAre: 'open', closedTo: 'wheeled_vehicles' };
+    await runImport([{ ...trail, season }]);
     await liftFeature('trail');
-    await runImport([{ ...trail, seasons }], { now: new Date('2028-01-02') });
+    await runImport([{ ...trail, season }], { now: new Date('2028-01-02') });
 
     expect(await closedIds(new Date('2028-01-02'))).toEqual(['trail']);
   });

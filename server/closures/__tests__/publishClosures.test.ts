@@ -13,7 +13,7 @@ const lot = aFeature({ id: 'lot' });
 const trail = aTrail({ id: 'trail' });
 const road = {
   ...aTrail({ id: 'road', seasonLayer: 'summer' }),
-  seasons: [{ dates: '04/01-11/30', datesAre: 'open', closedTo: 'wheeled_vehicles' }],
+  season: { dates: '04/01-11/30', datesAre: 'open', closedTo: 'wheeled_vehicles' },
 };
 
 describe('an order over an area', () => {
@@ -131,7 +131,7 @@ it('closes a road out of season and leaves the ski trail along it open', async (
 
 it('takes back the coming closures of a road that loses its season', async () => {
   await runImport([road]);
-  await runImport([{ ...road, seasons: [] }]);
+  await runImport([{ ...road, season: undefined }]);
 
   expect(await closedIds(new Date('2027-12-15'))).toEqual([]);
 });

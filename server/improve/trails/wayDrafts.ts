@@ -42,7 +42,7 @@ function toDraft(way: Way): LineDraft {
     activities,
     groomingType: way.groomingType ?? namedGrooming,
     snowmobileRule: way.snowmobileRule,
-    seasons: way.season && [way.season],
+    season: way.season,
     owner: isAgencyRecord ? publisher : '',
     manager: way.manager ?? '',
     credit: isAgencyRecord ? undefined : publisher,

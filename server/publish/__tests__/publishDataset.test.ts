@@ -65,8 +65,8 @@ it('reports a record that no phone could read, and publishes the rest', async ()
 });
 
 it('reports a season that cannot be read', async () => {
-  const seasons = [{ dates: '04/01-12/33', datesAre: 'open', closedTo: 'wheeled_vehicles' }];
-  await runImport([{ ...aTrail(), seasons }]);
+  const season = { dates: '04/01-12/33', datesAre: 'open', closedTo: 'wheeled_vehicles' };
+  await runImport([{ ...aTrail(), season }]);
 
   const [{ problems }] = await publishedSources(feed.db);
 
@@ -125,9 +125,9 @@ describe('a later import', () => {
 
   it('changes nothing when it fails at its last step', async () => {
     const before = await feed.getJson('/regions');
-    const closedToNobody = [{ dates: '04/01-11/30', datesAre: 'open', closedTo: null }];
+    const closedToNobody = { dates: '04/01-11/30', datesAre: 'open', closedTo: null };
 
-    const failing = runImport([aLotAt(BEND), { ...aLotAt(STANLEY), seasons: closedToNobody }]);
+    const failing = runImport([aLotAt(BEND), { ...aLotAt(STANLEY), season: closedToNobody }]);
 
     await expect(failing).rejects.toThrow('closed_to');
     expect(await feed.getJson('/regions')).toEqual(before);

@@ -65,7 +65,7 @@ it('keeps the trail that a motor trail repeats, with the season of the motor tra
     'usfs-motor-trails': [{ rte_cn: '7', atv_datesopen: '06/01-09/30', geometry }],
   });
 
-  expect(lines).toMatchObject([{ source: 'usfs-trails', seasons: [{ dates: '06/01-09/30' }] }]);
+  expect(lines).toMatchObject([{ source: 'usfs-trails', season: { dates: '06/01-09/30' } }]);
 });
 
 it('does not give the season of a road to the snow trail on it', async () => {
@@ -74,7 +74,7 @@ it('does not give the season of a road to the snow trail on it', async () => {
     'usfs-roads': [{ rte_cn: '7', passengervehicle_datesopen: '06/01-09/30', geometry }],
   });
 
-  expect(lines.filter((line) => line.seasons)).toMatchObject([{ subkind: 'road' }]);
+  expect(lines.filter((line) => line.season)).toMatchObject([{ subkind: 'road' }]);
 });
 
 it('keeps snowmobiles off a road that is a non-motorized trail in winter', async () => {
