@@ -28,7 +28,7 @@ export async function buildDataset(
 ): Promise<Dataset> {
   onProgress("Reading the operator's files");
   const curated = await readCurated(folder);
-  const sheet = curated.places;
+  const { places: sheet, events } = curated;
 
   onProgress('Reading states, forests and parks');
   const states = await readStates(folder);
@@ -42,7 +42,7 @@ export async function buildDataset(
   lines = withWildernessRule(lines, areas).map(withLength);
 
   onProgress('Reading places');
-  let places = await buildPlaces(folder, { lines, areas, states, sheet, published });
+  let places = await buildPlaces(folder, { lines, areas, events, states, sheet, published });
   ({ areas, places } = joinSkiAreas(areas, places, folder.tally));
 
   // Corrections come first so that inference builds on them, and again last so that they win.
@@ -60,7 +60,7 @@ export async function buildDataset(
 
   onProgress('Adding owners, forecasts, snow stations and towns');
   const landmarks = await readLandmarks(folder, states);
-  drafts = await addContext(folder, [...drafts, ...curated.events], landmarks);
+  drafts = await addContext(folder, [...drafts, ...events], landmarks);
   drafts = withOwnCredits(drafts, folder.dir);
 
   return { drafts: applyCorrections(drafts, sheet), landmarks, states: coarseStates, coverage };

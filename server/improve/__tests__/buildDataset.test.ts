@@ -73,6 +73,16 @@ it('gives a lot no reach in a sport that the operator left out', async () => {
   expect((await build(folder)).lot.reach).toBeUndefined();
 });
 
+it("knows an event's id when the operator corrects it", async () => {
+  const folder = smallForest();
+  addFile(folder, 'curated/events.csv', 'id,name,starts,lat,lon\nrace,Race,1/16/2027,44,-121.5');
+  addFile(folder, 'curated/places.csv', 'id,hidden\nevent-race,yes');
+
+  await build(folder);
+
+  expect(folder.tally.sources.curated.problems).toEqual([]);
+});
+
 it('credits a feature to the author whom its folder names', async () => {
   const folder = smallForest();
   addFile(folder, 'usfs-trails/credit.txt', 'Fox Valley Ski Club');

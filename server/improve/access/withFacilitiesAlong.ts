@@ -25,5 +25,5 @@ export function withFacilitiesAlong(trails: LineDraft[], places: PlaceDraft[]): 
 }
 
 function isOpenToAllInWinter(place: PlaceDraft): boolean {
-  return place.seasonLayer === 'winter' && place.kind !== 'business';
+  return place.seasonLayer === 'winter' && place.kind !== 'business' && !place.closedReason;
 }

@@ -20,6 +20,7 @@ import { withFacilitiesAtLots } from './withFacilitiesAtLots';
 type RestOfMap = {
   lines: LineDraft[];
   areas: AreaDraft[];
+  events: PlaceDraft[];
   states: StateOutline[];
   sheet: PlaceRow[];
   /** The points of the last import, whose ids are kept. */
@@ -38,7 +39,8 @@ export async function buildPlaces(folder: SourceFolder, map: RestOfMap): Promise
     ...(await readStations(folder)),
     ...(await readOsmPlaces(folder)),
   ];
-  const knownIds = new Set([...listed, ...map.lines, ...map.areas].map(({ id }) => id));
+  const known = [...listed, ...map.lines, ...map.areas, ...map.events];
+  const knownIds = new Set(known.map(({ id }) => id));
   const added = addedPlaces(map.sheet, knownIds, tally);
   const useful = placesThatServeWinter([...listed, ...added], map, tally);
   const places = mergePlaces(useful, { ways, sheet: map.sheet }, tally);

@@ -126,6 +126,12 @@ describe('a trail', () => {
     expect(farSkiWith(hut).facilities).toEqual(['bathroom', 'shelter']);
   });
 
+  it('does not gain a shelter that is listed as closed', () => {
+    const hut = aLot({ kind: 'facility', geometry: point(3500, 50), facilities: ['shelter'] });
+
+    expect(farSkiWith({ ...hut, closedReason: 'Burned' }).facilities).toEqual([]);
+  });
+
   it('does not gain the bathroom of a lot far down the network', () => {
     expect(farSkiWith(aLot({ facilities: ['bathroom'] })).facilities).toEqual([]);
   });

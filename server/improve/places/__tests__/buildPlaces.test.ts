@@ -18,6 +18,7 @@ async function placesBesideMarten({
   const [marten, ...others] = await buildPlaces(folder, {
     lines: [aTrailDraft()],
     areas: [],
+    events: [],
     states: [{ state: 'OR', outline: square([-90_000, -90_000], 180_000) }],
     sheet: await placesSheet('id,name,kind,latitude,longitude,manager,hidden', ...rows),
     published: [],
