@@ -49,3 +49,8 @@ textarea {
   width: 160px;
   outline: revert;
 }
+
+/* React Native for Web paints the thumb of a switch that is on teal. A phone keeps our white. */
+[role='switch'] [style*='rgb(0, 150, 136)'] {
+  background-color: white !important;
+}
