@@ -13,6 +13,8 @@ const TOLERATED_SHARE = 0.2;
 const SHORT_LISTS: SourceId[] = [...ORDER_SOURCES, 'curated'];
 const A_FEW_ROWS = 5;
 
+const UNUSABLE = ['no line', 'no outline', 'no position', 'no name'];
+
 /** What one run read, before any of it is published. */
 type Reading = {
   lookedFor: SourceId[];
@@ -21,14 +23,20 @@ type Reading = {
   now: Date;
 };
 
+/** A copy can be whole and still useless, as when a service sends no shapes or renames a field. */
+function usableRows({ read, dropped }: SourceCopy): number {
+  return UNUSABLE.reduce((rows, reason) => rows - (dropped[reason] ?? 0), read);
+}
+
 function describeLoss(before: SourceCopy, current: SourceCopy | undefined): string | null {
   if (!current) return before.read > 0 ? `${before.id} is missing` : null;
-  const lostRows = before.read - current.read;
-  if (lostRows <= before.read * TOLERATED_SHARE) return null;
+  const [rowsBefore, rowsNow] = [before, current].map(usableRows);
+  const lostRows = rowsBefore - rowsNow;
+  if (lostRows <= rowsBefore * TOLERATED_SHARE) return null;
   // A service that is being reloaded answers with no rows at all, and no error.
-  const wasEmptiedAtOnce = current.read === 0 && lostRows > 1;
+  const wasEmptiedAtOnce = rowsNow === 0 && lostRows > 1;
   if (SHORT_LISTS.includes(before.id) && lostRows <= A_FEW_ROWS && !wasEmptiedAtOnce) return null;
-  return `${before.id} shrank from ${before.read} rows to ${current.read}`;
+  return `${before.id} shrank from ${rowsBefore} rows to ${rowsNow}`;
 }
 
 /** Throws when a source has gone or lost much of its rows, but first publishes any new closure. */

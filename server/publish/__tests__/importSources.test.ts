@@ -21,3 +21,9 @@ it('keeps the id of a place that its publisher renames', async () => {
     { id: 'snopark-marten-44n121w', name: 'Old Mill Sno-Park' },
   ]);
 });
+
+it('stops when a source keeps its rows but none of them can be used', async () => {
+  await importSnoPark('MARTEN');
+
+  await expect(importSnoPark('')).rejects.toThrow('usfs-sites shrank from 1 rows to 0');
+});
