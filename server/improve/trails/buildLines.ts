@@ -40,10 +40,15 @@ function ofType(rows: WayRow[], type: WayRow['type']): WayRow[] {
   return rows.filter((row) => row.type === type);
 }
 
+/** A seasonal stretch too short to give the whole trail its season stays, to carry its closures. */
 function summerTrailsOnce(trails: WayRow[], motorTrails: WayRow[], tally: Tally): WayRow[] {
+  const isSeasonal = (row: WayRow): boolean => row.season !== undefined;
+  const isYearlong = (row: WayRow): boolean => !isSeasonal(row);
+  const withSeasons = takeFromRepeats(trails, motorTrails, 'season');
   return [
-    ...takeFromRepeats(trails, motorTrails, 'season'),
-    ...withoutRepeats(motorTrails, trails, tally),
+    ...withSeasons,
+    ...withoutRepeats(motorTrails.filter(isYearlong), withSeasons, tally),
+    ...withoutRepeats(motorTrails.filter(isSeasonal), withSeasons.filter(isSeasonal), tally),
   ];
 }
 

@@ -17,6 +17,7 @@ const DISTINCTIONS: ((row: WayRow) => string)[] = [
   (row) => row.name?.toUpperCase() ?? '',
   (row) => (row.snowmobileRule === 'prohibited' ? 'prohibited' : ''),
   (row) => (row.season ? (row.season.dates ?? 'seasonal') : ''),
+  (row) => (row.season?.closedTo === 'everyone' ? 'everyone' : ''),
 ];
 
 export function mergeRows(rows: WayRow[]): Way[] {

@@ -3,7 +3,7 @@ import { signName } from '@/server/improve/text/signName';
 import { signNumber } from './roadName';
 
 /** A name that is only a number, with or without an office's prefix: "5001", "XC-04.1", "T4704". */
-const CODE = /^(?:(?:NFST|MTR|SNO-R|SNOW?|XC|T)[- ]?)?(\d[\dA-Z.-]*(?: \d+)?)$/;
+const CODE = /^(?:(?:NFST|NF|MTR|SNO-R|SNOW?|XC|T)[- ]?)?(\d[\dA-Z.-]*(?: \d+)?)$/;
 
 /** Applied in order to a Forest Service name, which is all capitals. */
 const REWRITES: [RegExp, string][] = [

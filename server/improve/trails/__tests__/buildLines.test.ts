@@ -59,6 +59,17 @@ it('keeps apart pistes of one name at different resorts', async () => {
   expect(await linesOf({ osm: [piste, elsewhere] })).toHaveLength(2);
 });
 
+it('keeps a short seasonal stretch of a long trail as a feature of its own', async () => {
+  const lines = await linesOf({
+    'usfs-trails': [summerTrail],
+    'usfs-motor-trails': [
+      { rte_cn: '7', atv_datesopen: '06/01-09/30', geometry: eastward(0, 300) },
+    ],
+  });
+
+  expect(lines.filter((line) => line.season)).toMatchObject([{ geometry: eastward(0, 300) }]);
+});
+
 it('keeps the trail that a motor trail repeats, with the season of the motor trail', async () => {
   const lines = await linesOf({
     'usfs-trails': [summerTrail],

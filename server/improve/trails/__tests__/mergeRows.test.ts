@@ -24,6 +24,14 @@ it('gives a season only to the stretch that has it', () => {
   expect(ways.filter((way) => way.season)).toMatchObject([{ geometry: eastward(500, 900) }]);
 });
 
+it('keeps apart stretches that close on the same dates to different users', () => {
+  const rows = ['motorized', 'everyone'].map((closedTo) =>
+    aWayRow({ season: { ...summerOnly, closedTo } }),
+  );
+
+  expect(mergeRows(rows)).toHaveLength(2);
+});
+
 it('does not open a non-motorized stretch to snowmobiles', () => {
   const rows = [aWayRow({ snowmobileRule: 'allowed' }), aWayRow({ snowmobileRule: 'prohibited' })];
 

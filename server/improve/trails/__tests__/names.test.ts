@@ -31,6 +31,7 @@ it.each([
   ['FOX HOLLOW ROAD (WINTER TR', 'Fox Hollow Road'],
   ['TRAIL CREEK', 'Trail Creek Trail'],
   ['NFST-1200340', 'Trail 1200-340'],
+  ['NF 1200340', 'Trail 1200-340'],
   ['Last Chair', 'Last Chair'],
 ])('names the trail %s "%s"', (name, expected) => {
   expect(trailName(name, null, [])).toBe(expected);
