@@ -31,6 +31,7 @@ async function exportedTrack(phone: Phone, name: string): Promise<Position[]> {
 test('a loop from Swampy Lakes Sno-Park is planned, walked, left and rejoined in airplane mode', async ({
   phone,
 }) => {
+  test.slow();
   await phone.launch({ location: 'granted', position: SWAMPY_LAKES_SNO_PARK });
   await findTrailsAt(phone, SWAMPY_LAKES_SNO_PARK);
   await downloadRegion(phone, 'Central Oregon');

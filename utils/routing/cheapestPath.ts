@@ -5,7 +5,7 @@ import { type Edge, type Junction, otherEnd } from './graph';
 /** A long search lets the screen draw after this many junctions. */
 const VISITS_PER_TURN = 2500;
 
-export type PathQuestion = {
+type PathQuestion = {
   start: Junction;
   goal: Junction;
   edgesAt(junction: Junction): Edge[];

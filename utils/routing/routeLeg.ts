@@ -19,7 +19,7 @@ const AT_WAYPOINT_M = 30;
 const DETOUR_FACTOR = 2;
 const DETOUR_ALLOWANCE_M = 3000;
 
-export type LegRequest = {
+type LegRequest = {
   from: Position;
   to: Position;
   sport: Activity;

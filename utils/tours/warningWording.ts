@@ -15,7 +15,7 @@ const LOOKS: Record<WarningType, Look> = {
 };
 
 /** The warnings of one type: a title, and a line for each with its name and reason. */
-export type WarningNotice = Look & { title: string; lines: string[] };
+type WarningNotice = Look & { title: string; lines: string[] };
 
 /** The gravest first. */
 export function warningNotices(warnings: RouteWarning[], now: Date): WarningNotice[] {
@@ -63,7 +63,7 @@ export function closureBadge(
   const isNew = ({ closure }: RouteWarning): boolean =>
     closure !== null && new Date(closure.publishedAt) > new Date(savedAt);
   if (closed.length > 0) {
-    return { ...LOOKS.closed, label: closed.some(isNew) ? 'New closure' : 'Crosses a closure' };
+    return { ...LOOKS.closed, label: closed.some(isNew) ? 'New closure' : 'Partly closed' };
   }
 
   const closing = warnings.find(({ type }) => type === 'closing');

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
 import { MapPanel } from '@/components/tours/MapPanel';
+import { SPACE } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
 import { useBackPress } from '@/hooks/screens/useBackPress';
 import { type Waypoint, waypointName } from '@/utils/tours/tour';
@@ -37,22 +39,26 @@ export function WaypointPanel({ waypoints, index, onHeightChange }: WaypointPane
           style={styles.button}
         />
       )}
-      <Button label="Done" onPress={deselect} style={styles.button} />
     </>
   );
 
   return (
     <MapPanel buttons={buttons} onHeightChange={onHeightChange}>
-      <View>
-        <AppText variant="sheetTitle" role="heading">
-          {waypointName(waypoints[index], index)}
-        </AppText>
-        <AppText muted>Tap the map to move it.</AppText>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <AppText variant="sheetTitle" role="heading">
+            {waypointName(waypoints[index], index)}
+          </AppText>
+          <AppText muted>Tap the map to move it.</AppText>
+        </View>
+        <IconButton icon="close" label="Done" onPress={deselect} />
       </View>
     </MapPanel>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', marginRight: -SPACE.md },
+  words: { flex: 1 },
   button: { flexGrow: 1 },
 });

@@ -33,7 +33,7 @@ it('saves a tour through a closed trail once warned, and leads to My Tours', asy
 
   await tap('Save anyway');
 
-  expect(await screen.findByText('Crosses a closure')).toBeOnTheScreen();
+  expect(await screen.findByText('Partly closed')).toBeOnTheScreen();
   expect(screen.getByText('Bold plan')).toBeOnTheScreen();
 });
 
