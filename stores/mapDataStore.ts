@@ -59,7 +59,7 @@ export async function createMapDataStore(
     stamp: FeedStamp,
   ): Promise<void> {
     const { id } = source.overlay;
-    const version = versionOf(source, inputs, stamp);
+    const version = `${services.appVersion} ${versionOf(source, inputs, stamp)}`;
     if (drawnVersions.get(id) === version) return;
 
     const fresh = await read(source, inputs, version);

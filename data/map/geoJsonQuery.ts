@@ -15,6 +15,8 @@ export type GeoJsonQuery = {
   /** An expression for the geometry's JSON. */
   geometry: string;
   where: SqlPart;
+  /** A last touch to the text of each page. */
+  finish?(features: string): string;
 };
 
 /** A row's own position, as a geometry. Both tables have one. */
@@ -38,7 +40,7 @@ export async function readGeoJson(
     do {
       page = await readPage(db, query, page?.lastRowId ?? 0);
       if (page.features === null) break;
-      await take(separator + page.features);
+      await take(separator + (query.finish?.(page.features) ?? page.features));
       separator = ',';
     } while (page.rows === ROWS_PER_PAGE);
   }

@@ -4,6 +4,7 @@ import { type ShownLayers, SWITCH_OF_KIND } from '@/utils/map/layerSwitches';
 import type { MarkedKind } from '@/utils/map/markers';
 import { brightFlag, closedFlag, MARKER, matchFlag, SPORT } from './featureProperties';
 import { ANCHOR_POINT, type GeoJsonQuery } from './geoJsonQuery';
+import { joinTouchingParts } from './joinTouchingParts';
 
 /** What the map's data depends on, beside the database. */
 export type MapInputs = {
@@ -59,20 +60,22 @@ export function areaNames({ filter, now }: MapInputs): GeoJsonQuery {
 }
 
 export function winterLines(inputs: MapInputs): GeoJsonQuery {
-  return shapes(
+  const lines = shapes(
     inputs,
     { sql: `season = 'winter' AND shape = 'line'`, params: [] },
     { sport: SPORT, grooming: `coalesce(grooming_type, 'not_stated')` },
   );
+  return { ...lines, finish: joinTouchingParts };
 }
 
 export function summerLines(inputs: MapInputs): GeoJsonQuery {
-  return shapes(inputs, {
+  const lines = shapes(inputs, {
     sql: `shape = 'line' AND key IN (
             SELECT key FROM feature_set_members
             WHERE season = 'summer' AND region_id IN (SELECT value FROM json_each(?)))`,
     params: [JSON.stringify(inputs.summerRegionIds)],
   });
+  return { ...lines, finish: joinTouchingParts };
 }
 
 /** A place under an emergency closure is drawn even when its layer is off. A past event never is. */

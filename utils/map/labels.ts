@@ -19,6 +19,6 @@ export function nameAlongLine(font: string[], size: number | Expression): Symbol
     'text-font': font,
     'text-size': size,
     'text-offset': [0, -0.9],
-    'text-max-angle': 42,
+    'text-max-angle': 48,
   };
 }

@@ -18,6 +18,26 @@ describe('trails and areas', () => {
     ]);
   });
 
+  it('are joined up again at their junctions, but not across a gap', async () => {
+    const [a, b, c, d, e] = [44.1, 44.2, 44.3, 44.35, 44.4].map((lat) => [-121.5, lat]);
+    const geometry = {
+      type: 'MultiLineString',
+      coordinates: [
+        [a, b],
+        [b, c],
+        [d, e],
+      ],
+    };
+    const map = await drawnMap({ features: [aTrail({ geometry })] });
+
+    const [trail] = await map.featuresOf('winter-lines');
+
+    expect(trail.geometry.coordinates).toEqual([
+      [a, b, c],
+      [d, e],
+    ]);
+  });
+
   it.each([1000, 2001])('all arrive when there are %d, more than fit a page', async (count) => {
     const features = Array.from({ length: count }, (_, index) => aTrail({ id: `t${index}` }));
     const map = await drawnMap({ features });

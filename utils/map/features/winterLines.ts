@@ -86,7 +86,9 @@ export const WINTER_LINES: MapOverlay = {
       level: 'trail-names',
       minzoom: 11.5,
       layout: {
-        ...nameAlongLine(MAP_FONTS.bold, byZoom({ 11: 11, 15: 13 })),
+        ...nameAlongLine(MAP_FONTS.bold, byZoom({ 13: 11, 16: 13 })),
+        // Most stretches wind too much for a name, so many must be tried.
+        'symbol-spacing': byZoom({ 13: 60, 16: 240 }),
         'symbol-sort-key': BRIGHT_FIRST,
       },
       paint: { ...haloedText(trailColor(colors), colors), 'text-opacity': DIMMABLE_TEXT },
