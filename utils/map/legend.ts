@@ -33,7 +33,7 @@ type LegendSection = { title: string; entries: Entry[] };
 /** What the map's symbols mean, from the definitions that its layers use. */
 export function legendOf(map: MapPalette): LegendSection[] {
   return [
-    { title: 'Color shows the sport', entries: sportEntries(map) },
+    { title: 'Colour shows the sport', entries: sportEntries(map) },
     { title: 'Line shows the grooming', entries: strokeEntries(map) },
     { title: 'Closures', entries: CLOSURE_ENTRIES },
     { title: 'Places', entries: PLACE_ENTRIES },
