@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/common/time';
 import { samplePosition } from '@/dev/sample/areas';
 import { setDataVersion } from '@/server/db/regions';
 import { downloadRegion, regionCard } from './support/regions';
@@ -65,4 +66,20 @@ test('a downloaded map draws while the phone says it is online but the feed hang
   await drawn(phone, 'local-contours').not.toEqual([]);
   await brightNames(phone, 'winter-lines').toContain('Larkspur Trail');
   expect(tileRequests).toEqual([]);
+});
+
+test('a region never viewed online has labels, icons and hatching after 60 days in airplane mode', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await downloadRegion(phone, REGION);
+
+  await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
+  await phone.relaunch({ airplaneMode: true });
+  await phone.map.jumpTo(samplePosition('Larkspur Sno-Park'), 10);
+
+  await drawn(phone, 'local-peaks-and-passes').not.toEqual([]);
+  await drawn(phone, 'destinations').not.toEqual([]);
+  await drawn(phone, 'closed-lines-hatch').not.toEqual([]);
 });

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { MINUTE_MS } from '@/common/time';
 import { chosenRegionsOf } from '@/stores/downloadsStore';
 import { syncedApp } from '@/test/offline/support/runningApp';
 import { dropConnection, unreliableFeedForEachTest } from '@/test/offline/support/unreliableFeed';
@@ -7,7 +6,6 @@ import { featuresWith, NORTH, SOUTH } from '@/test/offline/support/world';
 
 const { feed, wire, publishWorld } = unreliableFeedForEachTest();
 
-const LONG_ENOUGH_MS = 5 * MINUTE_MS;
 const SHARED_TILE = 'map/5/5/11.pbf';
 const COLUMNS = { [SOUTH.id]: 'map/11/1/', [NORTH.id]: 'map/11/2/' };
 const ROADS = { [SOUTH.id]: 'south-road', [NORTH.id]: 'north-road' };
@@ -86,32 +84,25 @@ async function expectPromisesKept(app) {
   }
 }
 
-it(
-  'keeps installed regions whole and leaves nothing else, whatever happens in whatever order',
-  async () => {
-    const holds = fc.asyncProperty(
-      fc.array(aStep, { minLength: 12, maxLength: 20 }),
-      async (steps) => {
-        await feed.reset();
-        await publishWorld();
-        await publishEdition(1);
-        let app = await syncedApp(feed);
+it('keeps installed regions whole and leaves nothing else, whatever happens in whatever order', async () => {
+  const holds = fc.asyncProperty(
+    fc.array(aStep, { minLength: 12, maxLength: 20 }),
+    async (steps) => {
+      await feed.reset();
+      await publishWorld();
+      await publishEdition(1);
+      let app = await syncedApp(feed);
 
-        for (const step of [...steps, { deed: 'reconnect' }]) {
-          app = await play(app, step);
-          await expectPromisesKept(app);
-        }
+      for (const step of [...steps, { deed: 'reconnect' }]) {
+        app = await play(app, step);
+        await expectPromisesKept(app);
+      }
 
-        for (const region of chosenRegionsOf(app.downloads)) {
-          expect(['ready', 'outdated']).toContain(app.status(region));
-        }
-      },
-    );
+      for (const region of chosenRegionsOf(app.downloads)) {
+        expect(['ready', 'outdated']).toContain(app.status(region));
+      }
+    },
+  );
 
-    await fc.assert(holds, {
-      seed: 5,
-      numRuns: 10,
-    });
-  },
-  LONG_ENOUGH_MS,
-);
+  await fc.assert(holds, { seed: 5, numRuns: 10 });
+});

@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import type { Region } from '@/common/region';
+import { MINUTE_MS } from '@/common/time';
 import { featureById } from '@/data/database/readFeatures';
 import { PACKS_FOLDER, TILE_FOLDER } from '@/data/downloads/paths';
 import { createStores, type Stores } from '@/stores/createStores';
@@ -11,6 +12,9 @@ import { FakePhone } from '@/test/fakes/fakePhone';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { findById } from '@/utils/byId';
 import { Lifeline } from './lifeline';
+
+// Some tests launch the app a hundred times, to kill it at every write.
+jest.setTimeout(5 * MINUTE_MS);
 
 const running: RunningApp[] = [];
 
