@@ -10,7 +10,7 @@ export function joinRecordLines(opening: string, records: string[], closing: str
   return `${opening}\n${records.join(',\n')}\n${closing}`;
 }
 
-export type RecordLines = {
+type RecordLines = {
   /** The answer with its records left out, such as `[]`. */
   envelope: unknown;
   /** Each record's JSON, not yet parsed. */

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/services/subscription';
 
-export type Listeners<Value> = {
+type Listeners<Value> = {
   add(listener: (value: Value) => void): Unsubscribe;
   notify(value: Value): void;
 };

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { KeepAwakeReason } from '@/services/device';
 
-export type Effects = {
+type Effects = {
   keepAwake: KeepAwakeReason[];
   gpsWatchers: number;
   haptics: string[];

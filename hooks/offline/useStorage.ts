@@ -7,7 +7,7 @@ import { useFeed } from '@/hooks/feed/useFeed';
 import { useCache } from './useCache';
 import { useDownloads } from './useDownloads';
 
-export type Storage = { usedBytes: number; freeBytes: number };
+type Storage = { usedBytes: number; freeBytes: number };
 
 /** What downloads take, and what the phone has left. Undefined until it has been measured. */
 export function useStorage(): Storage | undefined {
