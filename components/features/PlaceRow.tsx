@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/buttons/Tappable';
 import { AppText } from '@/components/text/AppText';
 import { SPACE, TOUCH_TARGET } from '@/constants/spacing';
@@ -17,8 +17,8 @@ type PlaceRowProps = {
   children?: ReactNode;
 };
 
-/** With less room than this for text of normal size, the badge moves under the name. */
-const ROOM_FOR_TWO_COLUMNS = 300;
+/** Where the badge would leave the words less room than this, it moves under them. */
+const LEAST_ROOM_FOR_WORDS = 156;
 
 /** The layout that every list of places shares. The list gives it its side margins. */
 export function PlaceRow({
@@ -31,30 +31,26 @@ export function PlaceRow({
   children,
 }: PlaceRowProps): ReactNode {
   const units = useUnits();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= ROOM_FOR_TWO_COLUMNS;
-  const badgeAndDistance = (
-    <View style={hasTwoColumns ? styles.beside : styles.below}>
-      {badge}
-      {distanceM !== undefined && (
-        <AppText variant="caption" muted>
-          {formatDistance(distanceM, units)}
-        </AppText>
-      )}
-    </View>
-  );
   const row = (
     <View style={styles.row}>
       {marker}
-      <View style={styles.words}>
-        <AppText variant="rowTitle">{name}</AppText>
-        <AppText variant="caption" muted numberOfLines={3}>
-          {caption}
-        </AppText>
-        {children}
-        {!hasTwoColumns && badgeAndDistance}
+      <View style={styles.columns}>
+        <View style={styles.words}>
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText variant="caption" muted numberOfLines={3}>
+            {caption}
+          </AppText>
+          {children}
+        </View>
+        <View style={styles.aside}>
+          {badge}
+          {distanceM !== undefined && (
+            <AppText variant="caption" muted>
+              {formatDistance(distanceM, units)}
+            </AppText>
+          )}
+        </View>
       </View>
-      {hasTwoColumns && badgeAndDistance}
     </View>
   );
   return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
@@ -68,13 +64,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: SPACE.md,
   },
-  words: { flex: 1 },
-  beside: { maxWidth: '36%', alignItems: 'flex-end', gap: SPACE.xs },
-  below: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    marginTop: SPACE.xs,
-  },
+  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  words: { flexGrow: 1, flexBasis: LEAST_ROOM_FOR_WORDS },
+  aside: { alignItems: 'flex-end', gap: SPACE.xs },
 });

@@ -1,48 +1,36 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACE } from '@/constants/spacing';
-import { MAX_FONT_SCALE } from '@/constants/text/variants';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
-
-/** Room for one short word. With that, five tiles fit across the smallest phone. */
-const NARROWEST = 44;
 
 type ActionTileProps = {
   icon: IconName;
-  label: string;
+  /** The label, broken where it should wrap. The longest line sets the tile's least width. */
+  lines: string[];
   isOn?: boolean;
-
-  /** What the label needs to fit on two lines at the normal text size. */
-  minWidth?: number;
   onPress(): void;
 };
 
-export function ActionTile({
-  icon,
-  label,
-  isOn,
-  minWidth = NARROWEST,
-  onPress,
-}: ActionTileProps): ReactNode {
+export function ActionTile({ icon, lines, isOn, onPress }: ActionTileProps): ReactNode {
   const { primary, onStrong } = useColors();
-  const { fontScale } = useWindowDimensions();
+
   const color = isOn ? onStrong : primary.strong;
   const backgroundColor = isOn ? primary.strong : primary.soft;
-  const flexBasis = minWidth * Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
     <Tappable
-      aria-label={label}
+      aria-label={lines.join(' ')}
       hitSlop={SPACE.xs}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor, flexBasis }]}
+      style={[styles.tile, { backgroundColor }]}
     >
       <Icon name={icon} size={22} color={color} />
       <AppText variant="captionStrong" color={color} style={styles.label}>
-        {label}
+        {lines.join('\n')}
       </AppText>
     </Tappable>
   );
@@ -51,6 +39,7 @@ export function ActionTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET - 2 * SPACE.xs,
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,

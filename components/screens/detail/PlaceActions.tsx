@@ -38,18 +38,16 @@ export function PlaceActions({ place, isDrivenTo, children }: PlaceActionsProps)
       {children}
       <ActionTile
         icon="map-marker-plus-outline"
-        label="Add to tour"
-        minWidth={49}
+        lines={['Add to', 'tour']}
         onPress={() => addToTour(place)}
       />
       <ActionTile
         icon="directions"
-        label="Directions from here"
-        minWidth={74}
+        lines={['Directions', 'from here']}
         onPress={() => directionsFrom(place)}
       />
-      {isDrivenTo && <ActionTile icon="car" label="Drive here" onPress={drive} />}
-      <ActionTile icon="share-variant-outline" label="Share" onPress={share} />
+      {isDrivenTo && <ActionTile icon="car" lines={['Drive', 'here']} onPress={drive} />}
+      <ActionTile icon="share-variant-outline" lines={['Share']} onPress={share} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ export function SaveTile({ feature }: { feature: FeatureSummary }): ReactNode {
   return (
     <ActionTile
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-      label={isSaved ? 'Saved' : 'Save'}
+      lines={[isSaved ? 'Saved' : 'Save']}
       isOn={isSaved}
       onPress={toggle}
     />

@@ -6,6 +6,7 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { floatingSurface } from '@/components/layout/floatingSurface';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
+import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useStores } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
 import { emergenciesInView } from '@/data/finder/emergenciesInView';
@@ -37,7 +38,11 @@ export function ClosuresButton(): ReactNode {
       style={[styles.pill, floatingSurface(colors)]}
     >
       <ClosureBadge size={24} />
-      <AppText variant="captionStrong" color={colors.closed.strong} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="captionStrong"
+        color={colors.closed.strong}
+        maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
+      >
         {formatCount(featureIds.length, 'closure')}
       </AppText>
     </Tappable>

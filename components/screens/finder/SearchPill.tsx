@@ -6,6 +6,7 @@ import { Icon } from '@/components/icons/Icon';
 import { floatingSurface } from '@/components/layout/floatingSurface';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
+import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
 import { useAppNavigation } from '@/hooks/screens/useAppNavigation';
 
@@ -25,7 +26,12 @@ export function SearchPill(): ReactNode {
         style={styles.search}
       >
         <Icon name="magnify" />
-        <AppText muted numberOfLines={1} style={styles.prompt}>
+        <AppText
+          muted
+          numberOfLines={1}
+          maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
+          style={styles.prompt}
+        >
           {width / fontScale < ROOM_FOR_WHOLE_PROMPT ? 'Search' : 'Search places, trails'}
         </AppText>
       </Tappable>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { bboxContains } from '@/common/bbox';
 import type { Bbox } from '@/common/geometry';
-import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
 import { SPACE } from '@/constants/spacing';
@@ -59,7 +58,7 @@ export function ResultHeader({
         {hasMapMovedOn && (
           <IconButton icon="refresh" label="Sort from here" onPress={() => apply(filter)} />
         )}
-        <Button label="Clear" spokenLabel="Clear filters" emphasis="plain" onPress={clear} />
+        <IconButton icon="close" label="Clear filters" onPress={clear} />
       </View>
       {count?.inView === 0 && (
         <ShowNearestButton filter={filter} from={origin.position} onFrame={onFrame} />
@@ -78,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
     paddingBottom: SPACE.sm,
   },
   words: { flex: 1 },

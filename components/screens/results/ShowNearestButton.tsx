@@ -23,7 +23,7 @@ export function ShowNearestButton({ filter, from, onFrame }: ShowNearestButtonPr
   return (
     <Button
       label="Show the nearest"
-      icon="map-search-outline"
+
       emphasis="soft"
       onPress={() => onFrame(bboxAround(nearest.position, SURROUNDINGS_M))}
       style={styles.button}
