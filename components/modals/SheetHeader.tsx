@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingHorizontal: SPACE.xs,
-    paddingBottom: SPACE.xs,
+    paddingBottom: SPACE.sm,
   },
   words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   wordsAtMargin: { marginLeft: SPACE.md },

@@ -20,7 +20,7 @@ type FoundRow = { id: string | null; lon: number; lat: number } & Omit<Landmark,
 /** Each row has an `obscurity`: how unlikely its kind of place is to be the one that is meant. */
 const FOUND = `
   SELECT id, NULL AS name, NULL AS type, NULL AS "where", lon, lat, search_key, road_key,
-         CASE WHEN season = 'summer' THEN 5
+         CASE WHEN season = 'summer' THEN 7
               WHEN kind IN ('snopark', 'trailhead') OR subkind = 'ski_area' THEN 1
               WHEN kind = 'business' OR subkind = 'downhill_run' THEN 3
               ELSE 2 END AS obscurity

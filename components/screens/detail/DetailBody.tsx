@@ -11,7 +11,7 @@ export function DetailBody({ children }: { children: ReactNode }): ReactNode {
       contentContainerStyle={{
         gap: SPACE.md,
         paddingHorizontal: SPACE.lg,
-        paddingTop: SPACE.sm,
+        paddingTop: SPACE.xs,
         paddingBottom: bottom + SPACE.lg,
       }}
     >

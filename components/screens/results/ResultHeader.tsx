@@ -69,7 +69,7 @@ export function ResultHeader({
 
 function describeOrder({ isGps }: Origin, hasMapMovedOn: boolean): string {
   if (isGps) return 'Nearest first';
-  return hasMapMovedOn ? 'From earlier view' : 'From map center';
+  return hasMapMovedOn ? 'From earlier view' : 'From map centre';
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,7 @@ import {
 } from '@/common/vocabulary';
 import type { Queryable } from '@/data/database/database';
 import { FEATURE_SOURCES } from '@/data/map/featureSources';
-import { readGeoJson } from '@/data/map/geoJsonQuery';
+import { readGeoJsonText } from '@/data/map/geoJsonQuery';
 import { aFeature } from '@/test/builders/feed';
 import { at, eastward, point, square } from '@/test/builders/shapes';
 import { feedDatabaseWith } from '@/test/support/feedDatabaseWith';
@@ -63,13 +63,11 @@ async function brightOnMap(db: Queryable, filter: FilterState) {
     filter,
     layers: ALL_LAYERS_SHOWN,
     summerRegionIds: ['central-oregon'],
-    revisions: { winter: 0, summer: 0, closures: 0 },
+    now: NOW,
   };
-  let text = '';
-  await readGeoJson(
+  const text = await readGeoJsonText(
     db,
-    FEATURE_SOURCES.flatMap((source) => source.queries(inputs, NOW)),
-    (piece) => (text += piece),
+    FEATURE_SOURCES.flatMap((source) => source.queries(inputs)),
   );
   const drawn: { featureId?: string; bright: number }[] = JSON.parse(text).features.map(
     (feature: GeoJSON.Feature) => feature.properties,
