@@ -24,5 +24,6 @@ export function DownloadButton({ region }: { region: Region }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.pill },
+  // The words beside it grow a hundred times faster, so it widens only on a line of its own.
+  button: { flexGrow: 1, borderRadius: RADIUS.pill },
 });

@@ -46,5 +46,5 @@ function Offer({ region, purpose }: { region: Region; purpose: string }): ReactN
 const styles = StyleSheet.create({
   offer: { gap: SPACE.sm, padding: SPACE.md, borderWidth: 1, borderRadius: RADIUS.button },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  words: { flexGrow: 1, flexBasis: 140 },
+  words: { flexGrow: 100, flexBasis: 140 },
 });

@@ -1,4 +1,3 @@
-import { setDataVersion } from '@/server/db/regions';
 import { downloadRegion, regionCard } from '@/test/e2e/support/regions';
 import { expect } from '@/test/e2e/support/test';
 import { scene } from './support/scene';
@@ -15,8 +14,9 @@ scene('offline regions', async ({ phone, feed, shoot }) => {
   for (const name of ['Central Oregon', 'Mt Baker & Methow', 'Snoqualmie & Stevens']) {
     await downloadRegion(phone, name);
   }
-  await setDataVersion(feed.db, 'mt-baker-methow', 4);
-  await setDataVersion(feed.db, 'snoqualmie-stevens', 4);
+  await feed.db.query(
+    `UPDATE regions SET data_version = data_version + 1 WHERE id <> 'central-oregon'`,
+  );
   await phone.relaunch();
   await phone.openTab('Offline');
   await expect(phone.button('Update all')).toBeVisible();

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   heading: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
