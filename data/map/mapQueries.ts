@@ -87,7 +87,7 @@ export function places({ filter, layers, now }: MapInputs, kinds: MarkedKind[]):
     properties: {
       featureId: 'id',
       // The marker says that it is one.
-      name: `iif(kind = 'snopark', replace(name, ' Sno-Park', ''), name)`,
+      name: `iif(kind = 'snopark' AND name LIKE '% Sno-Park', replace(name, ' Sno-Park', ''), name)`,
       marker: MARKER,
       isAccess: `kind IN ('snopark', 'trailhead')`,
       bright: brightFlag(filter, now),

@@ -162,3 +162,12 @@ describe('an emergency closure', () => {
     expect(typesOf(await map.featuresOf('emergency-closures'))).toEqual(['LineString', 'Point']);
   });
 });
+
+it.each([
+  ['Alder Sno-Park', 'Alder'],
+  ['Alder Sno-Parks', 'Alder Sno-Parks'],
+])('labels %s as %s', async (name, label) => {
+  const map = await drawnMap({ features: [aFeature({ name })] });
+
+  expect(await map.featuresOf('destinations')).toMatchObject([{ properties: { name: label } }]);
+});
