@@ -6,7 +6,7 @@ const SMALL = { width: 320, height: 568 };
 
 const LOOKS = {
   '390-light': { viewport: LARGE, colorScheme: 'light', deviceScaleFactor: 2 },
-  '390-dark': { viewport: LARGE, colorScheme: 'dark', deviceScaleFactor: 2 },
+  '390-dark': { viewport: LARGE, colorScheme: 'dark' },
   '320-light': { viewport: SMALL, colorScheme: 'light' },
   '320-dark': { viewport: SMALL, colorScheme: 'dark' },
   '320-large-text': { viewport: SMALL, colorScheme: 'light', textScale: 2 },
