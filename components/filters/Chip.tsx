@@ -8,12 +8,19 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useServices } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
 
-type ChipProps = { label: string; icon?: IconName; isSelected: boolean; onToggle(): void };
+type ChipProps = {
+  label: string;
+  icon?: IconName;
+  /** Shares its row evenly with its neighbours, as the days of a week do. */
+  sharesRow?: boolean;
+  isSelected: boolean;
+  onToggle(): void;
+};
 
 /** A chip is drawn smaller than a touch target, and takes taps this far around it. */
 const HIT_SLOP = SPACE.xs;
 
-export function Chip({ label, icon, isSelected, onToggle }: ChipProps): ReactNode {
+export function Chip({ label, icon, sharesRow, isSelected, onToggle }: ChipProps): ReactNode {
   const colors = useColors();
   const { haptics } = useServices();
   const color = isSelected ? colors.onStrong : colors.text;
@@ -33,7 +40,7 @@ export function Chip({ label, icon, isSelected, onToggle }: ChipProps): ReactNod
       aria-checked={isSelected}
       hitSlop={HIT_SLOP}
       onPress={toggle}
-      style={[styles.chip, ground]}
+      style={[styles.chip, sharesRow && styles.sharing, ground]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="bodyStrong" color={color} style={styles.label}>
@@ -54,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
+  sharing: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs },
   label: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.neutral.soft }]}
+      style={[styles.track, { backgroundColor: colors.background }]}
     >
       {options.map((option) => {
         const isSelected = option.value === selected;

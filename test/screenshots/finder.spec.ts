@@ -25,6 +25,7 @@ scene('filters and results', async ({ phone, shoot }) => {
   await phone.map.jumpTo([-120.5, 44], 10);
   await applyFilter(phone);
   await shoot('results-none-in-view');
+  await phone.tap('Show the nearest');
   await chooseFilter(phone, 'Trailhead');
   await shoot('filter-foot');
   await phone.tap('Apply');

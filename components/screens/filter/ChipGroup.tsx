@@ -4,12 +4,14 @@ import { Chip } from '@/components/filters/Chip';
 import { SectionTitle } from '@/components/text/SectionTitle';
 import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/spacing';
+import { toggled } from '@/utils/toggled';
 
 type ChipGroupProps<Value extends string | number> = {
   title: string;
   options: readonly Value[];
   labels: Record<Value, string>;
   icons?: Record<Value, IconName>;
+  sharesRow?: boolean;
   chosen: Value[];
   onChange(chosen: Value[]): void;
 };
@@ -19,15 +21,10 @@ export function ChipGroup<Value extends string | number>({
   options,
   labels,
   icons,
+  sharesRow,
   chosen,
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
-  function toggle(option: Value): void {
-    onChange(
-      chosen.includes(option) ? chosen.filter((value) => value !== option) : [...chosen, option],
-    );
-  }
-
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
@@ -37,8 +34,9 @@ export function ChipGroup<Value extends string | number>({
             key={option}
             label={labels[option]}
             icon={icons?.[option]}
+            sharesRow={sharesRow}
             isSelected={chosen.includes(option)}
-            onToggle={() => toggle(option)}
+            onToggle={() => onChange(toggled(chosen, option))}
           />
         ))}
       </View>

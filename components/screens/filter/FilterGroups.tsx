@@ -71,6 +71,7 @@ export function FilterGroups({ filter, onChange }: FilterGroupsProps): ReactNode
         title="Days open"
         options={MONDAY_TO_SUNDAY}
         labels={DAY_LABELS}
+        sharesRow
         chosen={filter.days}
         onChange={(days) => onChange({ days })}
       />
