@@ -1,10 +1,5 @@
 import type { TextStyle } from 'react-native';
 
-/** Text follows the phone's text size up to this factor. */
-export const MAX_FONT_SCALE = 2;
-/** What floats over the map grows less, since at twice its size it would hide the map. */
-export const OVER_MAP_FONT_SCALE = 1.4;
-
 export const TEXT_VARIANTS = {
   screenTitle: { fontFamily: 'Barlow_700Bold', fontSize: 30, lineHeight: 36 },
   figure: { fontFamily: 'Barlow_700Bold', fontSize: 26, lineHeight: 32 },

@@ -6,11 +6,9 @@ import { Icon } from '@/components/icons/Icon';
 import { floatingSurface } from '@/components/layout/floatingSurface';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
+import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
 import type { BannerContent } from '@/hooks/map/banners/bannerContent';
-
-/** Banners stack over the map, and at twice their size would hide it. */
-const MAX_FONT_SCALE = 1.4;
 
 export function Banner({ icon, message, strong, action, onDismiss }: BannerContent): ReactNode {
   const colors = useColors();
@@ -23,7 +21,7 @@ export function Banner({ icon, message, strong, action, onDismiss }: BannerConte
         <AppText
           variant="captionStrong"
           color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
           style={styles.message}
         >
           {message}
@@ -33,7 +31,7 @@ export function Banner({ icon, message, strong, action, onDismiss }: BannerConte
             <AppText
               variant="captionStrong"
               color={strong ? colors.actionOnInverse : colors.primary.strong}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
             >
               {action.label}
             </AppText>

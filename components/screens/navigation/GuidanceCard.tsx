@@ -4,12 +4,10 @@ import { Icon } from '@/components/icons/Icon';
 import { floatingSurface } from '@/components/layout/floatingSurface';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE } from '@/constants/spacing';
+import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
 import { useUnits } from '@/hooks/settings/useUnits';
 import { beelineNote, guidanceFor, type Situation } from '@/utils/navigation/guidance';
-
-/** Any larger, and the card would hide the GPS dot on a small phone. */
-const CARD_FONT_SCALE = 1.4;
 
 /** The trip's name, and where the user stands on it. */
 export function GuidanceCard({ situation }: { situation: Situation }): ReactNode {
@@ -35,18 +33,18 @@ export function GuidanceCard({ situation }: { situation: Situation }): ReactNode
     >
       <Icon name={icon} size={28} color={colors[tone].strong} />
       <View style={styles.words}>
-        <AppText maxFontSizeMultiplier={CARD_FONT_SCALE} variant="rowTitle" numberOfLines={1}>
+        <AppText maxFontSizeMultiplier={OVER_MAP_FONT_SCALE} variant="rowTitle" numberOfLines={1}>
           {situation.course.trip.name}
         </AppText>
         <AppText
-          maxFontSizeMultiplier={CARD_FONT_SCALE}
+          maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
           variant={isUrgent ? 'bodyStrong' : 'caption'}
           color={isUrgent ? colors.caution.strong : colors.mutedText}
         >
           {text}
         </AppText>
         {beeline && (
-          <AppText maxFontSizeMultiplier={CARD_FONT_SCALE} variant="caption" muted>
+          <AppText maxFontSizeMultiplier={OVER_MAP_FONT_SCALE} variant="caption" muted>
             {beeline}
           </AppText>
         )}

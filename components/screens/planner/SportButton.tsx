@@ -10,12 +10,11 @@ import { AppText } from '@/components/text/AppText';
 import { SportChips } from '@/components/tours/SportChips';
 import { ACTIVITY_ICONS } from '@/constants/icons';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
+import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useStores } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
 
 const SHEET_HEIGHT = 380;
-/** The largest at which every sport's name fits between the two round buttons. */
-const PILL_FONT_SCALE = 1.3;
 
 /** Shows the draft's sport, and opens the sheet that changes it. */
 export function SportButton({ sport }: { sport: Activity }): ReactNode {
@@ -39,7 +38,7 @@ export function SportButton({ sport }: { sport: Activity }): ReactNode {
         <AppText
           variant="rowTitle"
           numberOfLines={1}
-          maxFontSizeMultiplier={PILL_FONT_SCALE}
+          maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
           style={styles.label}
         >
           {ACTIVITY_LABELS[sport]}
