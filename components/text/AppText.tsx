@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/text/variants';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
 
 type AppTextProps = TextProps & {
@@ -19,9 +24,10 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const colors = useColors();
   const defaultColor = muted ? colors.mutedText : colors.text;
+  const maxScale = Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       style={[styles[variant], { color: color ?? defaultColor }, style]}
       {...props}
     />

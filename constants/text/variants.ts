@@ -1,5 +1,12 @@
 import type { TextStyle } from 'react-native';
 
+/** Text follows the phone's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+/** Titles start out large and stop here, as the systems' own do, or they would fill the screen. */
+export const MAX_FONT_SIZE = 34;
+/** What floats over the map grows less, so that the map stays in sight. */
+export const OVER_MAP_FONT_SCALE = 1.3;
+
 export const TEXT_VARIANTS = {
   screenTitle: { fontFamily: 'Barlow_700Bold', fontSize: 30, lineHeight: 36 },
   figure: { fontFamily: 'Barlow_700Bold', fontSize: 26, lineHeight: 32 },

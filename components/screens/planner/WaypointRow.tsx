@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   waypoint: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 200,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
