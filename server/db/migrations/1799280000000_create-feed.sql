@@ -44,7 +44,7 @@ CREATE TABLE documents (
 CREATE TABLE closure_rules (
   feature_id text COLLATE "C" PRIMARY KEY REFERENCES features ON DELETE CASCADE,
   time_zone text NOT NULL,
-  seasons jsonb NOT NULL,
+  season jsonb,
   closed_reason text,
   -- The site list gives no date, so this is when an import first saw the site closed.
   closed_since timestamptz(3)
@@ -93,7 +93,9 @@ CREATE TABLE sources (
   copied_on date NOT NULL,
   rows_read integer NOT NULL,
   dropped jsonb NOT NULL,
-  problems jsonb NOT NULL
+  problems jsonb NOT NULL,
+  -- The credit and licence from a source's `credit.txt`, which win over the catalog's.
+  own_credit jsonb
 );
 
 -- One row: what the feed covers.
