@@ -32,6 +32,11 @@ function isOperatorsToMend(error: Error): boolean {
   return error instanceof InputError || 'syscall' in error || error instanceof DatabaseError;
 }
 
+// `head` closes the pipe once it has its lines, and the rest of a list is then not wanted.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 program.parseAsync().catch((error: Error) => {
   console.error(isOperatorsToMend(error) ? `error: ${error.message}` : error);
   process.exitCode = 1;
