@@ -10,6 +10,7 @@ const PLACES: Record<string, Position> = {
 
 scene('the map of four winter places, from far and near', async ({ phone, shoot }) => {
   await phone.launch();
+  await phone.text(/^Loading trails/).waitFor();
   await phone.text(/^Loading trails/).waitFor({ state: 'hidden', timeout: 0 });
 
   for (const [name, center] of Object.entries(PLACES)) {

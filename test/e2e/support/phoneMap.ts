@@ -18,10 +18,7 @@ export class PhoneMap {
 
   async camera() {
     await this.idle();
-    return this.page.evaluate(() => ({
-      center: window.preview.map.center(),
-      zoom: window.preview.map.zoom(),
-    }));
+    return this.page.evaluate(() => window.preview.map.camera());
   }
 
   /** Where a position lies on the screen. */

@@ -20,8 +20,9 @@ export function controlRemotely(map: GlMap): Unsubscribe {
   };
 }
 
-function theMap(): GlMap {
-  if (!mounted) throw new Error('The map has not loaded.');
+/** The map remounts when its tiles change, which may fall between any two calls. */
+async function theMap(): Promise<GlMap> {
+  while (!mounted) await new Promise(requestAnimationFrame);
   return mounted;
 }
 
@@ -29,27 +30,30 @@ function theMap(): GlMap {
 export const mapRemote = {
   isIdle: (): boolean => mounted !== null && mounted.loaded() && !mounted.isMoving(),
 
-  jumpTo: (camera: Partial<Camera>): void => void theMap().jumpTo(camera),
+  async jumpTo(camera: Partial<Camera>): Promise<void> {
+    (await theMap()).jumpTo(camera);
+  },
 
-  center: (): Position => theMap().getCenter().toArray(),
-
-  zoom: (): number => theMap().getZoom(),
+  async camera(): Promise<Pick<Camera, 'center' | 'zoom'>> {
+    const map = await theMap();
+    return { center: map.getCenter().toArray(), zoom: map.getZoom() };
+  },
 
   /** Where a position lies on the page. */
-  project(position: Position): { x: number; y: number } {
-    const { x, y } = theMap().project(position);
-    const { left, top } = theMap().getContainer().getBoundingClientRect();
+  async project(position: Position): Promise<{ x: number; y: number }> {
+    const map = await theMap();
+    const { x, y } = map.project(position);
+    const { left, top } = map.getContainer().getBoundingClientRect();
     return { x: left + x, y: top + y };
   },
 
-  rendered(): Rendered[] {
-    return theMap()
-      .queryRenderedFeatures()
-      .map(({ source, layer, properties, geometry }) => ({
-        sourceId: source,
-        layerId: layer.id,
-        properties,
-        position: geometry.type === 'Point' ? (geometry.coordinates as Position) : null,
-      }));
+  async rendered(): Promise<Rendered[]> {
+    const map = await theMap();
+    return map.queryRenderedFeatures().map(({ source, layer, properties, geometry }) => ({
+      sourceId: source,
+      layerId: layer.id,
+      properties,
+      position: geometry.type === 'Point' ? (geometry.coordinates as Position) : null,
+    }));
   },
 };
