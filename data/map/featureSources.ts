@@ -22,7 +22,7 @@ export type FeatureSource = {
   overlay: MapOverlay;
   /** The map parses a file off the main thread. Text is for what must show even on a full phone. */
   travelsAs: 'text' | 'file';
-  /** Whose features it reads. The default is winter's. */
+  /** Set when it reads the features of one season only. */
   season?: SeasonLayer;
   /** None while it is hidden. */
   queries(inputs: MapInputs): GeoJsonQuery[];
@@ -39,6 +39,7 @@ export const FEATURE_SOURCES: FeatureSource[] = [
   {
     overlay: WINTER_LINES,
     travelsAs: 'file',
+    season: 'winter',
     queries: (inputs) => (inputs.layers.winterTrails ? [winterLines(inputs)] : []),
   },
   {
@@ -50,11 +51,13 @@ export const FEATURE_SOURCES: FeatureSource[] = [
   {
     overlay: AREAS,
     travelsAs: 'file',
+    season: 'winter',
     queries: (inputs) => (inputs.layers.areas ? [areaShapes(inputs)] : []),
   },
   {
     overlay: AREA_NAMES,
     travelsAs: 'file',
+    season: 'winter',
     queries: (inputs) => (inputs.layers.areas ? [areaNames(inputs)] : []),
   },
   {
@@ -69,6 +72,6 @@ export const FEATURE_SOURCES: FeatureSource[] = [
 export function versionOf(source: FeatureSource, inputs: MapInputs, stamp: FeedStamp): string {
   // The time matters only for which starts and ends have passed, and the stamp holds that.
   const timelessQueries = source.queries({ ...inputs, now: new Date(0) });
-  const features = stamp[source.season ?? 'winter'];
+  const features = source.season ? stamp[source.season] : [stamp.winter, stamp.summer];
   return JSON.stringify([timelessQueries, features, stamp.closures, stamp.lastTurns]);
 }

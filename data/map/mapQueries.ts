@@ -21,6 +21,11 @@ const NAME_WIDTH = 80;
 
 const HAS_MARKER = `(shape = 'point' OR subkind = 'ski_area')`;
 
+/** True for the summer features of some regions. Its parameter is their ids, as JSON. */
+const IN_SUMMER_REGIONS = `key IN (
+  SELECT key FROM feature_set_members
+  WHERE season = 'summer' AND region_id IN (SELECT value FROM json_each(?)))`;
+
 function shapes(
   { filter, now }: MapInputs,
   where: GeoJsonQuery['where'],
@@ -70,16 +75,15 @@ export function winterLines(inputs: MapInputs): GeoJsonQuery {
 
 export function summerLines(inputs: MapInputs): GeoJsonQuery {
   const lines = shapes(inputs, {
-    sql: `shape = 'line' AND key IN (
-            SELECT key FROM feature_set_members
-            WHERE season = 'summer' AND region_id IN (SELECT value FROM json_each(?)))`,
+    sql: `shape = 'line' AND ${IN_SUMMER_REGIONS}`,
     params: [JSON.stringify(inputs.summerRegionIds)],
   });
   return { ...lines, finish: joinTouchingParts };
 }
 
 /** A place under an emergency closure is drawn even when its layer is off. A past event never is. */
-export function places({ filter, layers, now }: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
+export function places(inputs: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
+  const { filter, layers, summerRegionIds, now } = inputs;
   const shownKinds = kinds.filter((kind) => layers[SWITCH_OF_KIND[kind]]);
   const emergency = closedFlag('emergency', now);
   return {
@@ -99,11 +103,14 @@ export function places({ filter, layers, now }: MapInputs, kinds: MarkedKind[]):
     where: {
       sql: `${HAS_MARKER}
             AND kind IN (SELECT value FROM json_each(?))
-            AND (kind IN (SELECT value FROM json_each(?)) OR ${emergency.sql})
+            AND ((kind IN (SELECT value FROM json_each(?))
+                  AND (season = 'winter' OR ${IN_SUMMER_REGIONS}))
+                 OR ${emergency.sql})
             AND (event_ends_ms IS NULL OR event_ends_ms > ?)`,
       params: [
         JSON.stringify(kinds),
         JSON.stringify(shownKinds),
+        JSON.stringify(summerRegionIds),
         ...emergency.params,
         now.getTime(),
       ],

@@ -1,0 +1,30 @@
+import { aClosure, aFeature } from '@/test/builders/feed';
+import { drawnMap } from '@/test/support/drawnMap';
+import { fillFeed } from '@/test/support/fillFeed';
+
+const TRAILHEAD = aFeature({ id: 'summer-lot', kind: 'trailhead', seasonLayer: 'summer' });
+
+it('leaves a summer trailhead off the winter map', async () => {
+  const map = await drawnMap({ features: [TRAILHEAD] });
+
+  expect(await map.propertiesOf('destinations')).toEqual([]);
+});
+
+it('draws a summer trailhead that arrives while the summer layer is on', async () => {
+  const map = await drawnMap({});
+  map.stores.mapLayers.setState({ summer: true });
+  await map.dataOf('destinations');
+
+  await fillFeed(map.stores.feedDatabase, { features: [TRAILHEAD] });
+
+  expect(await map.propertiesOf('destinations')).toMatchObject([{ featureId: 'summer-lot' }]);
+});
+
+it('draws a summer trailhead under an emergency closure with the layer off', async () => {
+  const map = await drawnMap({
+    features: [TRAILHEAD],
+    closures: [aClosure({ featureId: 'summer-lot' })],
+  });
+
+  expect(await map.propertiesOf('destinations')).toMatchObject([{ emergency: 1 }]);
+});
