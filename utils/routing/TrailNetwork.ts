@@ -10,7 +10,7 @@ import { mayUse } from './sportRules';
 import type { Trail, TrailSource } from './trail';
 
 /** Few enough that joining them to the graph does not hold up the screen. */
-const TRAILS_PER_READ = 60;
+const TRAILS_PER_READ = 25;
 
 /** A point on an edge, on the segment that starts at vertex `index`. */
 export type EdgePoint = { edge: Edge; index: number; position: Position; distanceM: number };
