@@ -30,10 +30,10 @@ export class PhoneMap {
   /** What is drawn on screen from one source or layer. Data arrives late, so use `expect.poll`. */
   async rendered(sourceOrLayerId: string) {
     await this.idle();
-    return this.page.evaluate(
-      (id) => window.preview.map.rendered().filter((it) => it.sourceId === id || it.layerId === id),
-      sourceOrLayerId,
-    );
+    return this.page.evaluate(async (id) => {
+      const drawn = await window.preview.map.rendered();
+      return drawn.filter((it) => it.sourceId === id || it.layerId === id);
+    }, sourceOrLayerId);
   }
 
   async tap(position: Position) {
