@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
-  sharing: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  sharing: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs / 2 },
   label: { flexShrink: 1 },
 });

@@ -59,11 +59,11 @@ export function SavedPlaceCard({ listing, from, onEditNote }: SavedPlaceCardProp
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  card: { paddingVertical: 0, paddingHorizontal: SPACE.md },
   foot: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -SPACE.lg,
+    marginRight: -SPACE.md,
     paddingRight: SPACE.xs,
     borderTopWidth: 1,
   },
