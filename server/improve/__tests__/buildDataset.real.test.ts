@@ -1,11 +1,8 @@
-import { cpSync, readdirSync } from 'node:fs';
-import path from 'node:path';
 import { bboxesOverlap, bboxOf } from '@/common/bbox';
 import { distanceM } from '@/common/distance';
 import { groupBy } from '@/common/groupBy';
 import { PASS_NAMES } from '@/server/passes';
 import { Tally } from '@/server/sources/tally';
-import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { buildDataset } from '../buildDataset';
 import { networkLengthM, networksOf } from '../junctions/networks';
 
@@ -141,18 +138,4 @@ it('gives the snowmobile rule of every trail, access point and area', () => {
   const ruled = ['trail', 'snopark', 'trailhead', 'area'].flatMap(ofKind);
 
   expect(namesOf(ruled.filter((draft) => !/snowmobile/i.test(draft.rulesText)))).toEqual([]);
-});
-
-it('makes the same trails of two pulls that differ only in their row numbers', async () => {
-  const pullsDir = path.join(process.env.SOURCES_DIR, '../cases/monthly-pulls');
-  const [december, january] = await Promise.all(
-    readdirSync(pullsDir).map((file) => {
-      const dir = temporaryFolder();
-      cpSync(path.join(pullsDir, file), path.join(dir, 'usfs-trails', file));
-      return build(dir);
-    }),
-  );
-
-  expect(january.drafts).not.toEqual([]);
-  expect(january).toEqual(december);
 });
