@@ -3,6 +3,7 @@ import { Router } from '@/data/tours/Router';
 import type { Services } from '@/services/services';
 import type { DownloadsStore } from './downloadsStore';
 import type { FeedStore } from './feedStore';
+import { keepJourneys } from './keepJourneys';
 import type { LocationStore } from './locationStore';
 import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { createPlannerStore, type PlannerStore } from './plannerStore';
@@ -32,6 +33,7 @@ export async function createTourStores(services: Services, needed: Needed): Prom
   const planner = await createPlannerStore(services, toasts);
   const tours = createToursStore(services, userDatabase, router);
   const navigation = createNavigationStore(services, location);
+  await keepJourneys(services, navigation, userDatabase);
 
   feed.subscribe(({ revisions }, { revisions: before }) => {
     if (revisions.winter !== before.winter || revisions.summer !== before.summer)

@@ -16,7 +16,7 @@ const NOT_ASKED: LocationAccess = {
 
 export type LocationStore = StoreApi<{
   access: LocationAccess;
-  /** The last fix. Null before the first, and while location is not allowed. */
+  /** The last fix. Null before the first, while location is not allowed, and while the GPS rests. */
   fix: LocationFix | null;
   /** True once the user has waved away the prompt about the present access. */
   isPromptDismissed: boolean;
@@ -25,6 +25,8 @@ export type LocationStore = StoreApi<{
   dismissPrompt(): void;
   /** Keeps the GPS on, while it is allowed and the app is in front, until the result is called. */
   hold(): Unsubscribe;
+  /** Switches the GPS off until location is asked for, or the user comes back to the map or the app. */
+  rest(): void;
 }>;
 
 export function canLocate({ permission, isSwitchedOn }: LocationAccess): boolean {
@@ -35,6 +37,7 @@ export async function createLocationStore(services: Services): Promise<LocationS
   const { location, appState, clock } = services;
   let holders = 0;
   let isInForeground = true;
+  let isResting = false;
   let watching: Promise<Unsubscribe | void> | null = null;
 
   const store: LocationStore = createStore((set, get) => ({
@@ -42,6 +45,7 @@ export async function createLocationStore(services: Services): Promise<LocationS
     fix: null,
     isPromptDismissed: false,
     async requestAccess() {
+      isResting = false;
       const { permission, canAskAgain } = get().access;
       const canPrompt = permission !== 'granted' && canAskAgain;
       await learnAccess(canPrompt ? location.requestAccess() : location.checkAccess());
@@ -52,11 +56,18 @@ export async function createLocationStore(services: Services): Promise<LocationS
     dismissPrompt: () => set({ isPromptDismissed: true }),
     hold() {
       holders++;
+      isResting = false;
       switchGps();
       return () => {
         holders--;
         switchGps();
       };
+    },
+    rest() {
+      isResting = true;
+      switchGps();
+      // A dot that no longer moves would be taken for where the user is.
+      set({ fix: null });
     },
   }));
 
@@ -68,7 +79,8 @@ export async function createLocationStore(services: Services): Promise<LocationS
   }
 
   function switchGps(): void {
-    const isNeeded = holders > 0 && isInForeground && canLocate(store.getState().access);
+    const isWanted = holders > 0 && isInForeground && !isResting;
+    const isNeeded = isWanted && canLocate(store.getState().access);
     if (isNeeded && !watching) startGps();
     if (!isNeeded) stopGps();
   }
@@ -92,6 +104,8 @@ export async function createLocationStore(services: Services): Promise<LocationS
   }
 
   appState.onChange((isInFront) => {
+    // Android also reports being in front whenever a dialog closes, which is no coming back.
+    if (!isInForeground) isResting = false;
     isInForeground = isInFront;
     // The user may have been to the phone's Settings.
     if (isInFront) void learnAccess(location.checkAccess());

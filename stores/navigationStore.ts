@@ -3,13 +3,11 @@ import { MINUTE_MS } from '@/common/time';
 import type { LocationFix } from '@/services/location';
 import type { Services } from '@/services/services';
 import { Course, type Trip } from '@/utils/navigation/Course';
-import { advance, NOT_STARTED, type Progress } from '@/utils/navigation/progress';
+import { advance, type Journey, NOT_STARTED } from '@/utils/navigation/progress';
 import type { LocationStore } from './locationStore';
 
 /** The GPS rests while the map is out of sight, so an older fix may be from another outing. */
 const FRESH_FIX_MS = 10 * MINUTE_MS;
-
-export type Journey = { course: Course; progress: Progress; isHeadingBack: boolean };
 
 type NavigationState = {
   /** Navigation is on for as long as there is one. */

@@ -22,6 +22,16 @@ const CREATE_TABLES = `
     updated_at TEXT NOT NULL
   );
 
+  -- What navigation is following: a tour, the way back to a trailhead, or one of each.
+  CREATE TABLE journeys (
+    is_heading_back INTEGER PRIMARY KEY,
+    stage TEXT NOT NULL,
+    along_m REAL NOT NULL,
+    furthest_m REAL NOT NULL,
+    followed_ms INTEGER NOT NULL,
+    trip TEXT NOT NULL -- JSON
+  );
+
   -- Downloads and updates that have been asked for and have not finished. The region is JSON.
   CREATE TABLE download_queue (
     position INTEGER PRIMARY KEY,

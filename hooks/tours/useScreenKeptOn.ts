@@ -3,12 +3,13 @@ import { useCallback } from 'react';
 import { useServices } from '@/context/AppContext';
 
 /** Keeps the screen on while the component's screen is in front. A tab stays mounted behind others. */
-export function useScreenKeptOn(): void {
+export function useScreenKeptOn(isWanted: boolean): void {
   const { keepAwake } = useServices();
   useFocusEffect(
     useCallback(() => {
+      if (!isWanted) return;
       keepAwake.hold('navigation');
       return () => keepAwake.release('navigation');
-    }, [keepAwake]),
+    }, [isWanted, keepAwake]),
   );
 }

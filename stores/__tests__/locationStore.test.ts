@@ -126,3 +126,39 @@ it('does not pass off this morning’s fix as where the user is now', async () =
 
   expect(store.getState().fix).toBeNull();
 });
+
+describe('a resting GPS', () => {
+  async function launchResting() {
+    const app = await launch();
+    const release = app.hold();
+    app.gps.moveTo([-121.57, 43.99]);
+    app.rest();
+    await settled();
+    return { ...app, release };
+  }
+
+  it('leaves no dot behind', async () => {
+    const { store } = await launchResting();
+
+    expect(store.getState().fix).toBeNull();
+  });
+
+  it('wakes when the user comes back to the map', async () => {
+    const { gps, hold, release } = await launchResting();
+
+    release();
+    hold();
+
+    expect(gps.watchers.size).toBe(1);
+  });
+
+  it('wakes when the user comes back to the app', async () => {
+    const { phone, gps } = await launchResting();
+
+    phone.appState.leave();
+    phone.appState.comeBack();
+    await settled();
+
+    expect(gps.watchers.size).toBe(1);
+  });
+});

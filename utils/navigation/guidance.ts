@@ -8,18 +8,12 @@ import type { Units } from '@/utils/format/units';
 import { isOffTrail } from '@/utils/routing/leg';
 import type { Course } from './Course';
 import { formatBeeline } from './bearing';
-import { isTooRough, type Progress } from './progress';
+import { isTooRough, type Journey } from './progress';
 
 /** The route is looked for in widening circles. Beyond the last, the user is far from it. */
 const SEARCH_RADII_M = [200, 600, 2000];
 
-export type Situation = {
-  course: Course;
-  progress: Progress;
-  fix: LocationFix | null;
-  isHeadingBack: boolean;
-  canLocate: boolean;
-};
+export type Situation = Journey & { fix: LocationFix | null; canLocate: boolean };
 
 type Guidance = { text: string; icon: IconName; tone: Tone };
 

@@ -2,6 +2,7 @@ import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
 import type { LocationFix } from '@/services/location';
 import type { LinePoint, MeasuredLine } from '@/utils/geometry/MeasuredLine';
+import type { Course } from './Course';
 import { type Place, placeOnRoute } from './placeOnRoute';
 
 /** Mapped trails are often tens of metres out. The fix's own error is allowed on top of these. */
@@ -28,6 +29,9 @@ export type Progress = Place & {
   /** The progress before that fix, to go back to if it proves wild. */
   before: Progress | null;
 };
+
+/** A trip that is being followed. */
+export type Journey = { course: Course; progress: Progress; isHeadingBack: boolean };
 
 export const NOT_STARTED: Progress = {
   stage: 'approaching',

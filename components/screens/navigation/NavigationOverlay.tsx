@@ -9,8 +9,8 @@ import { useNavigationCamera } from '@/hooks/tours/useNavigationCamera';
 import { useScreenKeptOn } from '@/hooks/tours/useScreenKeptOn';
 import { useTourOnMap } from '@/hooks/tours/useTourOnMap';
 import { canLocate } from '@/stores/locationStore';
-import type { Journey } from '@/stores/navigationStore';
 import { isNearRoute } from '@/utils/navigation/guidance';
+import type { Journey } from '@/utils/navigation/progress';
 import type { Waypoint } from '@/utils/tours/tour';
 import { GuidanceCard } from './GuidanceCard';
 import { NavigationPanel } from './NavigationPanel';
@@ -38,7 +38,8 @@ function Navigation({ journey }: { journey: Journey }): ReactNode {
   const waypoints = isHeadingBack ? NO_PINS : course.trip.waypoints;
   useTourOnMap({ waypoints, legs: course.trip.legs, ahead });
   useNavigationCamera(course, isNearRoute(situation), sheetHeight);
-  useScreenKeptOn();
+  // Back at the car, few people think to press End.
+  useScreenKeptOn(progress.stage !== 'arrived');
   useEffect(() => void requestAccess(), [requestAccess]);
 
   return (

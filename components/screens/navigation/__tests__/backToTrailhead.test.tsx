@@ -12,6 +12,7 @@ async function askFromTheMap(features, here) {
   const { phone } = await renderApp({ features });
   await tap('Back to trailhead');
   await walk(phone, here);
+  return phone;
 }
 
 async function headBackFromTour(here) {
@@ -77,4 +78,41 @@ it('resumes the tour where it was broken off', async () => {
   await tap('Resume tour');
 
   expect(await screen.findByLabelText('To go: 1.5 mi')).toBeOnTheScreen();
+});
+
+describe('the battery', () => {
+  async function headBackFromTheMap() {
+    const phone = await askFromTheMap([LOT, RIDGE], '3219,1609');
+    await tap(/Elk Sno-Park/);
+    await screen.findByText('Back to Elk Sno-Park');
+    return phone;
+  }
+
+  it('is spared keep-awake and the GPS after End, though the map stays in front', async () => {
+    const phone = await headBackFromTheMap();
+
+    await tap('End');
+
+    expect(screen.getByText('GPS is off to save battery')).toBeOnTheScreen();
+    expect([...phone.keepAwake.reasons]).toEqual([]);
+    expect(phone.location.watchers.size).toBe(0);
+  });
+
+  it.each(['Turn on', 'Show my location'])('runs the GPS again at "%s"', async (button) => {
+    const phone = await headBackFromTheMap();
+    await tap('End');
+
+    await tap(button);
+
+    expect(phone.location.watchers.size).toBe(1);
+  });
+
+  it('is spared keep-awake on arrival, with no End pressed', async () => {
+    const phone = await headBackFromTheMap();
+
+    await walk(phone, '3219,0 0,0');
+
+    expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+    expect([...phone.keepAwake.reasons]).toEqual([]);
+  });
 });
