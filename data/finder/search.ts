@@ -8,11 +8,15 @@ import type { Find } from '@/utils/search/find';
 import { essentialWords, searchKeyOf, wordsOf } from '@/utils/search/searchText';
 import { type Spot, spotAt, spotOfLandmark } from '@/utils/search/spot';
 import { typedCoordinates } from '@/utils/search/typedCoordinates';
+import { respell } from './respell';
 
 export type SearchResult = { summary: FeatureSummary } | { spot: Spot };
 
 /** More than fits above a keyboard. Past that, another letter is quicker than scrolling. */
 const MAX_RESULTS = 20;
+
+/** The ways to spell one typed word. A name needs any one of them. */
+type Spellings = string[];
 
 /** A row is a feature when it has an id, and otherwise a landmark. */
 type FoundRow = { id: string | null; lon: number; lat: number } & Omit<Landmark, 'position'>;
@@ -44,10 +48,23 @@ export async function search(
   const position = typedCoordinates(typed);
   if (position) return [{ spot: spotAt(position) }];
 
-  const words = wordsOf(typed);
-  let rows = await findRows(db, words, from);
-  if (rows.length === 0) rows = await findRows(db, essentialWords(words), from);
+  const rows = await findForgivingly(db, wordsOf(typed), from);
   return readResults(db, rows.map(toFind));
+}
+
+/** Forgives more at each try, and stops at the first that finds something. */
+async function findForgivingly(
+  db: Queryable,
+  words: string[],
+  from: Position,
+): Promise<FoundRow[]> {
+  const asTyped = (word: string): Spellings => [word];
+  const essential = essentialWords(words);
+
+  let rows = await findRows(db, words.map(asTyped), from);
+  if (rows.length === 0) rows = await findRows(db, essential.map(asTyped), from);
+  if (rows.length > 0) return rows;
+  return findRows(db, await Promise.all(essential.map((word) => respell(db, word))), from);
 }
 
 /** Fills in the features, leaving out any that are no longer on the phone. */
@@ -66,12 +83,14 @@ function toFind({ id, lon, lat, ...landmark }: FoundRow): Find {
   return { type: 'spot', spot: spotOfLandmark({ ...landmark, position: [lon, lat] }) };
 }
 
-async function findRows(db: Queryable, words: string[], from: Position): Promise<FoundRow[]> {
+async function findRows(db: Queryable, words: Spellings[], from: Position): Promise<FoundRow[]> {
   if (words.length === 0) return [];
 
   // Words hold only letters and digits, so nothing that is typed can act as query syntax.
-  const everyWordAsPrefix = words.map((word) => `"${word}"*`).join(' ');
-  const key = searchKeyOf(words.join(' '));
+  const everyWordAsPrefix = words
+    .map((spellings) => `(${spellings.map((word) => `"${word}"*`).join(' OR ')})`)
+    .join(' AND ');
+  const key = searchKeyOf(words.map(([likeliest]) => likeliest).join(' '));
   const distance = nearestFirst(from);
   return db.all(
     `SELECT id, name, type, "where", lon, lat FROM (${FOUND})

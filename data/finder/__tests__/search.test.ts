@@ -139,3 +139,44 @@ describe('after an update', () => {
     expect(await namesFound(db, 'otter')).toEqual([]);
   });
 });
+
+describe('a misspelling', () => {
+  const contents = {
+    features: [
+      aPlace('Meissner Sno-Park'),
+      aPlace('Mt Bachelor Nordic Center'),
+      aRoad('Forest Road 46001'),
+    ],
+    landmarks: [aLandmark('Snoqualmie Pass', 'pass'), aLandmark('Bend', 'city')],
+  };
+
+  it.each([
+    ['meisner', 'Meissner Sno-Park'],
+    ['miesner snow park', 'Meissner Sno-Park'],
+    ['mount bachlor nordic centre', 'Mt Bachelor Nordic Center'],
+    ['snoqualmy pass', 'Snoqualmie Pass'],
+    ['snoqaul', 'Snoqualmie Pass'],
+  ])('such as %j finds %s', async (typed, name) => {
+    expect(await namesFound(await feedDatabaseWith(contents), typed)).toEqual([name]);
+  });
+
+  it('is not looked for in a road number', async () => {
+    expect(await namesFound(await feedDatabaseWith(contents), 'fr 46002')).toEqual([]);
+  });
+
+  it('is not looked for in a short word', async () => {
+    expect(await namesFound(await feedDatabaseWith(contents), 'bond')).toEqual([]);
+  });
+
+  it('is not looked for when a name is spelt as typed', async () => {
+    const db = await feedDatabaseWith({ features: [aPlace('Marten'), aPlace('Martin')] });
+
+    expect(await namesFound(db, 'marten')).toEqual(['Marten']);
+  });
+
+  it('gives the names that are fewest slips away', async () => {
+    const db = await feedDatabaseWith({ features: [aPlace('Hatcher'), aPlace('Hatches')] });
+
+    expect(await namesFound(db, 'hattcher')).toEqual(['Hatcher']);
+  });
+});
