@@ -50,7 +50,11 @@ export async function createMapDataStore(
   async function refreshAll(): Promise<void> {
     const inputs = mapInputsOf(inputStores);
     const stamp = await readFeedStamp(db, inputs.now);
-    for (const source of FEATURE_SOURCES) await refresh(source, inputs, stamp);
+    for (const source of FEATURE_SOURCES) {
+      // Someone is waiting to see a new filter, so it does not queue behind the old one's files.
+      if (inputStores.filter.getState().filter !== inputs.filter) return refreshAll();
+      await refresh(source, inputs, stamp);
+    }
   }
 
   async function refresh(

@@ -1,4 +1,3 @@
-import type { SeasonLayer } from '@/common/vocabulary';
 import { AREA_NAMES, AREAS } from '@/utils/map/features/areas';
 import { EMERGENCY_CLOSURES } from '@/utils/map/features/emergencyClosures';
 import { AMENITIES, BUSINESSES, DESTINATIONS } from '@/utils/map/features/places';
@@ -22,48 +21,62 @@ export type FeatureSource = {
   overlay: MapOverlay;
   /** The map parses a file off the main thread. Text is for what must show even on a full phone. */
   travelsAs: 'text' | 'file';
-  /** Set when it reads the features of one season only. */
-  season?: SeasonLayer;
+  /** What can change it, beside its queries. */
+  dependsOn: (keyof FeedStamp)[];
   /** None while it is hidden. */
   queries(inputs: MapInputs): GeoJsonQuery[];
 };
 
+const ANY_CHANGE: (keyof FeedStamp)[] = ['winter', 'summer', 'closures', 'lastTurns'];
+
 /** In the order in which they are read: what matters most comes first. */
 export const FEATURE_SOURCES: FeatureSource[] = [
-  { overlay: EMERGENCY_CLOSURES, travelsAs: 'text', queries: emergencyClosures },
+  {
+    overlay: EMERGENCY_CLOSURES,
+    travelsAs: 'text',
+    dependsOn: ANY_CHANGE,
+    queries: emergencyClosures,
+  },
   {
     overlay: DESTINATIONS,
     travelsAs: 'text',
+    dependsOn: ANY_CHANGE,
     queries: (inputs) => [places(inputs, ['snopark', 'trailhead', 'area', 'event'])],
   },
   {
     overlay: WINTER_LINES,
     travelsAs: 'file',
-    season: 'winter',
+    dependsOn: ['winter', 'winterOutOfSeason'],
     queries: (inputs) => (inputs.layers.winterTrails ? [winterLines(inputs)] : []),
   },
   {
     overlay: AMENITIES,
     travelsAs: 'file',
+    dependsOn: ANY_CHANGE,
     queries: (inputs) => [places(inputs, ['facility', 'station'])],
   },
-  { overlay: BUSINESSES, travelsAs: 'file', queries: (inputs) => [places(inputs, ['business'])] },
+  {
+    overlay: BUSINESSES,
+    travelsAs: 'file',
+    dependsOn: ANY_CHANGE,
+    queries: (inputs) => [places(inputs, ['business'])],
+  },
   {
     overlay: AREAS,
     travelsAs: 'file',
-    season: 'winter',
+    dependsOn: ['winter', 'winterOutOfSeason'],
     queries: (inputs) => (inputs.layers.areas ? [areaShapes(inputs)] : []),
   },
   {
     overlay: AREA_NAMES,
     travelsAs: 'file',
-    season: 'winter',
+    dependsOn: ['winter'],
     queries: (inputs) => (inputs.layers.areas ? [areaNames(inputs)] : []),
   },
   {
     overlay: SUMMER_LINES,
     travelsAs: 'file',
-    season: 'summer',
+    dependsOn: ['summer', 'closures', 'lastTurns'],
     queries: (inputs) => (inputs.summerRegionIds.length > 0 ? [summerLines(inputs)] : []),
   },
 ];
@@ -72,6 +85,5 @@ export const FEATURE_SOURCES: FeatureSource[] = [
 export function versionOf(source: FeatureSource, inputs: MapInputs, stamp: FeedStamp): string {
   // The time matters only for which starts and ends have passed, and the stamp holds that.
   const timelessQueries = source.queries({ ...inputs, now: new Date(0) });
-  const features = source.season ? stamp[source.season] : [stamp.winter, stamp.summer];
-  return JSON.stringify([timelessQueries, features, stamp.closures, stamp.lastTurns]);
+  return JSON.stringify([timelessQueries, source.dependsOn.map((part) => stamp[part])]);
 }

@@ -24,6 +24,40 @@ describe('the file of trails', () => {
     expect(await map.dataOf('winter-lines')).toBe(before);
   });
 
+  it('is not written again for an emergency, which is drawn over it', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+    const before = await map.dataOf('winter-lines');
+
+    await fillFeed(map.stores.feedDatabase, { closures: [aClosure({ type: 'emergency' })] });
+
+    expect(await map.dataOf('winter-lines')).toBe(before);
+  });
+
+  it('is not written again when a road’s season turns', async () => {
+    const closures = [
+      aClosure({ featureId: 'road', type: 'seasonal', endsAt: '2027-01-08T08:00:00Z' }),
+    ];
+    const map = await drawnMap({ features: [aTrail(), aRoad({ id: 'road' })], closures });
+    const before = await map.dataOf('winter-lines');
+
+    const relaunched = await map.relaunchOn('2027-01-09T20:00:00Z');
+
+    expect(await relaunched.dataOf('winter-lines')).toBe(before);
+  });
+
+  it('is not written for a filter that has been replaced meanwhile', async () => {
+    const map = await drawnMap({ features: [aTrail()] });
+    const { mapData, filter } = map.stores;
+    const hasReadOneSource = new Promise((resolve) => mapData.subscribe(resolve));
+    void mapData.getState().catchUp();
+    await hasReadOneSource;
+
+    filter.getState().apply(aFilter({ pass: 'required' }));
+    await mapData.getState().catchUp();
+
+    expect(await map.phone.files.list('map-data/winter-lines')).toHaveLength(1);
+  });
+
   it('serves again after a relaunch', async () => {
     const map = await drawnMap({ features: [aTrail()] });
     const before = await map.dataOf('winter-lines');
