@@ -43,5 +43,7 @@ test("acceptance 12: Conditions opens the snow station's own page", async ({ pho
 
   await phone.tap('Conditions');
 
-  expect((await phone.effects()).openedLinks).toEqual([expect.stringMatching(/sitenum=\d+$/)]);
+  await expect
+    .poll(() => phone.effects())
+    .toMatchObject({ openedLinks: [expect.stringMatching(/sitenum=\d+$/)] });
 });

@@ -49,7 +49,9 @@ test.beforeEach(({ phone }) => launchOver(phone, samplePosition('Larkspur Sno-Pa
 test('the everyday questions are answered online, with nothing downloaded', async ({ phone }) => {
   await askEverydayQuestions(phone);
 
-  expect((await phone.effects()).openedLinks).toEqual([expect.stringMatching(/sitenum=/)]);
+  await expect
+    .poll(() => phone.effects())
+    .toMatchObject({ openedLinks: [expect.stringMatching(/sitenum=/)] });
 });
 
 test('the same questions get the same answers after a relaunch with no signal', async ({
