@@ -53,6 +53,7 @@ export function Chip({ label, icon, sharesRow, isSelected, onToggle }: ChipProps
 const styles = StyleSheet.create({
   chip: {
     minHeight: TOUCH_TARGET - 2 * HIT_SLOP,
+    minWidth: TOUCH_TARGET - 2 * HIT_SLOP,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

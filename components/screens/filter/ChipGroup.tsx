@@ -6,22 +6,20 @@ import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/spacing';
 import { toggled } from '@/utils/toggled';
 
-type ChipGroupProps<Value extends string | number> = {
+type ChipGroupProps<Value extends string> = {
   title: string;
   options: readonly Value[];
   labels: Record<Value, string>;
   icons?: Record<Value, IconName>;
-  sharesRow?: boolean;
   chosen: Value[];
   onChange(chosen: Value[]): void;
 };
 
-export function ChipGroup<Value extends string | number>({
+export function ChipGroup<Value extends string>({
   title,
   options,
   labels,
   icons,
-  sharesRow,
   chosen,
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
@@ -34,7 +32,6 @@ export function ChipGroup<Value extends string | number>({
             key={option}
             label={labels[option]}
             icon={icons?.[option]}
-            sharesRow={sharesRow}
             isSelected={chosen.includes(option)}
             onToggle={() => onChange(toggled(chosen, option))}
           />

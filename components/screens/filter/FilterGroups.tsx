@@ -21,9 +21,9 @@ import {
   FACILITY_ICONS,
   KIND_ICONS,
 } from '@/constants/icons';
-import { DAY_LABELS, MONDAY_TO_SUNDAY } from '@/utils/features/daysOpen';
 import type { FilterState } from '@/utils/filter/filterState';
 import { ChipGroup } from './ChipGroup';
+import { DayChips } from './DayChips';
 
 const PASS_OPTIONS: { value: FilterState['pass']; label: string }[] = [
   { value: 'any', label: 'Any' },
@@ -67,14 +67,7 @@ export function FilterGroups({ filter, onChange }: FilterGroupsProps): ReactNode
         chosen={filter.businessServices}
         onChange={(businessServices) => onChange({ businessServices })}
       />
-      <ChipGroup
-        title="Days open"
-        options={MONDAY_TO_SUNDAY}
-        labels={DAY_LABELS}
-        sharesRow
-        chosen={filter.days}
-        onChange={(days) => onChange({ days })}
-      />
+      <DayChips chosen={filter.days} onChange={(days) => onChange({ days })} />
       <ChipGroup
         title="Grooming type"
         options={GROOMING_TYPES}

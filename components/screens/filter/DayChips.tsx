@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/filters/Chip';
+import { SectionTitle } from '@/components/text/SectionTitle';
+import { SPACE } from '@/constants/spacing';
+import { DAY_LABELS, MONDAY_TO_SUNDAY } from '@/utils/features/daysOpen';
+import { toggled } from '@/utils/toggled';
+
+const TITLE = 'Days open';
+const WEEKDAYS = MONDAY_TO_SUNDAY.slice(0, 5);
+const WEEKEND = MONDAY_TO_SUNDAY.slice(5);
+
+type DayChipsProps = { chosen: number[]; onChange(chosen: number[]): void };
+
+/** The week in one row. Where a thumb would lack room, the weekend moves to a second. */
+export function DayChips({ chosen, onChange }: DayChipsProps): ReactNode {
+  const chipOf = (day: number): ReactNode => (
+    <Chip
+      key={day}
+      label={DAY_LABELS[day]}
+      sharesRow
+      isSelected={chosen.includes(day)}
+      onToggle={() => onChange(toggled(chosen, day))}
+    />
+  );
+  return (
+    <>
+      <SectionTitle>{TITLE}</SectionTitle>
+      <View role="group" aria-label={TITLE} style={styles.week}>
+        {WEEKDAYS.map(chipOf)}
+        <View style={styles.weekend}>{WEEKEND.map(chipOf)}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  weekend: { flexDirection: 'row', flexGrow: WEEKEND.length, gap: SPACE.sm },
+});
