@@ -30,5 +30,5 @@ scene('the map of four winter places, from far and near', async ({ phone, page, 
   await visitAll('summer', [14, 11]);
 
   await applyFilter(phone, 'Nordic ski');
-  await visitAll('filtered', [8, 11]);
+  await visitAll('filtered', [5, 8, 11, 14]);
 });
