@@ -54,7 +54,8 @@ export async function buildDataset(
 
   onProgress('Working out sports, access and passes');
   const winterTrails = lines.filter((line) => line.seasonLayer === 'winter');
-  const linked = linkAccess(inferSports(winterTrails, places), places);
+  const roads = lines.filter((line) => line.subkind === 'road');
+  const linked = linkAccess(inferSports(winterTrails, places, roads), places);
   lines = [...linked.trails, ...lines.filter((line) => line.seasonLayer === 'summer')];
   let drafts = [...areas, ...linked.places, ...lines].map(withSnowmobileRule);
 

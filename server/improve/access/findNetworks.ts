@@ -1,10 +1,8 @@
-import { bboxContains, bboxOf, growBbox } from '@/common/bbox';
-import { partsOf } from '@/common/geometry';
-import { lineOf } from '@/common/lines/parts';
+import { bboxContains, growBbox } from '@/common/bbox';
 import { ACTIVITIES, type Activity } from '@/common/vocabulary';
 import type { LineDraft } from '@/server/improve/draft';
 import { groupsByMember } from '@/server/improve/groupsByMember';
-import { networksOf } from '@/server/improve/junctions/networks';
+import { networkBbox, networksOf } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 import { SportNetwork } from './SportNetwork';
 import type { LotsAt } from './lotsByTrail';
@@ -32,8 +30,7 @@ export function withBorrowedLots(
   const systemsOf = groupsByMember(systems, ({ system }) => system);
   return networks.map(({ sport, trails: ownTrails }) => {
     const [{ lots }] = systemsOf(ownTrails[0]);
-    const extent = bboxOf(lineOf(ownTrails.flatMap((trail) => partsOf(trail.geometry))));
-    const surroundings = growBbox(extent, LONGEST_APPROACH_M);
+    const surroundings = growBbox(networkBbox(ownTrails), LONGEST_APPROACH_M);
     const borrowed = lots.filter(
       (lot) => bboxContains(surroundings, lot.geometry.coordinates) && serves(lot, sport),
     );

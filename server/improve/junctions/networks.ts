@@ -1,5 +1,6 @@
-import { partsOf } from '@/common/geometry';
-import { endsOf } from '@/common/lines/parts';
+import { bboxOf } from '@/common/bbox';
+import { type Bbox, partsOf } from '@/common/geometry';
+import { endsOf, lineOf } from '@/common/lines/parts';
 import { connectedGroups } from '@/server/improve/connectedGroups';
 import type { LineDraft } from '@/server/improve/draft';
 import { groupsByMember } from '@/server/improve/groupsByMember';
@@ -11,6 +12,10 @@ export function networksOf(lines: LineDraft[]): LineDraft[][] {
 
 export function networkLengthM(network: LineDraft[]): number {
   return network.reduce((totalM, line) => totalM + (line.lengthM ?? 0), 0);
+}
+
+export function networkBbox(network: LineDraft[]): Bbox {
+  return bboxOf(lineOf(network.flatMap((line) => partsOf(line.geometry))));
 }
 
 /** Tells which of the lines share a junction with a line. */

@@ -6,7 +6,7 @@ import type { Tally } from '@/server/sources/tally';
 import type { WayRow } from '@/server/sources/wayRow';
 
 /** Two surveys of one trail lie up to this far apart. */
-const SAME_WAY_M = 40;
+export const SAME_WAY_M = 40;
 const SAMPLES_PER_ROW = 10;
 /** Less than all, because two surveys seldom start and end at the same place. */
 const REPEATED_SHARE = 0.8;

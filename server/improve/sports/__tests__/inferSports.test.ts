@@ -1,5 +1,5 @@
 import { aLot, aTrailDraft } from '@/test/builders/drafts';
-import { eastward } from '@/test/builders/shapes';
+import { eastward, line } from '@/test/builders/shapes';
 import { inferSports } from '../inferSports';
 
 const unknown = aTrailDraft({ geometry: eastward(0, 1000) });
@@ -8,10 +8,11 @@ const trail = (fromM, toM, values = {}) =>
 const SNOWMOBILE = { activities: ['snowmobile'] };
 const NORDIC = { activities: ['nordic_ski'] };
 
-const sportsBeside = (others, lots = []) => inferSports([unknown, ...others], lots)[0].activities;
+const sportsBeside = (others, lots = [], roads = []) =>
+  inferSports([unknown, ...others], lots, roads)[0].activities;
 
 it('marks the sport that it infers', () => {
-  const [inferred] = inferSports([unknown, trail(1000, 2000, SNOWMOBILE)], []);
+  const [inferred] = inferSports([unknown, trail(1000, 2000, SNOWMOBILE)], [], []);
 
   expect(inferred).toMatchObject({ activities: ['snowmobile'], inferred: ['activities'] });
 });
@@ -51,7 +52,41 @@ it('leaves the sport unknown when nothing tells it', () => {
 it('infers nothing for, or through, a trail on which snowmobiles are prohibited', () => {
   const prohibited = trail(1000, 2000, { snowmobileRule: 'prohibited' });
 
-  const trails = inferSports([unknown, prohibited, trail(2000, 3000, SNOWMOBILE)], []);
+  const trails = inferSports([unknown, prohibited, trail(2000, 3000, SNOWMOBILE)], [], []);
 
   expect(trails.map(({ activities }) => activities)).toEqual([[], [], ['snowmobile']]);
+});
+
+it('takes a long network for ski trails if it stays near a skiers’ lot', () => {
+  const loops = [500, 1000, 1500].map((northM) =>
+    aTrailDraft({ geometry: line([1000, 0], [6000, northM], [0, 0]) }),
+  );
+
+  expect(sportsBeside(loops, [aLot(NORDIC)])).toEqual(['nordic_ski', 'snowshoe']);
+});
+
+describe('a trail that joins a snowmobile trail', () => {
+  const joined = [trail(1000, 2000, SNOWMOBILE)];
+  const road = (northM, values = {}) =>
+    aTrailDraft({ subkind: 'road', geometry: eastward(0, 1000, northM), ...values });
+
+  it('is one if it follows a road', () => {
+    expect(sportsBeside(joined, [], [road(10)])).toEqual(['snowmobile']);
+  });
+
+  it('has no sport if it keeps off the roads around it', () => {
+    expect(sportsBeside(joined, [], [road(500)])).toEqual([]);
+  });
+
+  it('is one where only the next forest’s roads are mapped', () => {
+    const roads = [road(500, { manager: 'Otter National Forest' })];
+
+    expect(sportsBeside(joined, [], roads)).toEqual(['snowmobile']);
+  });
+
+  it('is one if it is named for a road that the map lacks', () => {
+    const named = { ...unknown, name: 'Fox Hollow Road' };
+
+    expect(inferSports([named, ...joined], [], [road(500)])[0].activities).toEqual(['snowmobile']);
+  });
 });
