@@ -1,4 +1,4 @@
-import { ACTIVITIES } from '@/common/vocabulary';
+import { ACTIVITIES, type Activity } from '@/common/vocabulary';
 import { withInferred } from '@/server/improve/draft';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 import type { SportNetwork } from './SportNetwork';
@@ -17,11 +17,24 @@ export function withReach(lot: PlaceDraft, networks: SportNetwork[]): PlaceDraft
   }
   const around = networks.flatMap((network) => network.trailsAround(lot, MOST_TRAILS_PER_NETWORK));
   const trails = trailsNearestFirst(around, lot);
-  const reached = { ...lot, reach: { trailIds: trails.map(({ id }) => id), lengthMByActivity } };
+  const activities = believedSports(lot, networks);
+  const reached = {
+    ...lot,
+    activities,
+    reach: { trailIds: trails.map(({ id }) => id), lengthMByActivity },
+  };
 
   const sports = ACTIVITIES.filter(
-    (sport) => lot.activities.includes(sport) || sport in lengthMByActivity,
+    (sport) => activities.includes(sport) || sport in lengthMByActivity,
   );
-  const gainsSports = sports.length > lot.activities.length;
+  const gainsSports = sports.length > activities.length;
   return gainsSports ? withInferred(reached, 'activities', sports) : reached;
+}
+
+/** The activity list yields when the lot's prose and its trails agree that it is for other sports. */
+function believedSports(place: PlaceDraft, networks: SportNetwork[]): Activity[] {
+  const isDoubtful = place.lot?.hasDoubtfulSnowmobiling && !place.hasTypedSports;
+  const mayBeRidden = networks.some(({ sport }) => sport === 'snowmobile' || sport === null);
+  if (!isDoubtful || mayBeRidden) return place.activities;
+  return place.activities.filter((sport) => sport !== 'snowmobile');
 }

@@ -80,10 +80,14 @@ function closedReasonOf(listings: Listing[]): string | undefined {
   return ownFirst.find(({ record }) => record.source === 'usfs-sites')?.record.closedReason;
 }
 
-function lotFacts({ description }: Dossier, { activities, ruledOut }: OwnSports): LotFacts {
+function lotFacts(dossier: Dossier, { activities, ruledOut }: OwnSports): LotFacts {
+  const { description } = dossier;
+  const inWords = ownSports({ ...dossier, listedSports: [] }).activities;
   return {
     speaksOfSnowmobileTrails:
       activities.includes('snowmobile') && speaksOfSnowmobileTrails(description),
+    hasDoubtfulSnowmobiling:
+      activities.includes('snowmobile') && inWords.length > 0 && !inWords.includes('snowmobile'),
     ruledOut,
     grooming: groomingIn(description),
   };

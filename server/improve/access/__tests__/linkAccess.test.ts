@@ -10,6 +10,22 @@ const farSki = trail('far', 2000, 5000, 'nordic_ski');
 const linkedLot = (lot, ...trails) => linkAccess(trails, [lot]).places[0];
 const farSkiWith = (...places) => linkAccess([farSki, nearSki], places).trails[0];
 
+describe('a lot with doubtful snowmobiling', () => {
+  const lot = aLot({ activities: ['snowmobile', 'nordic_ski'] }, { hasDoubtfulSnowmobiling: true });
+
+  it('loses it when it reaches only ski trails', () => {
+    expect(linkedLot(lot, nearSki).activities).toEqual(['nordic_ski']);
+  });
+
+  it.each([
+    ['a snowmobile trail', [nearSki, trail('west', -900, 0, 'snowmobile')]],
+    ['a trail of unknown sport', [nearSki, trail('west', -900, 0)]],
+    ['no mapped trail', []],
+  ])('keeps it when it reaches %s', (_what, trails) => {
+    expect(linkedLot(lot, ...trails).activities).toContain('snowmobile');
+  });
+});
+
 describe('a lot', () => {
   it('reaches the connected trails of a sport, nearest first', () => {
     expect(linkedLot(aLot(), farSki, nearSki).reach.trailIds).toEqual(['near', 'far']);

@@ -28,6 +28,7 @@ describe("a place's own sports", () => {
 
   it.each([
     'View the snowmobile trail map.',
+    'Otter Valley Snowmobile Routes - Info and Map [PDF]',
     'Motorized and non-motorized visitors come during the summer.',
     'Look for snowshoe hare tracks.',
     'The pit is closed to sledding.',
@@ -60,6 +61,16 @@ describe("a place's own sports", () => {
     const rulesHtml = 'No snowmobiles allowed in the snow play area.';
 
     expect(placeFrom({ name, rulesHtml }).lot?.ruledOut).toEqual(ruledOut);
+  });
+
+  it.each([
+    ['It is popular for snowshoeing.', true],
+    ['It is popular for snowshoeing and snowmobiling.', false],
+    ['It has room for forty cars.', false],
+  ])('doubt listed snowmobiling after "%s": %s', (descriptionHtml, isDoubted) => {
+    const { lot } = placeFrom({ listedSports: ['snowmobile'], descriptionHtml });
+
+    expect(lot?.hasDoubtfulSnowmobiling).toBe(isDoubted);
   });
 
   it('speak of snowmobile trails only in prose, never by the list alone', () => {
