@@ -19,6 +19,8 @@ export const closureSchema = z.object({
   endsAt: instantSchema.nullable(),
   publishedAt: instantSchema,
   closedTo: z.enum(CLOSED_TO).catch('everyone'),
+  /** Set when the record gives no dates, so that `startsAt` only stands in for one. */
+  isUndated: z.boolean().optional().catch(undefined),
   url: webUrlSchema.optional().catch(undefined),
   orderId: z.string().optional().catch(undefined),
   /** Emergency closures carry these three, so that they show where the feature is not on the phone. */

@@ -5,13 +5,17 @@ import { closedSpans, type Span } from './closedSpans';
 import { EVERY_MONTH_DAY, isInPeriod, type MonthDay, readPeriods } from './seasonDates';
 
 /** A seasonal closure before it is given to a feature. `key` tells it from the feature's others. */
-export type ClosedTime = Pick<Closure, 'reason' | 'startsAt' | 'endsAt' | 'closedTo'> & {
+export type ClosedTime = Pick<
+  Closure,
+  'reason' | 'startsAt' | 'endsAt' | 'isUndated' | 'closedTo'
+> & {
   key: string;
 };
 
 type Dates = Omit<ClosedTime, 'closedTo'>;
 
-const UNKNOWN_SEASON = 'Open only part of the year, on dates not listed. Ask the ranger district.';
+const UNKNOWN_SEASON =
+  'Open part of the year, on dates not listed, so it may be open now. Ask the ranger district.';
 
 function datesOf({ start, end }: Span): Dates {
   const [firstDay, lastDay] = [start, end.minus({ days: 1 })].map((day) =>
@@ -31,7 +35,7 @@ function datesOf({ start, end }: Span): Dates {
  */
 function untilFurtherNotice(key: string, reason: string, now: DateTime): Dates {
   const startsAt = now.startOf('year').toJSDate().toISOString();
-  return { key: `${key}-${now.year}`, reason, startsAt, endsAt: null };
+  return { key: `${key}-${now.year}`, reason, startsAt, endsAt: null, isUndated: true };
 }
 
 function closedDates({ dates, datesAre }: Season, now: DateTime): Dates[] {

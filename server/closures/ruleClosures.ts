@@ -28,6 +28,7 @@ function siteClosure({ featureId, closedReason, closedSince }: StoredRule): Unst
     closedTo: 'everyone',
     startsAt: closedSince.toISOString(),
     endsAt: null,
+    isUndated: true,
   });
   return [closure];
 }

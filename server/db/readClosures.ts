@@ -3,7 +3,7 @@ import type { Queryable } from './database';
 
 const CLOSURE_FIELDS = `id, feature_id AS "featureId", type, reason, starts_at AS "startsAt",
   ends_at AS "endsAt", published_at AS "publishedAt", closed_to AS "closedTo", url,
-  order_id AS "orderId", name, time_zone AS "timeZone", geometry`;
+  order_id AS "orderId", is_undated AS "isUndated", name, time_zone AS "timeZone", geometry`;
 
 async function queryClosures(db: Queryable, sql: string, values: unknown[]): Promise<Closure[]> {
   const { rows } = await db.query(sql, values);
@@ -14,6 +14,7 @@ async function queryClosures(db: Queryable, sql: string, values: unknown[]): Pro
     publishedAt: row.publishedAt.toISOString(),
     url: row.url ?? undefined,
     orderId: row.orderId ?? undefined,
+    isUndated: row.isUndated ?? undefined,
     name: row.name ?? undefined,
     timeZone: row.timeZone ?? undefined,
     geometry: row.geometry ?? undefined,

@@ -13,16 +13,17 @@ export async function saveClosures(
   for (const batch of inBatches(closures)) {
     const { rowCount } = await tx.query(
       `INSERT INTO closures AS stored (id, feature_id, order_id, type, reason, closed_to, url, name,
-         geometry, time_zone, starts_at, ends_at, published_at)
+         geometry, time_zone, starts_at, ends_at, is_undated, published_at)
        SELECT given.*, $2
        FROM json_to_recordset($1) AS given (id text, "featureId" text, "orderId" text, type text,
          reason text, "closedTo" text, url text, name text, geometry jsonb, "timeZone" text,
-         "startsAt" timestamptz, "endsAt" timestamptz)
+         "startsAt" timestamptz, "endsAt" timestamptz, "isUndated" boolean)
        ON CONFLICT (id) DO UPDATE SET
          type = excluded.type, reason = excluded.reason, closed_to = excluded.closed_to,
          url = excluded.url, name = excluded.name, geometry = excluded.geometry,
          time_zone = excluded.time_zone, starts_at = excluded.starts_at,
-         ends_at = excluded.ends_at, published_at = excluded.published_at
+         ends_at = excluded.ends_at, is_undated = excluded.is_undated,
+         published_at = excluded.published_at
        WHERE NOT stored.lifted
          AND to_jsonb(stored) - 'published_at' <> to_jsonb(excluded) - 'published_at'`,
       [toJsonRows(batch), stamp],

@@ -52,7 +52,10 @@ export function closesLabel({ startsAt }: Closure, now: Date, timeZone?: string)
 }
 
 /** "Since Jan 5, until further notice" or "From Dec 1, through Mar 31", in the place's own zone. */
-export function closurePeriod({ startsAt, endsAt }: Closure, now: Date, timeZone?: string): string {
+export function closurePeriod(closure: Closure, now: Date, timeZone?: string): string {
+  const { startsAt, endsAt, isUndated } = closure;
+  if (isUndated) return 'No start or end date listed';
+
   function moment(instant: string): string {
     const day = formatDay(instant, now, timeZone);
     return isMidnight(instant, timeZone) ? day : `${day} at ${formatTime(instant, timeZone)}`;

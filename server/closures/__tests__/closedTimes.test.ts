@@ -59,6 +59,10 @@ it.each(['04/01-12/33', null])('does not take the season %p as open', (dates) =>
   expect(time).toMatchObject({ endsAt: null, reason: expect.stringContaining('dates not listed') });
 });
 
+it('marks the closure of a season with no dates as undated', () => {
+  expect(closedTimes(open(null), JANUARY)).toMatchObject([{ isUndated: true }]);
+});
+
 it('tells a phone with no signal the right status at any hour of the next year', () => {
   const day = fc.nat(365).map((days) => DateTime.utc(2024).plus({ days }).toFormat('MM/dd'));
   const hourOfAYear = fc.nat(365 * 24);

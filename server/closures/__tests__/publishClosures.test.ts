@@ -152,6 +152,12 @@ it('closes a site for as long as its record says so', async () => {
   ]);
 });
 
+it('says that the record of a closed site gives no dates', async () => {
+  await runImport([{ ...lot, closedReason: 'Listed as closed' }]);
+
+  expect(await feed.getJson('/closures')).toMatchObject([{ isUndated: true }]);
+});
+
 it('publishes nothing again when the same input is imported a week later', async () => {
   const features = [road, { ...lot, closedReason: 'Listed as closed' }];
   writeOrders([aForestOrderRow({ startdate: null })]);

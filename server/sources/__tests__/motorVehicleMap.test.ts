@@ -27,6 +27,21 @@ it('does not close a road to cars because it is closed to ATVs', async () => {
   expect(road.season).toBeUndefined();
 });
 
+it('takes the dates of other vehicles on a way that is not for cars', async () => {
+  const road = await read({ seasonal: 'seasonal', fourwd_gt50_datesopen: '05/01-10/31' });
+
+  expect(road.season.dates).toBe('05/01-10/31');
+});
+
+it('looks past a date field that says only "open"', async () => {
+  const road = await read({
+    passengervehicle_datesopen: 'open',
+    highclearancevehicle_datesopen: '05/01-10/31',
+  });
+
+  expect(road.season.dates).toBe('05/01-10/31');
+});
+
 it('passes on a seasonal road that has no dates, so that it is reported', async () => {
   expect((await read({ seasonal: 'seasonal ' })).season).toMatchObject({ dates: null });
 });

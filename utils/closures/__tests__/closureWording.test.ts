@@ -25,6 +25,12 @@ describe('the period of a closure', () => {
     );
   });
 
+  it('claims no start when its record gives no dates', () => {
+    const closure = aClosure({ isUndated: true });
+
+    expect(closurePeriod(closure, THURSDAY_NOON, PACIFIC)).toBe('No start or end date listed');
+  });
+
   it('runs through March 31 when it ends at the local midnight that starts April 1', () => {
     const closure = aClosure({ startsAt: '2026-12-01T07:00:00Z', endsAt: '2027-04-01T06:00:00Z' });
 
