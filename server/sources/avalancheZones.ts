@@ -13,10 +13,15 @@ export async function readAvalancheZones(folder: SourceFolder): Promise<Avalanch
   for await (const row of readRows(folder, SOURCE)) {
     const geometry = row.geometry && isArea(row.geometry) ? tidyArea(row.geometry) : null;
     const url = webUrl(textField(row, 'link') ?? textField(row, 'center_link') ?? '');
-    const label = textField(row, 'name') ?? 'Avalanche forecast';
+    const name = textField(row, 'name') ?? 'Avalanche forecast';
     if (!geometry) folder.tally.drop(SOURCE, 'no outline');
     else if (!url) folder.tally.drop(SOURCE, 'no link to a forecast');
-    else zones.push({ geometry, forecast: { label, url, type: 'avalanche' } });
+    else zones.push({ geometry, forecast: { label: labelOf(name, url), url, type: 'avalanche' } });
   }
   return zones;
+}
+
+/** A few zones have no forecaster, and link to what visitors have reported. */
+function labelOf(zoneName: string, url: string): string {
+  return /\/observations\b/i.test(url) ? `${zoneName} (observations only)` : zoneName;
 }

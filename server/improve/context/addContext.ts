@@ -8,6 +8,7 @@ import type { Draft } from '@/server/improve/draft';
 import { AreaIndex } from '@/server/improve/geometry/AreaIndex';
 import { type AvalancheZone, readAvalancheZones } from '@/server/sources/avalancheZones';
 import type { SourceFolder } from '@/server/sources/rows';
+import { forestSpeller } from './forestSpelling';
 import { landOwnerFinder } from './landOwner';
 import { stationFinder } from './nearestStation';
 import { townFinder, withLivelyHamletsAsVillages } from './towns';
@@ -23,6 +24,7 @@ export async function addContext<Item extends Draft>(
 ): Promise<Item[]> {
   const zones = new AreaIndex(await readAvalancheZones(folder));
   const ownerOf = landOwnerFinder(drafts);
+  const spelled = forestSpeller(drafts);
   const stationNear = stationFinder(drafts);
   const shops = drafts
     .filter(({ kind }) => kind === 'business')
@@ -32,9 +34,11 @@ export async function addContext<Item extends Draft>(
     const middle = middleOf(draft.geometry);
     // No one town or station speaks for a whole forest or Wilderness.
     const isVast = draft.subkind === 'forest' || draft.subkind === 'wilderness';
+    const { owner, manager } = ownerOf(draft, middle);
     return {
       ...draft,
-      ...ownerOf(draft, middle),
+      owner,
+      manager: spelled(manager),
       links: [...draft.links, ...forecastsAt([middle, ...outskirtsOf(draft.geometry)], zones)],
       nearestStation: isVast || draft.kind === 'station' ? undefined : stationNear(middle),
       near: isVast ? undefined : townNear(middle),

@@ -1,6 +1,6 @@
 /** These stay in capitals. */
 const INITIALS = new Set(
-  'AC ATV BLM BPA CCC DC DNR FDR FR FS II III NE NF NFS NRA NRT NW OHV ORV PCT RV SE SR SW US USFS XC'.split(
+  'AC ATV BLM BPA CCC DC DNR FDR FR FS II III NE NF NFS NHT NRA NRT NST NW OHV ORV PCT RV SE SR SW US USFS WDFW XC'.split(
     ' ',
   ),
 );
@@ -13,6 +13,7 @@ const SPELLED_OUT = new Map(
   Object.entries({
     CG: 'Campground',
     CK: 'Creek',
+    CMPGRD: 'Campground',
     CN: 'Canyon',
     CNTRY: 'Country',
     CR: 'Creek',
@@ -29,16 +30,19 @@ const SPELLED_OUT = new Map(
     MDWS: 'Meadows',
     MT: 'Mt',
     MTN: 'Mountain',
+    PCNST: 'Pacific Crest Trail',
     RD: 'Road',
     RDG: 'Ridge',
     RVR: 'River',
     SNOMO: 'Snowmobile',
     SNOMOBILE: 'Snowmobile',
     SNOWSHOW: 'Snowshoe',
+    SPRGS: 'Springs',
     SPRS: 'Springs',
     TH: 'Trailhead',
     TR: 'Trail',
     TRAIHEAD: 'Trailhead',
+    TRL: 'Trail',
   }),
 );
 

@@ -30,7 +30,7 @@ const REWRITES: [RegExp, string][] = [
 ];
 
 const SAYS_WHAT_IT_IS =
-  /\b(trails?(?! (creek|canyon))|loops?|way|route|roads?|highway|tie|cut-?off|connect(or|ion)?|link|spur|run|course|tour|bypass|access|NRT|PCT)\b|[\d)!]|\b[A-Z]$/i;
+  /\b(trails?(?! (creek|canyon))|loops?|way|route|roads?|highway|tie|cut-?off|connect(or|ion)?|link|spur|run|course|tour|bypass|access|NHT|NRT|NST|PCT)\b|[\d)!]|\b[A-Z]$/i;
 
 const TRAIL_TITLES: Record<Activity, string> = {
   snowmobile: 'Snowmobile Trail',

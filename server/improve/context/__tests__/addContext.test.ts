@@ -8,6 +8,11 @@ import { addContext } from '../addContext';
 const ZONES = [
   { name: 'West Slopes', link: 'https://example.org/west', geometry: square([-500, -500], 1000) },
   { name: 'East Slopes', link: 'https://example.org/east', geometry: square([600, -500], 1000) },
+  {
+    name: 'Far South',
+    link: 'https://example.org/observations',
+    geometry: square([-500, -9000], 1000),
+  },
 ];
 const forest = anAreaDraft({
   subkind: 'forest',
@@ -43,6 +48,12 @@ describe('the avalanche forecast', () => {
     expect(links.map(({ label }) => label)).toEqual(['East Slopes', 'West Slopes']);
   });
 
+  it('says so where a zone has only observations', async () => {
+    const { links } = await inContext(aLot({ geometry: point(0, -8500) }));
+
+    expect(links).toMatchObject([{ label: 'Far South (observations only)' }]);
+  });
+
   it('is left out where no zone holds the place', async () => {
     expect((await inContext(aLot({ geometry: point(0, 600) }))).links).toEqual([]);
   });
@@ -54,6 +65,12 @@ describe('the owner and manager', () => {
       owner: 'US Forest Service',
       manager: 'Fox National Forest',
     });
+  });
+
+  it('spell a forest as its boundary does', async () => {
+    const { manager } = await inContext(aLot({ manager: 'Fox National Forests' }), [forest]);
+
+    expect(manager).toBe('Fox National Forest');
   });
 
   it('come from a park before the forest around it', async () => {
