@@ -6,12 +6,14 @@ import { networkBbox, networksOf } from '@/server/improve/junctions/networks';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 import { SportNetwork } from './SportNetwork';
 import type { LotsAt } from './lotsByTrail';
+import { servingRule } from './servingRule';
 
 /** Trails farther than this from any lot must have their own, which no source lists. */
 const LONGEST_APPROACH_M = 4000;
 
 /** Every sport's networks, each with the lots that lie on it. */
 export function findNetworks(trails: LineDraft[], lotsAt: LotsAt): SportNetwork[] {
+  const serves = servingRule(trails, lotsAt);
   return [...ACTIVITIES, null].flatMap((sport) =>
     networksOf(trails.filter((trail) => isFor(trail, sport))).map((network) => {
       const lots = lotsOn(network, lotsAt).filter((lot) => serves(lot, sport));
@@ -26,6 +28,7 @@ export function withBorrowedLots(
   trails: LineDraft[],
   lotsAt: LotsAt,
 ): SportNetwork[] {
+  const serves = servingRule(trails, lotsAt);
   const systems = networksOf(trails).map((system) => ({ system, lots: lotsOn(system, lotsAt) }));
   const systemsOf = groupsByMember(systems, ({ system }) => system);
   return networks.map(({ sport, trails: ownTrails }) => {
@@ -44,13 +47,4 @@ function isFor(trail: LineDraft, sport: Activity | null): boolean {
 
 function lotsOn(trails: LineDraft[], lotsAt: LotsAt): PlaceDraft[] {
   return [...new Set(trails.flatMap(lotsAt))];
-}
-
-function serves(place: PlaceDraft, sport: Activity | null): boolean {
-  if (sport === null || place.activities.includes(sport)) return true;
-  if (place.hasTypedSports || place.lot?.ruledOut.includes(sport)) return false;
-  // A lot that lists only quiet sports is no snowmobile lot, even with a trail across the highway.
-  if (sport === 'snowmobile') return place.activities.length === 0;
-  // A downhill run is reached by a lift, and not from whatever lot lies beside it.
-  return sport !== 'alpine_ski';
 }

@@ -53,6 +53,14 @@ describe('a lot', () => {
     });
   });
 
+  it('does not gain snowmobiling from one trail among many ski trails', () => {
+    const loops = [300, 400, 500, 600].map((toM) => trail(`loop-${toM}`, 0, toM, 'nordic_ski'));
+
+    const lot = linkedLot(aLot(), ...loops, trail('west', -9000, 0, 'snowmobile'));
+
+    expect(lot.activities).toEqual(['nordic_ski']);
+  });
+
   it('does not gain a sport that its record rules out', () => {
     const nonMotorized = aLot({}, { ruledOut: ['snowmobile'] });
 
