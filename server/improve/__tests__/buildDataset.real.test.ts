@@ -75,6 +75,8 @@ describe('the places', () => {
 
   it.each([
     ['Dutchman', 'allowed'],
+    ['Upper Three Creek', 'allowed'],
+    ['Trillium', 'not_stated'],
     ['Swampy Lakes', 'prohibited'],
   ])('say that at %s snowmobiles are %s', (name, rule) => {
     expect(snoPark(name).snowmobileRule).toBe(rule);
@@ -113,6 +115,13 @@ describe('the winter trails', () => {
 
     expect(new Set(sports)).toEqual(new Set(['nordic_ski', 'snowshoe']));
   });
+
+  it.each(['Old Musselshell Trail', 'Packer Meadows Loop', 'Sasquatch Trail'])(
+    'do not offer the plain-named %s to snowmobilers',
+    (name) => {
+      expect(winterTrails().find((trail) => trail.name === name).activities).toEqual([]);
+    },
+  );
 
   it.each(['Swampy Lakes', 'Meissner'])('need the Sno-Park permit for skiing from %s', (name) => {
     const { id } = snoPark(name);

@@ -1,9 +1,12 @@
 import type { BusinessService, SeasonLayer, State } from '@/common/vocabulary';
 import { newDraft } from '@/server/improve/draft';
 import { articleLinksIn } from '@/server/improve/prose/articleLinks';
+import { mentionsMotors } from '@/server/improve/prose/bans';
+import { affirms } from '@/server/improve/prose/clauses';
 import { groomingIn } from '@/server/improve/prose/grooming';
+import { outOfUseNotice } from '@/server/improve/prose/outOfUse';
 import { passStatementsIn } from '@/server/improve/prose/passStatements';
-import { speaksOfSnowmobileTrails } from '@/server/improve/prose/sports';
+import { speaksOfSnowmobileTrails, sportsIn } from '@/server/improve/prose/sports';
 import { summaryOf } from '@/server/improve/prose/summary';
 import { webPageLinks } from '@/server/improve/text/links';
 import { signName } from '@/server/improve/text/signName';
@@ -16,6 +19,8 @@ import { type OwnSports, ownSports } from './ownSports';
 import type { LotFacts, PlaceDraft } from './placeDraft';
 import type { LocatedPlace } from './placeIds';
 import { isLodging, KINDS } from './placeRole';
+
+const FOR_WINTER_USE = /\bfor winter use\b/i;
 
 /** One feature from all that the Forest Service's lists say of a place. */
 export function describePlace(
@@ -48,10 +53,15 @@ export function describePlace(
 }
 
 /** A trailhead is winter access only if its own record says so. */
-function seasonOf({ role, name, fees }: Dossier, { activities }: OwnSports): SeasonLayer {
+function seasonOf(
+  { role, name, description, fees }: Dossier,
+  { activities }: OwnSports,
+): SeasonLayer {
   if (role !== 'trailhead' || activities.length > 0) return 'winter';
-  const saysWinter = /winter sports/i.test(name) || passStatementsIn(fees).needsSnoParkPermit;
-  return saysWinter ? 'winter' : 'summer';
+  const { needsSnoParkPermit, needsOwnWinterPass } = passStatementsIn(fees);
+  const saysWinter =
+    /winter sports/i.test(name) || description.some((text) => affirms(text, FOR_WINTER_USE));
+  return saysWinter || needsSnoParkPermit || needsOwnWinterPass ? 'winter' : 'summer';
 }
 
 function servicesOf({ role, description }: Dossier): BusinessService[] {
@@ -76,18 +86,19 @@ function publishedFacts(records: RecreationRecord[]): Partial<PlaceDraft> {
 
 /** Where the site list has the sno-park itself, a closed summer trailhead there does not close it. */
 function closedReasonOf(listings: Listing[]): string | undefined {
-  const ownFirst = [...ownListings(listings), ...listings];
-  return ownFirst.find(({ record }) => record.source === 'usfs-sites')?.record.closedReason;
+  const own = ownListings(listings);
+  const site = [...own, ...listings].find(({ record }) => record.source === 'usfs-sites');
+  const notice = outOfUseNotice(dossierOf(own).description);
+  return site?.record.closedReason ?? (notice && `The Forest Service says: ${notice}`);
 }
 
-function lotFacts(dossier: Dossier, { activities, ruledOut }: OwnSports): LotFacts {
-  const { description } = dossier;
-  const inWords = ownSports({ ...dossier, listedSports: [] }).activities;
+function lotFacts({ names, description }: Dossier, { activities, ruledOut }: OwnSports): LotFacts {
+  const hasSnowmobiling = activities.includes('snowmobile');
+  const prose = [...names, ...description];
   return {
-    speaksOfSnowmobileTrails:
-      activities.includes('snowmobile') && speaksOfSnowmobileTrails(description),
+    speaksOfSnowmobileTrails: hasSnowmobiling && speaksOfSnowmobileTrails(description),
     hasDoubtfulSnowmobiling:
-      activities.includes('snowmobile') && inWords.length > 0 && !inWords.includes('snowmobile'),
+      hasSnowmobiling && sportsIn(prose).length > 0 && !mentionsMotors(prose),
     ruledOut,
     grooming: groomingIn(description),
   };

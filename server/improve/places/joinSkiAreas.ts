@@ -5,11 +5,13 @@ import type { AreaDraft } from '@/server/improve/draft';
 import type { Tally } from '@/server/sources/tally';
 import { absorb } from './absorb';
 import { SAME_NAME_M } from './listings';
-import { isLikeName } from './nameWords';
+import { isLikeName, isSameName } from './nameWords';
 import type { PlaceDraft } from './placeDraft';
 
 /** A resort's point is often its lot or its turn off the highway, outside the runs. */
 const BASE_AREA_M = 1000;
+/** With the very same name, it may be at the foot of a long access road. */
+const ACCESS_ROAD_M = 10_000;
 
 /** A ski area that has both an outline and a point keeps the outline, with the point's facts. */
 export function joinSkiAreas(
@@ -35,6 +37,7 @@ function outlineOf(place: PlaceDraft, outlines: BoxIndex<AreaDraft>): AreaDraft 
     outlines.overlapping(bboxAround(place.geometry.coordinates, radiusM));
   return (
     within(SAME_NAME_M).find((area) => isLikeName(area.name, place.name)) ??
+    within(ACCESS_ROAD_M).find((area) => isSameName(area.name, place.name)) ??
     within(BASE_AREA_M).at(0)
   );
 }

@@ -66,8 +66,10 @@ function areTwins(listing: Listing, lead: Listing, distanceM: number): boolean {
     return hasSameName && [listing, lead].every(({ name }) => SNOW_PLAY_WORD.test(name));
   }
   if (listing.role !== lead.role) {
-    const reachM = hasSameName ? LIKE_NAME_M : SAME_LOT_M;
-    return areOneFamily(listing.role, lead.role) && hasLikeName && distanceM <= reachM;
+    if (!areOneFamily(listing.role, lead.role)) return false;
+    // A lot's sledding hill or riding area may have a record of its own, at the lot's position.
+    if (listing.role === 'winter_start' && distanceM <= SAME_SPOT_M) return true;
+    return hasLikeName && distanceM <= (hasSameName ? LIKE_NAME_M : SAME_LOT_M);
   }
   // One list gives the two ends of a trail one name, and neighbouring cabins one position.
   if (isSameList && listing.role !== 'snopark') {

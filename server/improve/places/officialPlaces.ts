@@ -1,9 +1,11 @@
 import type { StateAt } from '@/server/improve/geometry/stateFinder';
-import { isSummerOnly } from '@/server/improve/prose/summerOnly';
+import { isRentedOnlyInSummer } from '@/server/improve/prose/outOfUse';
+import { coversWinter, isSummerOnly } from '@/server/improve/prose/summerOnly';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
 import type { Tally } from '@/server/sources/tally';
 import { bestPosition, type Ways } from './bestPosition';
 import { describePlace } from './describePlace';
+import { dossierOf } from './dossier';
 import { groupListings, type Listing, ownListings } from './listings';
 import type { PlaceDraft } from './placeDraft';
 import { type LocatedPlace, placeIds, type PublishedPoint } from './placeIds';
@@ -50,9 +52,15 @@ function toListing(record: RecreationRecord, tally: Tally): Listing | null {
 
 /** Often only one of the two lists gives a cabin's season, so this waits until they are merged. */
 function openInWinter(groups: Listing[][], tally: Tally): Listing[][] {
-  const isShut = (listings: Listing[]): boolean =>
-    listings.some(({ role, record }) => isLodging(role) && isSummerOnly(record.openSeason));
-  for (const { record } of groups.filter(isShut).flat())
+  for (const { record } of groups.filter(isSummerLodging).flat())
     tally.drop(record.source, 'not open in winter');
-  return groups.filter((listings) => !isShut(listings));
+  return groups.filter((listings) => !isSummerLodging(listings));
+}
+
+function isSummerLodging(listings: Listing[]): boolean {
+  const lodgings = listings.filter(({ role }) => isLodging(role));
+  if (lodgings.length === 0) return false;
+  const seasons = lodgings.map(({ record }) => record.openSeason);
+  if (seasons.some(isSummerOnly)) return true;
+  return !seasons.some(coversWinter) && isRentedOnlyInSummer(dossierOf(lodgings).description);
 }

@@ -50,6 +50,7 @@ function statedWinterPass(said: PassStatements, state: State | null): PassAnswer
     if (said.waivesSnoParkPermit) return { passRequired, passNote: LISTS_DISAGREE };
     return said.chargesTrailFee ? { passRequired, passNote: TRAIL_FEE_TOO } : { passRequired };
   }
+  if (said.needsOwnWinterPass) return { passRequired: PASS_NAMES.siteFee };
   if (said.chargesDayFeeInWinter) return passByFee(said, true, state);
   return said.waivesSnoParkPermit ? NONE_NEEDED : null;
 }

@@ -36,6 +36,10 @@ export function isNonMotorized(sentences: string[]): boolean {
   return mentions.length > 0 && !mentions.some((sentence) => MOTORS.test(sentence));
 }
 
+export function mentionsMotors(sentences: string[]): boolean {
+  return sentences.some((text) => MOTORS.test(text) || SPORT_WORDS.snowmobile.test(text));
+}
+
 function bannedAt(placeName: string, clause: string): string[] {
   return BANS.flatMap((ban) => {
     const { what, where = '' } = ban.exec(clause)?.groups ?? {};

@@ -6,11 +6,11 @@ import { SPORT_WORDS } from './sports';
 export type GroomingBySport = { nordic_ski?: GroomingType; snowmobile?: GroomingType };
 
 /** Parts "groomed snowmobile trails and 19 miles of ungroomed ski trails". */
-const NEXT_KIND_OF_TRAIL = /(?<=trails|\)),? and |as well as/;
+const NEXT_KIND_OF_TRAIL = /(?<=trails|\)),? and |(?<!groomed )as well as/;
 /** The trails of a neighbour, or the ones that a rule leaves out. */
 const OTHER_TRAILS = /^ connects to|Ski Area has|except on/;
 const GROOMED = /(?<!un-|non-)\bgroom(ed)?\b/i;
-const UNGROOMED = /\b(un|non)-?groomed|\bnot (\w+ )?groomed/i;
+const UNGROOMED = /\b(un|non)-?groomed|\bnot (\w+ )?groomed|backcountry trails/i;
 const SKATE_LANE = /\bskat(e|ing)\b/i;
 
 export function groomingIn(sentences: string[]): GroomingBySport {

@@ -5,6 +5,7 @@ const NO_SNO_PARK_PERMIT = /\bno (fee or )?permit (is )?(needed|required) (for|a
 export const PARK_N_SKI = /\bpark ?(and|'?n'?) ?ski\b/i;
 /** The price list on most Washington lots names the sticker too, but never as required. */
 const GROOMED_STICKER = /groomed trails? (sticker|permit) (is )?required/i;
+const OWN_WINTER_PASS = /\bwinter recreation (day.use )?pass/i;
 const FEDERAL_PASS = /(forest|recreation) pass|\$5(\.00)?\W*(per )?(vehicle|day)/i;
 const WINTER_DAY_FEE = /day.use fee (is )?required (from )?(nov|dec)/i;
 const TRAIL_FEE = /trail (pass|fee)|fees? for using/i;
@@ -21,6 +22,8 @@ export type PassStatements = {
   waivesSnoParkPermit: boolean;
   needsGroomedSticker: boolean;
   needsParkNSki: boolean;
+  /** One that is sold for this place alone. */
+  needsOwnWinterPass: boolean;
   takesFederalPass: boolean;
   chargesDayFee: boolean;
   chargesDayFeeInWinter: boolean;
@@ -40,6 +43,7 @@ export function passStatementsIn(sentences: string[]): PassStatements {
     waivesSnoParkPermit: ofPermit.some(waives) || says(NO_SNO_PARK_PERMIT),
     needsGroomedSticker: asksFor(GROOMED_STICKER),
     needsParkNSki: asksFor(PARK_N_SKI),
+    needsOwnWinterPass: asksFor(OWN_WINTER_PASS),
     takesFederalPass: asksFor(FEDERAL_PASS),
     chargesDayFee: asksFor(DAY_FEE),
     chargesDayFeeInWinter: asksFor(WINTER_DAY_FEE),

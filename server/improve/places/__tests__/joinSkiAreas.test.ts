@@ -19,6 +19,17 @@ describe('joinSkiAreas', () => {
     });
   });
 
+  it('drops a point of the same name at the foot of a long access road', () => {
+    const turn = aLot({
+      kind: 'area',
+      subkind: 'ski_area',
+      name: 'Marten Ski Resort',
+      geometry: point(11_000, 0),
+    });
+
+    expect(joinSkiAreas([outline], [turn], new Tally()).places).toEqual([]);
+  });
+
   it('keeps a ski area that has no outline, and a sno-park inside one', () => {
     const places = [
       aLot({ kind: 'area', subkind: 'ski_area', geometry: point(20_000, 0) }),

@@ -28,6 +28,18 @@ describe('merging the two lists', () => {
     expect(placesFrom(records)).toHaveLength(2);
   });
 
+  it("makes one place of a sno-park and a hill that is listed at the lot's position", () => {
+    const hill = aRecreationArea({
+      name: 'Tubing Hill',
+      listedSports: ['sledding'],
+      descriptionHtml: 'A cleared run for sledding.',
+    });
+
+    expect(placesFrom([aSite(), hill])).toMatchObject([
+      { name: 'Marten Sno-Park', activities: ['sledding'] },
+    ]);
+  });
+
   it('counts a row on a state line once', () => {
     expect(placesFrom([aSite(), aSite()])).toHaveLength(1);
   });

@@ -32,6 +32,13 @@ describe('the pass of a sno-park', () => {
     });
   });
 
+  it('is its own winter pass, although the federal one counts in other seasons', () => {
+    const feesHtml =
+      'Winter Recreation Passes are $15. At other times bring a Northwest Forest Pass.';
+
+    expect(placeFrom({ feesHtml }).passRequired).toBe(PASS_NAMES.siteFee);
+  });
+
   it('is the federal pass where a day-use fee is charged in winter', () => {
     const place = placeFrom({
       feesHtml: 'Day-use fee required November to April, or a recreation pass.',

@@ -13,8 +13,11 @@ describe('groomingIn', () => {
     ).toBe('multi');
   });
 
-  it('gives nothing where only some of the trails are groomed', () => {
-    expect(groomingIn(['Nordic loops, both groomed and ungroomed.'])).toEqual({});
+  it.each([
+    'Nordic loops, both groomed and ungroomed.',
+    'Nordic skiers find groomed as well as backcountry trails.',
+  ])('gives nothing where only some of the trails are groomed: %s', (sentence) => {
+    expect(groomingIn([sentence])).toEqual({});
   });
 
   it("gives nothing for a neighbour's trails", () => {
