@@ -12,12 +12,15 @@ const CAMPING_OFFERS = [
   /dispersed? camping|limit camping to|(winter|snow) camping area/i,
   /(\d|one|two|three|four|five) (campsite|camp pad|camping unit)/i,
 ];
-const NO_CAMPING = /no (overnight )?camping|overnight camping is not/i;
+const NO_CAMPING =
+  /no (overnight )?camping|overnight camping is not|camping .{0,30}is discouraged/i;
 
 const FARTHER_OFF =
   /\bnearby(?! road)|\balong the way|\bacross the|\bmiles? (down|up|away|from)\b|\bleads?\b/i;
 /** "At Coho Campground": a place with a name, which may be this one's. */
 const AT_NAMED_PLACE = /\b(?:at|near) (?:the )?(?!Sno|Trailhead)([A-Z]\w+)/;
+/** "At the Elk snow shelter" is out on the trails, even from the lot called Elk. */
+const AT_NAMED_SHELTER = /\bat (?:the )?[A-Z]\w+ (?:snow )?[Ss]helter/;
 
 type Place = { name: string; seasonLayer: SeasonLayer };
 
@@ -45,6 +48,7 @@ function offersOf(thing: RegExp, clauses: string[], season: SeasonLayer): string
 }
 
 function isElsewhere(clause: string, ownName: string): boolean {
+  if (AT_NAMED_SHELTER.test(clause) && !ownName.includes('Shelter')) return true;
   const namedPlace = AT_NAMED_PLACE.exec(clause)?.[1];
   return FARTHER_OFF.test(clause) || (namedPlace !== undefined && !ownName.includes(namedPlace));
 }

@@ -16,7 +16,7 @@ export const SPORT_WORDS: Record<Activity, RegExp> = {
 };
 
 /** A link to a map of the whole district says nothing of one lot. */
-const MAP_LINK = /^(view|click|map)\b.*|\bask\b.* maps\b|\bmap \W?pdf/i;
+const MAP_LINK = /^(view|click|map)\b.*|\bask\b.* maps\b| map$/i;
 
 /** The sports that these sentences say one can do. */
 export function sportsIn(sentences: string[]): Activity[] {

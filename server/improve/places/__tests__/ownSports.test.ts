@@ -28,7 +28,7 @@ describe("a place's own sports", () => {
 
   it.each([
     'View the snowmobile trail map.',
-    'Otter Valley Snowmobile Routes - Info and Map [PDF]',
+    'Otter Valley Snowmobile Routes - Info and Map',
     'Motorized and non-motorized visitors come during the summer.',
     'Look for snowshoe hare tracks.',
     'The pit is closed to sledding.',

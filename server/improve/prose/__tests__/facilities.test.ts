@@ -23,9 +23,11 @@ describe('facilitiesIn', () => {
     ['absent', 'No water, tables or toilets.'],
     ['absent', 'Restrooms are not provided.'],
     ['forbidden', 'Dispersed camping is NOT permitted.'],
+    ['discouraged', 'Dispersed camping is popular. Camping in the lot is discouraged.'],
     ['there only in summer', 'Dispersed camping is popular during the summer.'],
     ['there only in summer', 'It has two toilets. Toilets are open May 1 - October 31.'],
     ['at another site', 'Toilets can be found at Otter Campground.'],
+    ['at another site', 'Warm up at the Marten snow shelter, which has toilets.'],
     ['at another site', 'Ski out to Otter Shelter, or to three more shelters.'],
   ])('finds nothing that is %s: "%s"', (_, prose) => {
     expect(inWinter(prose)).toEqual([]);
