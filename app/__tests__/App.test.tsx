@@ -1,6 +1,6 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { FakePhone } from '@/test/fakes/fakePhone';
-import { tap } from '@/test/support/renderApp';
+import { openTab, tap } from '@/test/support/renderApp';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { App } from '../App';
 
@@ -21,6 +21,26 @@ it('takes the splash screen down once the map shows', async () => {
   await screen.findByRole('button', { name: 'Search' });
 
   expect(phone.showsSplashScreen).toBe(false);
+});
+
+describe('a fresh install with no network', () => {
+  beforeEach(() => renderAsync(<App services={new FakePhone(temporaryFolder())} />));
+
+  it.each([
+    ['My Tours', /^No tours yet/],
+    ['Saved', 'No saved places yet'],
+    ['Offline', 'Regions need a connection'],
+  ])('has nothing under %s', async (tab, emptyState) => {
+    await openTab(tab);
+
+    expect(await screen.findByText(emptyState)).toBeOnTheScreen();
+  });
+
+  it('holds no places', async () => {
+    await tap('Filters');
+
+    expect(await screen.findByText('No matches')).toBeOnTheScreen();
+  });
 });
 
 it('opens each database once, though Android mounts the app again', async () => {

@@ -18,7 +18,7 @@ const ABOUT = {
 
 /** The app on its map, with one region and one trail unless given others. */
 export async function openMap(...[contents, options]: Parameters<typeof renderApp>) {
-  const { phone, stores } = await renderApp(
+  const { phone, stores, goOnline } = await renderApp(
     { features: [aTrail()], regions: [REGION], about: ABOUT, ...contents },
     options,
   );
@@ -28,8 +28,6 @@ export async function openMap(...[contents, options]: Parameters<typeof renderAp
     await act(async () => void (await event()));
     await act(() => stores.mapData.getState().catchUp());
   }
-  /** As after a good sync, since no HTTP answer can reach these tests. */
-  const goOnline = () => happen(() => stores.feed.setState({ hasNetwork: true, failure: null }));
   const dragTo = (center: Position, zoom?: number) => happen(() => phone.map.dragTo(center, zoom));
 
   await dragTo(ON_THE_TRAIL);

@@ -34,7 +34,10 @@ export async function renderApp(
       <LaunchedApp launching={Promise.resolve({ services: phone, stores })} />
     </GestureHandlerRootView>,
   );
-  return { phone, stores };
+
+  /** As after a good sync, since no HTTP answer can reach these tests. */
+  const goOnline = () => act(async () => stores.feed.setState({ hasNetwork: true, failure: null }));
+  return { phone, stores, goOnline };
 }
 
 /** Waits for a control and taps it. Of several with one name, the last lies on top. */

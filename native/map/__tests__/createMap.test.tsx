@@ -1,6 +1,6 @@
 import '@/test/fakes/mapLibreModules';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, StyleSheet } from 'react-native';
 import { LIGHT_THEME } from '@/constants/colors/lightTheme';
 import { FEATURE_SOURCES } from '@/data/map/featureSources';
 import { createMap } from '../createMap';
@@ -38,6 +38,12 @@ async function loadWithTrails(source = {}) {
 }
 
 beforeEach(() => jest.clearAllMocks());
+
+it('fills the screen that it is put on', () => {
+  mount();
+
+  expect(screen.root).toHaveStyle(StyleSheet.absoluteFill);
+});
 
 describe('layers', () => {
   it('that were added before the view mounted go under their anchor', async () => {

@@ -1,6 +1,6 @@
-import { createExpression, isExpression } from '@maplibre/maplibre-gl-style-spec';
 import { GROOMING_TYPES } from '@/common/vocabulary';
 import { LIGHT_THEME } from '@/constants/colors/lightTheme';
+import { drawLayer, type Look } from '@/test/support/drawLayer';
 import { BUSINESSES, DESTINATIONS } from '../features/places';
 import { SUMMER_LINES } from '../features/summerLines';
 import { WINTER_LINES } from '../features/winterLines';
@@ -18,16 +18,10 @@ const PLAIN = {
 /** The layers that draw a feature, by id, each with its properties worked out. */
 function draw(overlay: MapOverlay, properties: object, zoom = 14) {
   const feature = { properties: { ...PLAIN, ...properties } };
-  const evaluate = (value: unknown) =>
-    isExpression(value)
-      ? createExpression(value, 'value').value.evaluate({ zoom }, feature)
-      : value;
-
-  const drawn: Record<string, Record<string, unknown>> = {};
-  for (const { id, minzoom = 0, filter = true, layout, paint } of overlay.layers(LIGHT_THEME)) {
-    if (zoom < minzoom || !evaluate(filter)) continue;
-    const entries = Object.entries({ ...layout, ...paint });
-    drawn[id] = Object.fromEntries(entries.map(([name, value]) => [name, evaluate(value)]));
+  const drawn: Record<string, Look> = {};
+  for (const layer of overlay.layers(LIGHT_THEME)) {
+    const look = drawLayer(layer, feature, zoom);
+    if (look) drawn[layer.id] = look;
   }
   return drawn;
 }

@@ -30,12 +30,21 @@ describe('links', () => {
     [/^Article/, 'https://example.org/article'],
     [/Rime Flat · 5,000 ft · 2\.0 mi/, 'https://example.org/conditions'],
   ])('open in the browser from the row %s', async (row, url) => {
-    const { phone } = await openDetail(lot, { features: [STATION] });
-    await act(async () => phone.network.setOnline(true));
+    const { phone, goOnline } = await openDetail(lot, { features: [STATION] });
+    await goOnline();
 
     await tap(row);
 
     expect(phone.links.pages).toEqual([url]);
+  });
+
+  it('open a snow station’s own page from its Conditions button', async () => {
+    const { phone, goOnline } = await openDetail(STATION);
+    await goOnline();
+
+    await tap('Conditions');
+
+    expect(phone.links.pages).toEqual(['https://example.org/conditions']);
   });
 
   it('need a connection', async () => {

@@ -12,10 +12,14 @@ async function openEvents(features) {
   return app;
 }
 
-it('lists events by their start', async () => {
+it('lists events by their start, not by their end or name', async () => {
   await openEvents([
     anEvent({ name: 'A late race' }),
-    anEvent({ name: 'The early race', ...UNDER_WAY }),
+    anEvent({
+      name: 'The early race',
+      startsAt: '2027-01-09T18:00:00Z',
+      endsAt: '2027-01-30T18:00:00Z',
+    }),
   ]);
 
   const names = await screen.findAllByText(/race$/);
@@ -46,6 +50,17 @@ it('drops an event when it ends', async () => {
   expect(await screen.findByText('No upcoming events')).toBeOnTheScreen();
 });
 
+it('keeps only the events of the chosen sport', async () => {
+  await openEvents([
+    anEvent({ id: 'ski', name: 'Ski race', activities: ['nordic_ski'] }),
+    anEvent({ id: 'dog', name: 'Dog race', activities: ['dog_sled'] }),
+  ]);
+
+  await tap('Dog sled', 'checkbox');
+
+  expect(screen.getByText(/race$/)).toHaveTextContent('Dog race');
+});
+
 it('has another empty state for a sport with no events', async () => {
   await openEvents([anEvent({ activities: ['nordic_ski'] })]);
 
@@ -54,10 +69,10 @@ it('has another empty state for a sport with no events', async () => {
   expect(screen.getByText('No events match')).toBeOnTheScreen();
 });
 
-it('selects the event that is tapped', async () => {
-  const { stores } = await openEvents([anEvent({ id: 'loppet', name: 'Loppet' })]);
+it('opens the Detail of the event that is tapped', async () => {
+  await openEvents([anEvent({ name: 'Loppet' })]);
 
   await tap(/^Loppet/);
 
-  expect(stores.selection.getState().history).toMatchObject([{ featureId: 'loppet' }]);
+  expect(await screen.findByRole('heading', { name: 'Loppet' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createFilterStore } from '@/stores/filterStore';
 import { aFeature } from '@/test/builders/feed';
 import { aFilter } from '@/test/builders/filter';
@@ -28,13 +28,22 @@ it('changes nothing when it is closed without Apply', async () => {
   expect(stores.filter.getState().filter).toEqual(aFilter());
 });
 
+it('returns to the map on Apply', async () => {
+  await chooseSnowshoe();
+
+  await tap('Apply');
+
+  expect(screen.queryByText('Feature kind')).not.toBeOnTheScreen();
+});
+
 it('puts the number of choices on the filter button', async () => {
   await chooseSnowshoe();
   await tap('Not required', 'radio');
 
   await tap('Apply');
 
-  expect(screen.getByRole('button', { name: 'Filters, 2 active' })).toBeOnTheScreen();
+  const button = screen.getByRole('button', { name: 'Filters, 2 active' });
+  expect(within(button).getByText('2')).toBeOnTheScreen();
 });
 
 it('clears every choice', async () => {
@@ -42,7 +51,7 @@ it('clears every choice', async () => {
 
   await tap('Clear');
 
-  expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+  expect(screen.queryByRole('checkbox', { checked: true })).not.toBeOnTheScreen();
 });
 
 it('keeps the applied filter over a relaunch', async () => {

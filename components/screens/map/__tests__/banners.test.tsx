@@ -12,6 +12,16 @@ describe('about the feed', () => {
     expect(screen.getByText('Offline – showing downloaded data from Jan 6')).toBeVisible();
   });
 
+  it('says so as soon as the network is lost', async () => {
+    const { phone, goOnline, happen } = await openMap();
+    await goOnline();
+    expect(screen.queryByText(/^Offline – /)).not.toBeOnTheScreen();
+
+    await happen(() => phone.network.setOnline(false));
+
+    expect(screen.getByText(/^Offline – showing downloaded data/)).toBeVisible();
+  });
+
   it('asks for a connection on a first launch with none', async () => {
     const { stores, happen } = await openMap();
 

@@ -44,6 +44,38 @@ describe('location', () => {
   });
 });
 
+describe('with location denied', () => {
+  const DENIED = { permission: 'denied', canAskAgain: false } as const;
+
+  it('the map still opens a tapped trail', async () => {
+    const { map, happen } = await openMapWith(DENIED);
+
+    await happen(() => map.tap(ON_THE_TRAIL, ['trail-1']));
+
+    expect(map.mounts).toBe(1);
+    expect(await screen.findByRole('heading', { name: 'Test Trail' })).toBeVisible();
+  });
+
+  it('the locate button does not start following', async () => {
+    const { stores } = await openMapWith(DENIED);
+
+    await tap('Show my location');
+
+    expect(stores.camera.getState().following).toBe('off');
+  });
+
+  it('the GPS dot that was showing is gone on return', async () => {
+    const { phone, map, happen } = await openMapWith({ permission: 'granted' });
+    await happen(() => phone.location.moveTo(ON_THE_TRAIL));
+    expect(map.featuresOf('gps').at(-1)?.geometry).toMatchObject({ coordinates: ON_THE_TRAIL });
+
+    phone.location.access = { ...phone.location.access, ...DENIED };
+    await happen(phone.appState.comeBack);
+
+    expect(map.featuresOf('gps')).toEqual([]);
+  });
+});
+
 describe('the compass', () => {
   it('is hidden while north is up', async () => {
     await openMap();

@@ -21,11 +21,9 @@ async function openScreen({ offered = [BEND], installed = [] } = {}) {
 
 /** Shows a download as it would stand online, since no HTTP answer can reach these tests. */
 async function openScreenMidDownload(downloads) {
-  const { stores } = await openScreen({ offered: [BEND, HOOD] });
-  await act(async () => {
-    stores.downloads.setState({ queue: [BEND], ...downloads });
-    stores.feed.setState({ hasNetwork: true, failure: null });
-  });
+  const { stores, goOnline } = await openScreen({ offered: [BEND, HOOD] });
+  await act(async () => stores.downloads.setState({ queue: [BEND], ...downloads }));
+  await goOnline();
 }
 
 it('lists a region with its known places, size and version', async () => {
@@ -122,6 +120,18 @@ describe('a download', () => {
 
     expect(screen.getByText(words)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Retry Central Oregon' })).toBeVisible();
+  });
+
+  it('that failed is back in the queue on Retry', async () => {
+    await openScreenMidDownload({
+      queue: [BEND, HOOD],
+      failures: { [BEND.id]: 'refused' },
+      active: { regionId: HOOD.id, receivedBytes: 0 },
+    });
+
+    await tap('Retry Central Oregon');
+
+    expect(screen.getByText('Queued · 11 MB')).toBeVisible();
   });
 });
 

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { allSavedPlaces } from '@/data/database/savedPlaces';
+import { raisedRevisions } from '@/stores/feedStore';
 import { aClosure, aFeature } from '@/test/builders/feed';
+import { fillFeed } from '@/test/support/fillFeed';
 import { openTab, renderApp, tap } from '@/test/support/renderApp';
 import { newSavedPlace } from '@/utils/saved/savedPlace';
 
@@ -87,6 +89,14 @@ it('keeps a typed note on screen when it cannot be stored', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Full by 9');
 });
 
+it('deletes a place that is swiped away', async () => {
+  await openSaved();
+
+  fireEvent(await screen.findByText('Alder Sno-Park'), 'swipeableOpen');
+
+  expect(await screen.findByText('No saved places yet')).toBeOnTheScreen();
+});
+
 it('deletes a place with a button that a screen reader can reach', async () => {
   const { stores } = await openSaved();
 
@@ -104,6 +114,16 @@ it('brings a deleted place back with its note on Undo', async () => {
   await tap('Undo');
 
   expect(await screen.findByText('Full by 9')).toBeOnTheScreen();
+});
+
+it('turns to "No longer listed" when an update removes the place', async () => {
+  const { stores } = await openSaved();
+  await screen.findByText('Open');
+
+  await fillFeed(stores.feedDatabase, { features: [NEIGHBOUR] });
+  await act(async () => stores.feed.setState((feed) => raisedRevisions(feed, ['winter'])));
+
+  expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
 });
 
 it('keeps the name and note of a place that is no longer listed', async () => {

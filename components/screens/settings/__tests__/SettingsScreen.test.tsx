@@ -49,19 +49,28 @@ it('changes the theme at once', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: DARK_THEME.text });
 });
 
-it('keeps the summer layer default for the next launch', async () => {
+it('opens the map with the summer layer at the next launch, once that is the default', async () => {
   const { phone } = await openSettings();
 
   await tap('Show summer roads and trails', 'switch');
 
-  const { settings } = await createStores(phone.relaunched());
-  expect(settings.getState().showsSummerLayer).toBe(true);
+  const { mapLayers } = await createStores(phone.relaunched());
+  expect(mapLayers.getState().summer).toBe(true);
 });
 
 it('says when it last synced', async () => {
   await openSettings({ lastSyncAt: '2027-01-07T06:00:00Z' });
 
   expect(screen.getByText('Last synced 14 h ago')).toBeOnTheScreen();
+});
+
+it('syncs on Refresh', async () => {
+  const { phone } = await openSettings();
+  phone.network.isOnline = () => new Promise(() => {});
+
+  await tap('Refresh');
+
+  expect(screen.getByText('Checking for closures and updates…')).toBeOnTheScreen();
 });
 
 it('clears the summer roads that were fetched for looking around', async () => {
@@ -71,6 +80,15 @@ it('clears the summer roads that were fetched for looking around', async () => {
   await tap('Clear cache');
 
   expect(await screen.findByText('0 MB of summer roads and trails')).toBeOnTheScreen();
+});
+
+it('clears the tiles that the map has kept too', async () => {
+  const { phone } = await openSettings();
+
+  await tap('Clear cache');
+
+  await screen.findByText('Cache cleared');
+  expect(phone.map.calls).toContainEqual(['clearCache']);
 });
 
 it('gives the version on the About page', async () => {
