@@ -1,4 +1,6 @@
-import { byZoom, isShape } from './expressions';
+import type { Palette } from '@/constants/colors/types';
+import { byZoom, type Expression, isSet, isShape } from './expressions';
+import { hatchedLine } from './features/hatching';
 import type { MapOverlay, OverlayLayer } from './overlay';
 
 const EDGE_WIDTH = 2;
@@ -16,20 +18,31 @@ function sleeve(id: string, color: string, margin: number): OverlayLayer {
   };
 }
 
+/** Stands in for a road whose layer is switched off. A line that is drawn covers it. */
+function hiddenLine(colors: Palette): OverlayLayer[] {
+  const level = 'highlight';
+  const isLine = isShape('LineString');
+  const isClosed: Expression = ['all', isLine, isSet('closed')];
+  const width = byZoom({ 7: 2, 14: 6 });
+  return [
+    {
+      id: 'selected-line',
+      level,
+      type: 'line',
+      filter: isLine,
+      paint: { 'line-color': colors.primary.strong, 'line-dasharray': [3, 2] },
+    },
+    ...hatchedLine({ id: 'selected-closed', level, filter: isClosed, width, opacity: 1 }, colors),
+  ];
+}
+
 /** A ring round a point, and a sleeve under a line or an outline, so that their own look still shows. */
 export const SELECTION_OVERLAY: MapOverlay = {
   id: 'selected',
-  layers: ({ primary }) => [
-    sleeve('selected-edge', primary.strong, EDGE_WIDTH),
-    sleeve('selected-sleeve', primary.soft, 0),
-    {
-      // Stands in for a road whose layer is switched off. A line that is drawn covers it.
-      id: 'selected-line',
-      level: 'highlight',
-      type: 'line',
-      filter: isShape('LineString'),
-      paint: { 'line-color': primary.strong, 'line-dasharray': [3, 2] },
-    },
+  layers: (colors) => [
+    sleeve('selected-edge', colors.primary.strong, EDGE_WIDTH),
+    sleeve('selected-sleeve', colors.primary.soft, 0),
+    ...hiddenLine(colors),
     {
       id: 'selected-ring',
       level: 'selection',
@@ -37,9 +50,9 @@ export const SELECTION_OVERLAY: MapOverlay = {
       filter: isShape('Point'),
       paint: {
         'circle-radius': 24,
-        'circle-color': primary.strong,
+        'circle-color': colors.primary.strong,
         'circle-opacity': 0.2,
-        'circle-stroke-color': primary.strong,
+        'circle-stroke-color': colors.primary.strong,
         'circle-stroke-width': EDGE_WIDTH,
       },
     },
@@ -49,7 +62,7 @@ export const SELECTION_OVERLAY: MapOverlay = {
       level: 'selection',
       type: 'circle',
       filter: isShape('Point'),
-      paint: { 'circle-radius': 5, 'circle-color': primary.strong },
+      paint: { 'circle-radius': 5, 'circle-color': colors.primary.strong },
     },
   ],
 };

@@ -13,7 +13,7 @@ export function ClosureDetailView({
   detail: { closures, geometry },
   tappedAt,
 }: ClosureDetailViewProps): ReactNode {
-  useHighlight(geometry, tappedAt);
+  useHighlight({ geometry, tappedAt });
   return (
     <>
       <SelectionHeader

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isInForce } from '@/common/closure';
 import type { Position } from '@/common/geometry';
 import { FactRow } from '@/components/layout/FactRow';
 import { DownloadOffer } from '@/components/offline/DownloadOffer';
@@ -35,7 +36,8 @@ export function FeatureDetailView({ detail, tappedAt }: FeatureDetailViewProps):
   const { name, position, reach } = feature;
   const units = useUnits();
   const now = useNow();
-  useHighlight(geometry, tappedAt);
+  const isClosed = feature.closures.some((closure) => isInForce(closure, now));
+  useHighlight({ geometry, isClosed, tappedAt });
 
   return (
     <>

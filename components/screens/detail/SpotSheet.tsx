@@ -19,7 +19,7 @@ export function SpotSheet({ spot }: { spot: Spot }): ReactNode {
   const starts = useFeedQuery(['starts near', position], (db) =>
     placesNear(db, position, ['snopark', 'trailhead']),
   );
-  useHighlight(geometry);
+  useHighlight({ geometry });
 
   return (
     <>

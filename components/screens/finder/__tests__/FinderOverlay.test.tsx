@@ -27,6 +27,15 @@ it('opens and highlights the trail that is tapped', async () => {
   expect(phone.map.featuresOf('selected')).toMatchObject([{ geometry: SKI_TRAIL.geometry }]);
 });
 
+it('hatches a closed road in its highlight, as the summer layer may be off', async () => {
+  const road = aTrail({ seasonLayer: 'summer', subkind: 'road' });
+  const closures = [aClosure({ featureId: road.id, type: 'seasonal' })];
+
+  const { phone } = await openDetail(road, { closures });
+
+  expect(phone.map.featuresOf('selected')).toMatchObject([{ properties: { closed: 1 } }]);
+});
+
 it('offers a short list where two trails share a track', async () => {
   const { phone } = await renderApp({ features: [SKI_TRAIL, SNOWSHOE_TRAIL] });
   await act(async () => phone.map.tap(at(0, 0), ['ski', 'snowshoe']));
