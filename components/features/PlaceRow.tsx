@@ -18,7 +18,7 @@ type PlaceRowProps = {
 };
 
 /** Where the badge would leave the words less room than this, it moves under them. */
-const LEAST_ROOM_FOR_WORDS = 150;
+const LEAST_ROOM_FOR_WORDS = 130;
 
 /** The layout that every list of places shares. The list gives it its side margins. */
 export function PlaceRow({

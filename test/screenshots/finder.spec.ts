@@ -86,5 +86,6 @@ scene('short lists', async ({ phone, shoot }) => {
   await phone.tap('Close');
   await phone.map.jumpTo(samplePosition('Kestrel Peak'), 12);
   await phone.map.tap(samplePosition('Kestrel Peak'));
+  await phone.button(/^Kestrel Wilderness/).waitFor();
   await shoot('which-one');
 });

@@ -14,7 +14,7 @@ import { useFeedQuery } from '@/hooks/feed/useFeedQuery';
 import { formatCount } from '@/utils/format/numbers';
 
 /** Counts the emergency closures in view and opens their list. With none in view it is not there. */
-export function ClosuresButton(): ReactNode {
+export function ClosuresButton({ isCramped }: { isCramped?: boolean }): ReactNode {
   const colors = useColors();
   const { camera, selection } = useStores();
   const view = useStore(camera, ({ viewport }) => viewport.bounds);
@@ -43,7 +43,7 @@ export function ClosuresButton(): ReactNode {
         color={colors.closed.strong}
         maxFontSizeMultiplier={OVER_MAP_FONT_SCALE}
       >
-        {formatCount(featureIds.length, 'closure')}
+        {isCramped ? featureIds.length : formatCount(featureIds.length, 'closure')}
       </AppText>
     </Tappable>
   );

@@ -12,7 +12,7 @@ type FinderControlsProps = {
 export function FinderControls({ sheetHeight, isCramped }: FinderControlsProps): ReactNode {
   return (
     <MapControls sheetHeight={sheetHeight}>
-      <ClosuresButton />
+      <ClosuresButton isCramped={isCramped} />
       {!isCramped && <BackToTrailheadButton />}
     </MapControls>
   );

@@ -12,10 +12,12 @@ export function StorageCard(): ReactNode {
   const { usedBytes = 0, freeBytes = 0 } = storage ?? {};
   const fraction = usedBytes === 0 ? 0 : usedBytes / (usedBytes + freeBytes);
   return (
-    <Card aria-hidden={!storage} style={[styles.card, !storage && styles.unmeasured]}>
+    <Card style={styles.card}>
       <View style={styles.figures}>
-        <AppText variant="rowTitle">{`${formatBytes(usedBytes)} used`}</AppText>
-        <AppText variant="caption" muted>{`${formatBytes(freeBytes)} free`}</AppText>
+        <AppText variant="rowTitle">
+          {storage ? `${formatBytes(usedBytes)} used` : 'Measuring storage…'}
+        </AppText>
+        {storage && <AppText variant="caption" muted>{`${formatBytes(freeBytes)} free`}</AppText>}
       </View>
       <ProgressBar fraction={fraction} label="Storage used by regions" />
     </Card>
@@ -24,8 +26,6 @@ export function StorageCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
-  // It keeps its room, so that the list does not jump under a thumb.
-  unmeasured: { opacity: 0 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,7 +22,7 @@ function describeReach({ regionName, status }: RoadsToSearch): string {
     case 'fetching':
       return `Fetching the ${roads}…`;
     case 'onPhone':
-      return `Includes the ${roads}. For those elsewhere, first move the map there.`;
+      return `Includes the ${roads}, but no highways. For roads elsewhere, first move the map there.`;
     case 'missing':
       return `The ${roads} are not on this phone. Finding them needs a connection.`;
   }
