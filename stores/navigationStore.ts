@@ -49,8 +49,11 @@ export function createNavigationStore(
     const { journey } = store.getState();
     if (journey === null) return;
     const progress = advance(journey.course.line, journey.progress, fix);
-    const hasJustLeft = progress.stage === 'offRoute' && journey.progress.stage !== 'offRoute';
-    if (hasJustLeft) haptics.play('warning');
+    // The last fix may have been a wild one that fell on the route, and is now left out of `before`.
+    const wasOffRoute = [journey.progress, progress.before].some(
+      (each) => each?.stage === 'offRoute',
+    );
+    if (progress.stage === 'offRoute' && !wasOffRoute) haptics.play('warning');
     store.setState({ journey: { ...journey, progress } });
   }
 

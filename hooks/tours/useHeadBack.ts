@@ -9,7 +9,7 @@ import type { Waypoint } from '@/utils/tours/tour';
 type HeadingBack = { headBackTo(trailhead: Waypoint): void; isRouting: boolean };
 
 /** Routes from where the user is to a trailhead, and starts to follow that way. */
-export function useHeadBack(sport: Activity, onStarted: () => void): HeadingBack {
+export function useHeadBack(sport: Activity, onStarted?: () => void): HeadingBack {
   const { navigation, router, time } = useStores();
   const origin = useOrigin();
   const routing = useMutation({
@@ -19,7 +19,7 @@ export function useHeadBack(sport: Activity, onStarted: () => void): HeadingBack
   });
 
   function follow(trip: Trip): void {
-    onStarted();
+    onStarted?.();
     navigation.getState().headBack(trip);
   }
 

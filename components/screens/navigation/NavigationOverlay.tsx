@@ -8,6 +8,7 @@ import { useStores } from '@/context/AppContext';
 import { useNavigationCamera } from '@/hooks/tours/useNavigationCamera';
 import { useScreenKeptOn } from '@/hooks/tours/useScreenKeptOn';
 import { useTourOnMap } from '@/hooks/tours/useTourOnMap';
+import { useWayBackFromFirstFix } from '@/hooks/tours/useWayBackFromFirstFix';
 import { canLocate } from '@/stores/locationStore';
 import { isNearRoute } from '@/utils/navigation/guidance';
 import type { Journey } from '@/utils/navigation/progress';
@@ -38,6 +39,7 @@ function Navigation({ journey }: { journey: Journey }): ReactNode {
   const waypoints = isHeadingBack ? NO_PINS : course.trip.waypoints;
   useTourOnMap({ waypoints, legs: course.trip.legs, ahead });
   useNavigationCamera(course, isNearRoute(situation), sheetHeight);
+  useWayBackFromFirstFix(journey);
   // Back at the car, few people think to press End.
   useScreenKeptOn(progress.stage !== 'arrived');
   useEffect(() => void requestAccess(), [requestAccess]);

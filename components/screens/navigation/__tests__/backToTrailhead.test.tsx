@@ -116,3 +116,14 @@ describe('the battery', () => {
     expect([...phone.keepAwake.reasons]).toEqual([]);
   });
 });
+
+it('routes again from the first fix when the trailhead was chosen before it', async () => {
+  const { phone } = await renderApp({ features: [LOT, RIDGE] });
+  await tap('Back to trailhead');
+  await tap(/Elk Sno-Park/);
+  await screen.findByText('Back to Elk Sno-Park');
+
+  await walk(phone, '3219,1609');
+
+  expect(await screen.findByLabelText('To go: 3.0 mi')).toBeOnTheScreen();
+});

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { distanceM } from '@/common/distance';
+import { journeysUnderWay } from '@/data/database/journeys';
 import { at } from '@/test/builders/shapes';
 import { aTour } from '@/test/builders/tours';
-import { tap } from '@/test/support/renderApp';
+import { renderApp, tap } from '@/test/support/renderApp';
 import { renderTours, walk } from '@/test/support/renderTours';
 import { formatTime } from '@/utils/format/dates';
 
@@ -54,6 +55,26 @@ it('alerts once for a departure, and clears it on return', async () => {
   await walk(phone, '500,10');
   expect(screen.getByText(/^On route/)).toBeOnTheScreen();
   expect(alertsOf(phone)).toHaveLength(1);
+});
+
+it('does not alert again after a wild fix that fell on the route', async () => {
+  const phone = await follow();
+
+  await walk(phone, '500,0 500,100 500,200 500,300 500,0 500,310');
+
+  expect(alertsOf(phone)).toHaveLength(1);
+});
+
+it('opens on the tour, as far along as it was, after the app was killed', async () => {
+  const { phone, stores } = await renderTours([aTour({ name: 'Ridge run' })]);
+  await tap(/^Ridge run/);
+  await walk(phone, '1609,0');
+  await journeysUnderWay(stores.userDatabase);
+  await screen.unmountAsync();
+
+  await renderApp({}, { phone: phone.relaunched() });
+
+  expect(await screen.findByLabelText('To go: 1.0 mi')).toBeOnTheScreen();
 });
 
 it('sends the map nothing of the tour for a fix a few steps on', async () => {
