@@ -1,6 +1,7 @@
 import type { Bbox } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { NOTICE_MS } from '@/utils/closures/closureStatus';
+import type { Outline } from '@/utils/routing/trail';
 import type { Obstacle } from '@/utils/tours/warnings';
 import type { Queryable } from './database';
 import { closuresOfFeatures } from './readClosures';
@@ -49,4 +50,18 @@ export async function obstaclesById(db: Queryable, ids: string[]): Promise<Obsta
     const closures = closuresById.get(id) ?? [];
     return { id, name, subkind, timeZone, geometry: JSON.parse(geometry), closures };
   });
+}
+
+export async function wildernessIn(
+  db: Queryable,
+  bbox: Bbox,
+  exceptIds: string[],
+): Promise<Outline[]> {
+  const rows = await db.all<{ id: string; geometry: string }>(
+    `SELECT id, geometry FROM features JOIN feature_details USING (key)
+     WHERE season = 'winter' AND kind = 'area' AND subkind = 'wilderness' AND shape = 'area'
+       AND ${OVERLAPS_BBOX} AND id NOT IN (SELECT value FROM json_each(?))`,
+    [...bbox, JSON.stringify(exceptIds)],
+  );
+  return rows.map(({ id, geometry }) => ({ id, geometry: JSON.parse(geometry) }));
 }

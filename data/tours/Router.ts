@@ -1,9 +1,8 @@
-import { bboxAround } from '@/common/bbox';
 import type { Position } from '@/common/geometry';
 import { TERRAIN_TILE_TEMPLATE, tilePath } from '@/common/tiles';
 import type { Activity } from '@/common/vocabulary';
 import type { Queryable } from '@/data/database/database';
-import { idsClosedTo, routableTrails, trailIdsInBbox } from '@/data/database/routableTrails';
+import { idsClosedTo } from '@/data/database/routableTrails';
 import { TILE_FOLDER } from '@/data/downloads/paths';
 import type { FileService } from '@/services/files';
 import { nextTurn } from '@/utils/nextTurn';
@@ -14,6 +13,7 @@ import { closuresThatStop } from '@/utils/routing/sportRules';
 import { Terrain } from '@/utils/terrain/Terrain';
 import { climbM } from '@/utils/terrain/climb';
 import { type Plan, positionOf, type Route } from '@/utils/tours/tour';
+import { trailSource } from './trailSource';
 
 /** Far enough to get from the middle of a big sno-park to its trails. */
 export const WAYPOINT_REACH_M = 300;
@@ -27,7 +27,7 @@ type RouteOptions = {
 
 /** Works out routes from the trails and the terrain on the phone, and remembers what it has read. */
 export class Router {
-  private network: TrailNetwork;
+  private network: TrailNetwork | null = null;
   private terrain: Terrain;
   private routedLegs = new Map<string, Leg>();
   private closedIdsBySport = new Map<Activity, Set<string>>();
@@ -36,13 +36,12 @@ export class Router {
     private readonly db: Queryable,
     private readonly files: FileService,
   ) {
-    this.network = networkOf(db);
     this.terrain = terrainOf(files);
   }
 
   /** Call it when trails change, and to give the memory back. */
   forgetAll(): void {
-    this.network = networkOf(this.db);
+    this.network = null;
     this.terrain = terrainOf(this.files);
     this.forgetLegs();
   }
@@ -55,15 +54,16 @@ export class Router {
 
   /** The nearest point in reach on a trail that the sport may use, or else the position itself. */
   async snap(position: Position, reachM: number, sport: Activity): Promise<Position> {
-    const { network } = this;
-    await network.load(bboxAround(position, reachM));
-    return network.pointsNear(position, reachM, sport).at(0)?.position ?? position;
+    const network = this.networkFor(sport);
+    const points = await network.inTurn(() => network.pointsNear(position, reachM));
+    return points.at(0)?.position ?? position;
   }
 
   async legsOf({ sport, waypoints }: Plan, now: Date, options: RouteOptions = {}): Promise<Leg[]> {
     const { reachM = WAYPOINT_REACH_M, savedLegs = [] } = options;
     // Held here, so that a leg over trails that change meanwhile is forgotten with them.
-    const { network, routedLegs } = this;
+    const { routedLegs } = this;
+    const network = this.networkFor(sport);
     const closedIds = await this.closedIds(sport, now);
     const keptLegs = byEnds(
       savedLegs.filter((leg) => !isOffTrail(leg) && !usesAny(leg, closedIds)),
@@ -77,7 +77,7 @@ export class Router {
       if (leg === undefined) {
         // A long tour may need every leg afresh, as when its sport changes.
         if (index > 1) await nextTurn();
-        leg = await routeLeg(network, { from, to, sport, closedIds, reachM });
+        leg = await routeLeg(network, { from, to, closedIds, reachM });
         routedLegs.set(key, leg);
       }
       legs.push(leg);
@@ -92,6 +92,11 @@ export class Router {
     return { legs, geometry, distanceM, heightsM, climbM: heightsM && climbM(heightsM) };
   }
 
+  private networkFor(sport: Activity): TrailNetwork {
+    if (this.network?.sport !== sport) this.network = new TrailNetwork(trailSource(this.db), sport);
+    return this.network;
+  }
+
   private async closedIds(sport: Activity, now: Date): Promise<Set<string>> {
     const { db, closedIdsBySport } = this;
     const ids =
@@ -103,13 +108,6 @@ export class Router {
 
 function byEnds(legs: Leg[]): Map<string, Leg> {
   return new Map(legs.map((leg) => [endsOfLeg(leg).join(), leg]));
-}
-
-function networkOf(db: Queryable): TrailNetwork {
-  return new TrailNetwork({
-    idsIn: (bbox) => trailIdsInBbox(db, bbox),
-    read: (ids) => routableTrails(db, ids),
-  });
 }
 
 function terrainOf(files: FileService): Terrain {

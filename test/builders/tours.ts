@@ -35,7 +35,8 @@ export function aRoad(name: string, path: string, values: Partial<Feature> = {})
 
 /** A leg that keeps to one trail, or to none. */
 export function aLeg(trailName: string | null, path: string): Leg {
-  const trail = trailName === null ? null : { id: trailName, name: trailName };
+  const trail =
+    trailName === null ? null : { id: trailName, name: trailName, isKnownOutsideWilderness: false };
   return [{ trail, line: positionsOf(path) }];
 }
 

@@ -5,7 +5,10 @@ import { endsOf } from '@/common/lines/parts';
 export type LineString = { type: 'LineString'; coordinates: Position[] };
 
 /** A piece of a route that keeps to one trail or road. With no trail it is straight, off-trail. */
-export type Stretch = { trail: { id: string; name: string } | null; line: Position[] };
+export type Stretch = {
+  trail: { id: string; name: string; isKnownOutsideWilderness: boolean } | null;
+  line: Position[];
+};
 
 /** The way from one waypoint to the next. Each stretch starts where the one before it ends. */
 export type Leg = Stretch[];

@@ -1,10 +1,16 @@
-import { distanceM } from '@/common/distance';
 import type { Position } from '@/common/geometry';
-import type { EdgePoint } from './TrailNetwork';
-import { type Edge, edgeBetween, type Junction, junctionAt } from './graph';
+import { type Edge, type Junction, junctionAt, type Way } from './graph';
+import type { EdgePoint } from './pointsOnEdges';
+import { DEAREST_METRE } from './sportRules';
 
-/** A point at which a leg may get on or off an edge, as a junction that lasts for one search. */
-type Entry = EdgePoint & { junction: Junction };
+/** A leg gets on at the nearest trail, unless each metre more through the snow saves it this many. */
+const OFF_TRAIL_COST = 11;
+
+/** A place at which an edge is cut into pieces, or one of its ends. */
+type Cut = Pick<EdgePoint, 'alongM' | 'nextVertex'> & { junction: Junction };
+
+/** A point at which a leg may get on or off an edge, as a junction that lasts for one leg. */
+type Entry = EdgePoint & Cut;
 
 /** A waypoint, and its ways on to the trails around it, nearest first. */
 export type LegEnd = { junction: Junction; entries: Entry[] };
@@ -14,27 +20,28 @@ export function legEnd(position: Position, points: EdgePoint[]): LegEnd {
   return { junction: junctionAt(position), entries };
 }
 
-/** The edges of each junction once a leg's two ends are tied in. The graph itself is not changed. */
-export function tieIn(start: LegEnd, goal: LegEnd): (junction: Junction) => Edge[] {
-  const tied = new Map<Junction, Edge[]>();
-  const edgesAt = (junction: Junction): Edge[] => tied.get(junction) ?? junction.edges;
-  for (const edge of [...waysOn(start), ...waysOn(goal), ...alongSharedEdges(start, goal)]) {
-    tied.set(edge.from, [...edgesAt(edge.from), edge]);
-    tied.set(edge.to, [...edgesAt(edge.to), edge]);
-  }
-  return edgesAt;
+/** The edges that tie a leg's two ends to the graph. */
+export function ties(start: LegEnd, goal: LegEnd): Edge[] {
+  return [...waysOn(start), ...waysOn(goal), ...alongSharedEdges(start, goal)];
 }
 
 /** From the waypoint straight to each entry, and from there along the trail in both directions. */
 function waysOn(end: LegEnd): Edge[] {
-  return end.entries.flatMap(({ junction, edge, index }) => {
-    const line = edge.geometry.coordinates;
+  return end.entries.flatMap((entry) => {
+    const { from, to, way, viaStart, viaEnd, lengthM } = entry.edge;
     return [
-      edgeBetween(end.junction, junction, null),
-      edgeBetween(edge.from, junction, edge.trail, line.slice(1, index + 1)),
-      edgeBetween(junction, edge.to, edge.trail, line.slice(index + 1, -1)),
+      stepOffTrail(end, entry),
+      pieceOf(way, { junction: from, alongM: 0, nextVertex: viaStart }, entry),
+      pieceOf(way, entry, { junction: to, alongM: lengthM, nextVertex: viaEnd }),
     ];
   });
+}
+
+/** The metres to the nearest trail are the same for every route, so they need no penalty. */
+function stepOffTrail(end: LegEnd, { junction, distanceM: lengthM }: Entry): Edge {
+  const nearestM = end.entries[0].distanceM;
+  const cost = nearestM * DEAREST_METRE + (lengthM - nearestM) * OFF_TRAIL_COST;
+  return { from: end.junction, to: junction, way: null, viaStart: 0, viaEnd: 0, lengthM, cost };
 }
 
 /** Two waypoints on one edge are joined without going to a junction. */
@@ -42,14 +49,20 @@ function alongSharedEdges(start: LegEnd, goal: LegEnd): Edge[] {
   return start.entries.flatMap((entry) => {
     const exit = goal.entries.find(({ edge }) => edge === entry.edge);
     if (exit === undefined) return [];
-    const [first, second] = [entry, exit].sort(byPlaceOnEdge);
-    const via = entry.edge.geometry.coordinates.slice(first.index + 1, second.index + 1);
-    return [edgeBetween(first.junction, second.junction, entry.edge.trail, via)];
+    const [first, second] = [entry, exit].sort((a, b) => a.alongM - b.alongM);
+    return [pieceOf(entry.edge.way, first, second)];
   });
 }
 
-function byPlaceOnEdge(a: Entry, b: Entry): number {
-  if (a.index !== b.index) return a.index - b.index;
-  const vertex = a.edge.geometry.coordinates[a.index];
-  return distanceM(vertex, a.position) - distanceM(vertex, b.position);
+function pieceOf(way: Way, start: Cut, end: Cut): Edge {
+  const lengthM = end.alongM - start.alongM;
+  return {
+    from: start.junction,
+    to: end.junction,
+    way,
+    viaStart: start.nextVertex,
+    viaEnd: end.nextVertex,
+    lengthM,
+    cost: lengthM * way.costPerMetre,
+  };
 }

@@ -5,7 +5,9 @@ import type { Trail } from './trail';
 /** How many metres of the sport's own trails a route would rather take than one metre of these. */
 const COST = { ownTrail: 1, otherWinterTrail: 1.6, road: 1.8, summerTrail: 2, barred: Infinity };
 
-/** Never less than 1, so that no route costs less than the straight line. The search relies on it. */
+/** No metre of a line that a sport may use costs more. */
+export const DEAREST_METRE = COST.summerTrail;
+
 export function costPerMetre(trail: Trail, sport: Activity): number {
   if (!mayUse(trail, sport)) return COST.barred;
   if (trail.activities.includes(sport)) return COST.ownTrail;
@@ -32,4 +34,11 @@ export function closuresThatStop(sport: Activity): ClosedTo[] {
 /** The Wilderness Act bans motors and bicycles. */
 export function isBannedInWilderness(sport: Activity): boolean {
   return sport === 'snowmobile' || sport === 'fat_bike';
+}
+
+/** Some outlines are hundreds of metres out. The record of a road, or of a trail for riders, is not. */
+export function isKnownOutsideWilderness({ subkind, snowmobileRule, activities }: Trail): boolean {
+  return (
+    subkind === 'road' || snowmobileRule === 'allowed' || activities.some(isBannedInWilderness)
+  );
 }

@@ -1,6 +1,7 @@
 import type { Position } from '@/common/geometry';
 import type { Step } from './cheapestPath';
-import type { Leg } from './leg';
+import { lineOfEdge, type Way } from './graph';
+import type { Leg, Stretch } from './leg';
 
 /** A shorter step, as from a waypoint to the trail beside it, counts with the stretch that it joins. */
 const SHORTEST_STRETCH_M = 10;
@@ -9,18 +10,22 @@ const SHORTEST_STRETCH_M = 10;
 export function stepsToLeg(steps: Step[]): Leg {
   const isStretch = ({ edge }: Step): boolean => edge.lengthM >= SHORTEST_STRETCH_M;
   const leg: Leg = [];
-  let trail = steps.find(isStretch)?.edge.trail ?? null;
+  let way = steps.find(isStretch)?.edge.way ?? null;
   for (const step of steps) {
     if (step.edge.lengthM === 0) continue;
-    if (isStretch(step)) trail = step.edge.trail;
+    if (isStretch(step)) way = step.edge.way;
     const last = leg.at(-1);
-    if (last && last.trail?.id === trail?.id) last.line.push(...lineOfStep(step).slice(1));
-    else leg.push({ trail: trail && { id: trail.id, name: trail.name }, line: lineOfStep(step) });
+    if (last && last.trail?.id === way?.id) last.line.push(...lineOfStep(step).slice(1));
+    else leg.push({ trail: way && trailOf(way), line: lineOfStep(step) });
   }
   return leg;
 }
 
+function trailOf({ id, name, isKnownOutsideWilderness }: Way): Stretch['trail'] {
+  return { id, name, isKnownOutsideWilderness };
+}
+
 function lineOfStep({ edge, from }: Step): Position[] {
-  const line = [...edge.geometry.coordinates];
+  const line = lineOfEdge(edge);
   return edge.from === from ? line : line.reverse();
 }

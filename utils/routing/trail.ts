@@ -1,5 +1,5 @@
 import type { FeatureProperties } from '@/common/feature';
-import type { Bbox, LineGeometry } from '@/common/geometry';
+import type { AreaGeometry, Bbox, LineGeometry } from '@/common/geometry';
 
 /** What the router knows of a trail or a road. */
 export type Trail = Pick<
@@ -7,9 +7,12 @@ export type Trail = Pick<
   'id' | 'name' | 'subkind' | 'seasonLayer' | 'activities' | 'snowmobileRule'
 > & { geometry: LineGeometry; bbox: Bbox };
 
-/** Where the router reads trails and roads from. */
+export type Outline = { id: string; geometry: AreaGeometry };
+
+/** Where the router reads trails, roads and Wilderness from. */
 export type TrailSource = {
   /** The ids of those whose boxes overlap this one. */
   idsIn(bbox: Bbox): Promise<string[]>;
   read(ids: string[]): Promise<Trail[]>;
+  wildernessIn(bbox: Bbox, exceptIds: string[]): Promise<Outline[]>;
 };

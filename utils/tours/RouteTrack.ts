@@ -13,7 +13,7 @@ import {
 import { groupBy } from '@/common/groupBy';
 import { LineIndex } from '@/common/lines/LineIndex';
 import { endsOf } from '@/common/lines/parts';
-import { crossingOf, segmentBbox } from '@/common/lines/segments';
+import { crossingsWith, ringsOf } from '@/utils/routing/crossings';
 import { endsOfLeg, joinLegs, type Leg } from '@/utils/routing/leg';
 
 /** A route that comes this close to a sno-park or a shelter passes through it. */
@@ -55,7 +55,7 @@ export class RouteTrack {
     const mouths = looseEnds(line);
     const isPastMouths = (crossing: Position): boolean =>
       mouths.every((mouth) => distanceM(mouth, crossing) > TRAIL_MOUTH_M);
-    const crossings = partsOf(line).flatMap((part) => this.crossingsWith(part));
+    const crossings = partsOf(line).flatMap((part) => crossingsWith(this.index, part));
     return [...crossings, ...this.waypointsOn(line)].some(isPastMouths);
   }
 
@@ -67,19 +67,7 @@ export class RouteTrack {
   /** A route that crosses no edge of an area lies all inside it or all outside. */
   private enters(area: AreaGeometry): boolean {
     if (booleanPointInPolygon(this.waypoints[0], area)) return true;
-    const rings = area.type === 'Polygon' ? area.coordinates : area.coordinates.flat();
-    return rings.some((ring) => this.crossingsWith(ring).length > 0);
-  }
-
-  private crossingsWith(part: Position[]): Position[] {
-    const crossings: Position[] = [];
-    for (let index = 0; index < part.length - 1; index++) {
-      for (const routeSegment of this.index.segmentsIn(segmentBbox({ part, index }))) {
-        const crossing = crossingOf({ part, index }, routeSegment);
-        if (crossing) crossings.push(crossing);
-      }
-    }
-    return crossings;
+    return ringsOf(area).some((ring) => crossingsWith(this.index, ring).length > 0);
   }
 }
 

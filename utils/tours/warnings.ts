@@ -2,7 +2,10 @@ import type { Closure } from '@/common/closure';
 import { type Geometry, isArea } from '@/common/geometry';
 import type { Activity, Subkind } from '@/common/vocabulary';
 import { closureStatus } from '@/utils/closures/closureStatus';
+import { Boundary } from '@/utils/routing/Boundary';
+import type { Leg } from '@/utils/routing/leg';
 import { closuresThatStop, isBannedInWilderness } from '@/utils/routing/sportRules';
+import type { Tour } from './tour';
 
 /** The gravest first. `vehicles` is a closure that does not shut the tour's sport out. */
 export const WARNING_TYPES = ['closed', 'wilderness', 'closing', 'vehicles'] as const;
@@ -26,17 +29,30 @@ export type RouteWarning = Pick<Obstacle, 'id' | 'name' | 'timeZone'> & {
 };
 
 /** What someone should be told of an obstacle that their route touches. */
-export function warningsAbout(obstacle: Obstacle, sport: Activity, now: Date): RouteWarning[] {
+export function warningsAbout(
+  obstacle: Obstacle,
+  { legs, sport }: Pick<Tour, 'legs' | 'sport'>,
+  now: Date,
+): RouteWarning[] {
   const { id, name, timeZone, subkind, closures } = obstacle;
   const subject = { id, name, timeZone, noun: nounOf(obstacle) };
   const warnings: RouteWarning[] = [];
 
   const gravest = gravestClosure(closures, sport, now);
   if (gravest) warnings.push({ ...subject, ...gravest });
-  if (subkind === 'wilderness' && isBannedInWilderness(sport)) {
+  if (subkind === 'wilderness' && isBannedInWilderness(sport) && entersWilderness(legs, obstacle)) {
     warnings.push({ ...subject, type: 'wilderness', closure: null });
   }
   return warnings;
+}
+
+/** Many a road runs along a Wilderness, or through it in a corridor that the outline does not show. */
+function entersWilderness(legs: Leg[], { geometry }: Obstacle): boolean {
+  if (!isArea(geometry)) return false;
+  const boundary = new Boundary(geometry);
+  return legs
+    .flat()
+    .some(({ trail, line }) => !trail?.isKnownOutsideWilderness && boundary.holdsPartOf(line));
 }
 
 function gravestClosure(

@@ -49,3 +49,24 @@ it('routes a saved leg afresh once its road has closed', async () => {
 
   expect(namesAlong(leg)).toEqual(['Round']);
 });
+
+it('goes round one closure though it must start on another', async () => {
+  const contents = {
+    features: [aRoad('Spur', '-900,0 0,0'), DIRECT, ROUND],
+    closures: ['Spur', 'Direct'].map((featureId) => aClosure({ id: featureId, featureId })),
+  };
+
+  expect(namesAlong(await legOver(contents, '-500,0 1000,0'))).toEqual(['Spur', 'Round']);
+});
+
+it('looks as far for the way round a long leg as is reasonable', async () => {
+  const features = [
+    aRoad('Direct', '0,0 20000,0'),
+    aRoad('Up', '0,0 10000,15000'),
+    aRoad('Down', '10000,15000 20000,0'),
+  ];
+
+  const leg = await legOver(withDirectClosed({}, features), '0,0 20000,0');
+
+  expect(namesAlong(leg)).toEqual(['Up', 'Down']);
+});

@@ -32,7 +32,7 @@ function aTangle() {
     .map(([bendM, kind], index) => aSkiTrail(`trail-${index}`, sides[index](bendM), kind));
 }
 
-it.each(['nordic_ski', 'snowmobile', 'alpine_ski'])(
+it.each(['nordic_ski', 'snowmobile', 'alpine_ski', 'fat_bike'])(
   'routes for %s equal a plain shortest-path search on seeded random pairs',
   async (sport) => {
     const features = aTangle();
