@@ -48,9 +48,11 @@ export class LineIndex<Line extends HasLine = HasLine> {
       .sort((a, b) => a.distanceM - b.distanceM);
   }
 
-  segmentsIn(bbox: Bbox): LineSegment<Line>[] {
+  /** `isWanted` spares the work on parts whose segments would only be thrown away. */
+  segmentsIn(bbox: Bbox, isWanted?: (part: Position[]) => boolean): LineSegment<Line>[] {
     const segments: LineSegment<Line>[] = [];
     for (const { line, part, index: first } of this.boxes.overlapping(bbox)) {
+      if (isWanted && !isWanted(part)) continue;
       const end = Math.min(first + SEGMENTS_PER_BOX, part.length - 1);
       for (let index = first; index < end; index++) {
         const segment = { line, part, index };

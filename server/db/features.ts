@@ -19,9 +19,9 @@ export function fullNameOf({ name, roadNumber }: Feature): string {
   return roadNumber ? `${name} (Forest Road ${roadNumber})` : name;
 }
 
-export async function saveFeatures(tx: Transaction, features: FeatureToSave[]): Promise<void> {
-  for (const batch of inBatches(features)) {
-    const rows = batch.map(({ feature, checksum, regionIds }) => ({
+function* rowsOf(features: Iterable<FeatureToSave>): Generator<object> {
+  for (const { feature, checksum, regionIds } of features) {
+    yield {
       id: feature.id,
       name: fullNameOf(feature),
       season_layer: feature.seasonLayer,
@@ -29,7 +29,15 @@ export async function saveFeatures(tx: Transaction, features: FeatureToSave[]): 
       bounds: bboxOf(feature.geometry).join(),
       checksum,
       record: JSON.stringify(toGeoJson(feature)),
-    }));
+    };
+  }
+}
+
+export async function saveFeatures(
+  tx: Transaction,
+  features: Iterable<FeatureToSave>,
+): Promise<void> {
+  for (const rows of inBatches(rowsOf(features))) {
     await tx.query(
       `INSERT INTO features
        SELECT * FROM json_populate_recordset(NULL::features, $1)

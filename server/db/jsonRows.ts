@@ -1,10 +1,15 @@
 /** Few enough that a statement stays small, and enough that round trips do not count. */
-const ROWS_PER_STATEMENT = 1_000;
+const ROWS_PER_STATEMENT = 250;
 
-export function* inBatches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    yield rows.slice(start, start + ROWS_PER_STATEMENT);
+export function* inBatches<Row>(rows: Iterable<Row>): Generator<Row[]> {
+  let batch: Row[] = [];
+  for (const row of rows) {
+    batch.push(row);
+    if (batch.length < ROWS_PER_STATEMENT) continue;
+    yield batch;
+    batch = [];
   }
+  if (batch.length > 0) yield batch;
 }
 
 /** PostgreSQL's text holds neither a NUL nor half a character, and one would fail every row. */

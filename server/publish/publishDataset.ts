@@ -38,33 +38,35 @@ export async function publishDataset(
   { now, isLossConfirmed }: PublishOptions,
 ): Promise<ImportSummary> {
   const { drafts } = dataset;
-  const features = toFeatures(drafts, folder.tally, now);
   reportUnreadableSeasons(drafts, folder.tally);
   const closures = { rules: closureRulesOf(drafts), orders: await readOrders(folder, now) };
-  const copies = sourceCopies(folder, SOURCE_IDS);
   if (!isLossConfirmed) {
+    const copies = sourceCopies(folder, SOURCE_IDS);
     await stopIfSourcesShrank(db, { lookedFor: SOURCE_IDS, copies, closures, now });
   }
 
   return inTransaction(db, async (tx) => {
     await lockFeatures(tx);
-    const featureChanges = await publishFeatures(tx, features, REGIONS);
+    const features = toFeatures(drafts, folder.tally, now);
+    const { ids, changes } = await publishFeatures(tx, features, REGIONS);
+    const published = drafts.filter(({ id }) => ids.has(id));
     const changedRegions = await publishRegions(tx, REGIONS);
     await publishLandmarks(tx, dataset.landmarks);
     await saveOutlines(tx, dataset);
-    await replaceSources(tx, SOURCE_IDS, copies);
+    // Counted again, for the drafts that made no feature.
+    await replaceSources(tx, SOURCE_IDS, sourceCopies(folder, SOURCE_IDS));
     // Last, so that an operator's emergency closure never waits for the slow steps above.
     const closureChanges = await publishClosures(await lockClosures(tx, now), closures);
 
     const summary: ImportSummary = {
       importedAt: now.toISOString(),
-      features: { total: features.length, ...featureChanges },
+      features: { total: ids.size, ...changes },
       closures: closureChanges,
       newVersions: Object.fromEntries(
         changedRegions.map(({ id, dataVersion }) => [id, dataVersion]),
       ),
-      inferred: countEach(features.flatMap((feature) => feature.inferred ?? [])),
-      chips: chipCounts(features, now),
+      inferred: countEach(published.flatMap((draft) => draft.inferred ?? [])),
+      chips: chipCounts(published, now),
     };
     await recordImport(tx, summary);
     return summary;

@@ -21,23 +21,28 @@ function toSave(feature: Feature, regions: RegionDefinition[]): FeatureToSave {
 /** Makes these the feed's features. One that has not changed keeps its `updatedAt`. */
 export async function publishFeatures(
   tx: Transaction,
-  features: Feature[],
+  features: Iterable<Feature>,
   regions: RegionDefinition[],
-): Promise<FeatureChanges> {
-  const ids = new Set<string>();
-  for (const { id, name } of features) {
-    if (ids.has(id)) throw new Error(`Two features have the id ${id}. One is "${name}".`);
-    ids.add(id);
-  }
-
+): Promise<{ ids: Set<string>; changes: FeatureChanges }> {
   const before = await featureChecksumsById(tx);
-  const removedIds = [...before.keys()].filter((id) => !ids.has(id));
-  const different = features
-    .map((feature) => toSave(feature, regions))
-    .filter(({ feature, checksum }) => before.get(feature.id) !== checksum);
-  await deleteFeatures(tx, removedIds);
-  await saveFeatures(tx, different);
+  const ids = new Set<string>();
+  const changes = { added: 0, changed: 0 };
 
-  const changed = different.filter(({ feature }) => before.has(feature.id)).length;
-  return { added: different.length - changed, changed, removed: removedIds.length };
+  function* different(): Generator<FeatureToSave> {
+    for (const feature of features) {
+      const { id, name } = feature;
+      if (ids.has(id)) throw new Error(`Two features have the id ${id}. One is "${name}".`);
+      ids.add(id);
+
+      const current = toSave(feature, regions);
+      if (current.checksum === before.get(id)) continue;
+      changes[before.has(id) ? 'changed' : 'added']++;
+      yield current;
+    }
+  }
+  await saveFeatures(tx, different());
+
+  const removedIds = [...before.keys()].filter((id) => !ids.has(id));
+  await deleteFeatures(tx, removedIds);
+  return { ids, changes: { ...changes, removed: removedIds.length } };
 }

@@ -2,6 +2,7 @@ import { bboxCenter, bboxContains, bboxOf } from '@/common/bbox';
 import { type Feature, featureSchema } from '@/common/feature';
 import type { Geometry } from '@/common/geometry';
 import type { Draft } from '@/server/improve/draft';
+import { unpacked } from '@/server/improve/geometry/PackedLine';
 import { type RegionDefinition, REGIONS } from '@/server/regions';
 import type { Tally } from '@/server/sources/tally';
 import { timeZoneAt } from '@/server/timeZoneAt';
@@ -15,12 +16,13 @@ function homeRegion(geometry: Geometry): RegionDefinition | undefined {
 
 /**
  * Gives each draft its region, zone and date. Reading it as a phone would strips the import's own
- * fields, and catches here a record that every phone would skip.
+ * fields, and catches here a record that every phone would skip. Features come one at a time,
+ * because their lines are unpacked.
  */
-export function toFeatures(drafts: Draft[], tally: Tally, now: Date): Feature[] {
+export function* toFeatures(drafts: Draft[], tally: Tally, now: Date): Generator<Feature> {
   const updatedAt = now.toISOString();
-  const features: Feature[] = [];
-  for (const { geometry, ...draft } of drafts) {
+  for (const draft of drafts) {
+    const geometry = unpacked(draft.geometry);
     const region = homeRegion(geometry);
     if (!region) {
       tally.drop(draft.source, 'outside every region');
@@ -36,8 +38,7 @@ export function toFeatures(drafts: Draft[], tally: Tally, now: Date): Feature[] 
         `${draft.name} (${draft.id}), ${path.join('.')}: ${message}`,
       );
     } else {
-      features.push(feature);
+      yield feature;
     }
   }
-  return features;
 }

@@ -14,14 +14,12 @@ const SIDE_BY_SIDE_SPACING_M = 1000;
 /** Most of a line is far from any other, so a search for each segment would be wasted. */
 const SEGMENTS_PER_SEARCH = 16;
 
-/** Where a part crosses other parts, but for those whose crossings are known already. */
-export function findCrossings(
-  part: Position[],
-  lines: LineIndex,
-  doneParts: Set<Position[]>,
-): Meeting[] {
+type PartTest = (part: Position[]) => boolean;
+
+/** Where a part crosses the other parts that are wanted. */
+export function findCrossings(part: Position[], lines: LineIndex, isWanted: PartTest): Meeting[] {
   const crossings: Meeting[] = [];
-  for (const [segment, other] of closePairs(part, lines, doneParts)) {
+  for (const [segment, other] of closePairs(part, lines, isWanted)) {
     const crossing = crossingOf(segment, other);
     if (!crossing || isAtAnEnd(crossing, part) || isAtAnEnd(crossing, other.part)) continue;
     const position = roundPosition(crossing);
@@ -36,22 +34,18 @@ export function findCrossings(
 }
 
 /** Each segment of the part with each other segment that its box overlaps. */
-function closePairs(
-  part: Position[],
-  lines: LineIndex,
-  doneParts: Set<Position[]>,
-): [Segment, Segment][] {
+function closePairs(part: Position[], lines: LineIndex, isWanted: PartTest): [Segment, Segment][] {
   const pairs: [Segment, Segment][] = [];
   for (let first = 0; first < part.length - 1; first += SEGMENTS_PER_SEARCH) {
     const stretch = part.slice(first, first + SEGMENTS_PER_SEARCH + 1);
-    const others = lines
-      .segmentsIn(bboxOf(lineOf([stretch])))
-      .filter((other) => other.part !== part && !doneParts.has(other.part));
+    const others = lines.segmentsIn(bboxOf(lineOf([stretch])), isWanted);
+    if (others.length === 0) continue;
+    const segments = stretch.slice(1).map((_end, offset) => ({ part, index: first + offset }));
+    const boxes = segments.map(segmentBbox);
     for (const other of others) {
       const otherBbox = segmentBbox(other);
-      for (let index = first; index < first + stretch.length - 1; index++) {
-        const segment = { part, index };
-        if (bboxesOverlap(otherBbox, segmentBbox(segment))) pairs.push([segment, other]);
+      for (let offset = 0; offset < segments.length; offset++) {
+        if (bboxesOverlap(otherBbox, boxes[offset])) pairs.push([segments[offset], other]);
       }
     }
   }

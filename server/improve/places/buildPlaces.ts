@@ -1,7 +1,7 @@
 import type { StateOutline } from '@/common/about';
-import { LineIndex } from '@/common/lines/LineIndex';
 import { addedPlaces } from '@/server/improve/curated/addedPlaces';
 import { type AreaDraft, type LineDraft, withInferred } from '@/server/improve/draft';
+import { CoarseLineIndex } from '@/server/improve/geometry/CoarseLineIndex';
 import { type StateAt, stateFinder } from '@/server/improve/geometry/stateFinder';
 import type { PlaceRow } from '@/server/sources/curated/placeRows';
 import { readOsmPlaces } from '@/server/sources/osmPlaces';
@@ -30,7 +30,7 @@ type RestOfMap = {
 /** Every point on the map but the events, each once. */
 export async function buildPlaces(folder: SourceFolder, map: RestOfMap): Promise<PlaceDraft[]> {
   const { tally } = folder;
-  const ways = new LineIndex(map.lines);
+  const ways = new CoarseLineIndex(map.lines);
   const stateAt = stateFinder(map.states);
 
   const records = [...(await readRecreationAreas(folder)), ...(await readSites(folder))];

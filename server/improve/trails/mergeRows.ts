@@ -1,6 +1,7 @@
 import { groupBy } from '@/common/groupBy';
 import { totalLengthM } from '@/common/lines/parts';
 import { ACTIVITIES, type GroomingType } from '@/common/vocabulary';
+import { PackedLine } from '@/server/improve/geometry/PackedLine';
 import { chainParts } from '@/server/improve/geometry/chainParts';
 import { lastingId } from '@/server/improve/lastingId';
 import type { WayRow } from '@/server/sources/wayRow';
@@ -40,7 +41,7 @@ function mergeStretches(id: string, stretches: WayRow[]): Way {
     ...stretches[0],
     id,
     snowmobileRule: isAllowed ? 'allowed' : stretches[0].snowmobileRule,
-    geometry: chainParts(stretches.map((stretch) => stretch.geometry)),
+    geometry: new PackedLine(chainParts(stretches.map((stretch) => stretch.geometry))),
     activities: ACTIVITIES.filter((activity) =>
       stretches.some((stretch) => stretch.activities?.includes(activity)),
     ),

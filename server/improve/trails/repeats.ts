@@ -1,7 +1,9 @@
 import { bboxOf, growBbox } from '@/common/bbox';
+import type { Bbox } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { LineIndex } from '@/common/lines/LineIndex';
 import { samplePositions } from '@/common/lines/samplePositions';
+import { CoarseLineIndex } from '@/server/improve/geometry/CoarseLineIndex';
 import type { Tally } from '@/server/sources/tally';
 import type { WayRow } from '@/server/sources/wayRow';
 
@@ -13,9 +15,10 @@ const REPEATED_SHARE = 0.8;
 
 /** The copies that do not merely repeat the originals. */
 export function withoutRepeats(copies: WayRow[], originals: WayRow[], tally: Tally): WayRow[] {
-  const index = new LineIndex(originals);
+  const index = new CoarseLineIndex(originals);
   return copies.filter((copy) => {
-    const isRepeat = rowsAlong(copy, index).length >= REPEATED_SHARE * SAMPLES_PER_ROW;
+    const nearby = index.around(surroundingsOf(copy));
+    const isRepeat = rowsAlong(copy, nearby).length >= REPEATED_SHARE * SAMPLES_PER_ROW;
     if (isRepeat) tally.drop(copy.source, 'repeats a Forest Service trail');
     return !isRepeat;
   });
@@ -53,9 +56,13 @@ function isMost(rowsAtSamples: WayRow[]): boolean {
   return rowsAtSamples.length > SAMPLES_PER_ROW / 2;
 }
 
+function surroundingsOf(row: WayRow): Bbox {
+  return growBbox(bboxOf(row.geometry), SAME_WAY_M);
+}
+
 /** The nearest of the other rows at each sample of the row that has one beside it. */
 function rowsAlong(row: WayRow, others: LineIndex<WayRow>): WayRow[] {
-  const hasAnyNear = others.segmentsIn(growBbox(bboxOf(row.geometry), SAME_WAY_M)).length > 0;
+  const hasAnyNear = others.segmentsIn(surroundingsOf(row)).length > 0;
   if (!hasAnyNear) return [];
   return samplePositions(row.geometry, SAMPLES_PER_ROW).flatMap(
     (position) => others.segmentsNear(position, SAME_WAY_M).at(0)?.line ?? [],

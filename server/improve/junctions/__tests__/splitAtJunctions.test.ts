@@ -77,6 +77,17 @@ it('keeps each crossing of a trail that swings away from the road in between', (
   expect(partCount(trail)).toBe(4);
 });
 
+it('joins lines that belong to different neighbourhoods', () => {
+  const [trail, road] = split(eastward(-500, 500), line([0, 20], [0, 300_000]));
+
+  expect(ends(trail)).toContainEqual(at(0, 0));
+  expect(ends(road)).toContainEqual(at(0, 0));
+});
+
+it('links two ends in different neighbourhoods once', () => {
+  expect(split(eastward(-200_000, 0), eastward(20, 200_000)).map(partCount)).toEqual([2, 1]);
+});
+
 describe('any two lines', () => {
   const metres = fc.integer({ min: 0, max: 400 });
   const anyLine = fc

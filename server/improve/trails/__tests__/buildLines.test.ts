@@ -1,3 +1,4 @@
+import { unpacked } from '@/server/improve/geometry/PackedLine';
 import { eastward } from '@/test/builders/shapes';
 import { sourceFolder } from '@/test/support/sourceFolder';
 import { buildLines } from '../buildLines';
@@ -12,7 +13,7 @@ const linesOf = (sources) => buildLines(sourceFolder(sources), []);
 it('reads a row that is in the files of two states once', async () => {
   const lines = await linesOf({ 'usfs-trails': [snowTrail, snowTrail] });
 
-  expect(lines).toMatchObject([{ geometry }]);
+  expect(lines.map((line) => unpacked(line.geometry))).toEqual([geometry]);
 });
 
 it('gives the same lines when rows are renumbered and reordered', async () => {
@@ -67,7 +68,8 @@ it('keeps a short seasonal stretch of a long trail as a feature of its own', asy
     ],
   });
 
-  expect(lines.filter((line) => line.season)).toMatchObject([{ geometry: eastward(0, 300) }]);
+  const seasonal = lines.filter((line) => line.season);
+  expect(seasonal.map((line) => unpacked(line.geometry))).toEqual([eastward(0, 300)]);
 });
 
 it('keeps the trail that a motor trail repeats, with the season of the motor trail', async () => {

@@ -1,14 +1,16 @@
+import { unpacked } from '@/server/improve/geometry/PackedLine';
 import { aWayRow } from '@/test/builders/drafts';
 import { eastward, line } from '@/test/builders/shapes';
 import { mergeRows } from '../mergeRows';
 
 const summerOnly = { dates: '05/01-10/31', datesAre: 'open', closedTo: 'wheeled_vehicles' };
+const shapeOf = (way) => unpacked(way.geometry);
 const idOf = (values) => mergeRows([aWayRow(values)])[0].id;
 
 it('makes one line of the stretches of a trail', () => {
   const rows = [aWayRow({ geometry: eastward(0, 500) }), aWayRow({ geometry: eastward(500, 900) })];
 
-  expect(mergeRows(rows)).toMatchObject([{ geometry: line([0, 0], [500, 0], [900, 0]) }]);
+  expect(mergeRows(rows).map(shapeOf)).toEqual([line([0, 0], [500, 0], [900, 0])]);
 });
 
 it('keeps apart two trails that share a number', () => {
@@ -21,7 +23,7 @@ it('gives a season only to the stretch that has it', () => {
     aWayRow({ geometry: eastward(500, 900), season: summerOnly }),
   ]);
 
-  expect(ways.filter((way) => way.season)).toMatchObject([{ geometry: eastward(500, 900) }]);
+  expect(ways.filter((way) => way.season).map(shapeOf)).toEqual([eastward(500, 900)]);
 });
 
 it('keeps apart stretches that close on the same dates to different users', () => {
