@@ -6,8 +6,25 @@
 /** Asked for with `?page=`, such an answer comes in parts, and this header says how many. */
 export const PAGE_COUNT_HEADER = 'page-count';
 
+/** Enough that the pieces are few, while each is still under a megabyte or so. */
+const RECORDS_PER_PIECE = 500;
+
+/** Such an answer in pieces, for one that is too long to be held as one text. */
+export function* recordLinePieces(
+  opening: string,
+  records: string[],
+  closing: string,
+): Generator<string> {
+  yield `${opening}\n`;
+  for (let start = 0; start < records.length; start += RECORDS_PER_PIECE) {
+    const lines = records.slice(start, start + RECORDS_PER_PIECE).join(',\n');
+    yield start === 0 ? lines : `,\n${lines}`;
+  }
+  yield `\n${closing}`;
+}
+
 export function joinRecordLines(opening: string, records: string[], closing: string): string {
-  return `${opening}\n${records.join(',\n')}\n${closing}`;
+  return [...recordLinePieces(opening, records, closing)].join('');
 }
 
 type RecordLines = {

@@ -1,6 +1,10 @@
-import { createHash } from 'node:crypto';
+import { createHash, type Hash } from 'node:crypto';
 
 /** Tells whether content has changed. It guards against nobody, so MD5 will do. */
+export function startChecksum(): Hash {
+  return createHash('md5');
+}
+
 export function checksumOf(text: string): string {
-  return createHash('md5').update(text).digest('hex');
+  return startChecksum().update(text).digest('hex');
 }

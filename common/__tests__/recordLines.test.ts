@@ -19,3 +19,9 @@ it('finds no record in an empty list', () => {
 it('refuses an answer that was cut between two records', () => {
   expect(() => splitRecordLines('[\n{"id":"a"},\n')).toThrow();
 });
+
+it('keeps every record of an answer that is written in several pieces', () => {
+  const numbers = Array.from({ length: 1234 }, (_, index) => index);
+
+  expect(JSON.parse(joinRecordLines('[', numbers.map(String), ']'))).toEqual(numbers);
+});

@@ -1,18 +1,18 @@
-import { joinRecordLines } from '@/common/recordLines';
+import { recordLinePieces } from '@/common/recordLines';
 import { SEASON_LAYERS } from '@/common/vocabulary';
 import type { Transaction } from '@/server/db/database';
 import { deleteDocuments, saveDocument } from '@/server/db/documents';
 import { type FeatureRecord, featureRecordsIn } from '@/server/db/features';
 import type { PublishedRegion } from '@/server/db/regions';
-import { featuresDocumentName, toDocument } from '@/server/document';
+import { documentFromPieces, featuresDocumentName } from '@/server/document';
 
 /** What `?season=` can be. Left out, it means both. */
 const SEASON_CHOICES = [undefined, ...SEASON_LAYERS];
 
-function featureCollection(region: PublishedRegion, features: FeatureRecord[]): string {
+function featureCollection(region: PublishedRegion, features: FeatureRecord[]): Iterable<string> {
   const version = `"dataVersion":${region.dataVersion},"dataChecksum":"${region.dataChecksum}"`;
   const records = features.map((feature) => feature.record);
-  return joinRecordLines(`{"type":"FeatureCollection",${version},"features":[`, records, ']}');
+  return recordLinePieces(`{"type":"FeatureCollection",${version},"features":[`, records, ']}');
 }
 
 /** Writes the answers to `GET /regions/{id}/features`. */
@@ -21,10 +21,15 @@ export async function writeRegionDocuments(
   region: PublishedRegion,
 ): Promise<void> {
   const all = await featureRecordsIn(tx, region.id);
-  for (const season of SEASON_CHOICES) {
-    const features = season ? all.filter((feature) => feature.seasonLayer === season) : all;
-    const document = await toDocument(featureCollection(region, features));
-    await saveDocument(tx, featuresDocumentName(region.id, season), document);
+  // Side by side, because compressing is most of the work and each gets a thread for it.
+  const documents = await Promise.all(
+    SEASON_CHOICES.map((season) => {
+      const features = season ? all.filter((feature) => feature.seasonLayer === season) : all;
+      return documentFromPieces(featureCollection(region, features));
+    }),
+  );
+  for (const [index, season] of SEASON_CHOICES.entries()) {
+    await saveDocument(tx, featuresDocumentName(region.id, season), documents[index]);
   }
 }
 
