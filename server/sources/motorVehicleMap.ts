@@ -1,4 +1,5 @@
 import { signName } from '@/server/improve/text/signName';
+import { remembered } from '@/server/remembered';
 import { type SourceFolder, textField } from './rows';
 import { vehicleSeason } from './vehicleSeason';
 import { readLineRows, type WayRow } from './wayRow';
@@ -14,6 +15,7 @@ export async function* readMotorVehicleMap(
   source: keyof typeof LAYERS,
 ): AsyncGenerator<WayRow> {
   const { type, statusField } = LAYERS[source];
+  const managerOf = remembered(signName);
   for await (const row of readLineRows(folder, source)) {
     if (/decommissioned|planned/i.test(textField(row, statusField) ?? '')) {
       folder.tally.drop(source, 'decommissioned or only planned');
@@ -28,7 +30,7 @@ export async function* readMotorVehicleMap(
       type,
       name,
       number,
-      manager: forest && signName(forest),
+      manager: forest && managerOf(forest),
       geometry: row.geometry,
       // This map does not govern travel over snow.
       snowmobileRule: 'not_stated',

@@ -5,6 +5,7 @@ import { EVERY_DAY } from '@/common/vocabulary';
 import { type Draft, newDraft } from '@/server/improve/draft';
 import { lastingId } from '@/server/improve/lastingId';
 import { webPageLinks } from '@/server/improve/text/links';
+import { remembered } from '@/server/remembered';
 import { SOURCES } from './catalog';
 import { daysOpenIn } from './openingHours';
 import { isForVisitors, type TaggedPlace, taggedPlace } from './osmTags';
@@ -56,9 +57,11 @@ function toPlace(
   });
 }
 
+const rememberedDaysOpenIn = remembered(daysOpenIn);
+
 /** A trailside toilet or shelter with no hours is always open. Anything else is not known to be. */
 function daysOpenOf(row: SourceRow, { kind }: TaggedPlace): number[] {
   const hours = textField(row, 'opening_hours');
-  if (hours) return daysOpenIn(hours) ?? [];
+  if (hours) return rememberedDaysOpenIn(hours) ?? [];
   return kind === 'facility' ? [...EVERY_DAY] : [];
 }

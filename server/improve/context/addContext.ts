@@ -1,7 +1,7 @@
 import { coordAll } from '@turf/meta';
 import { pointOnFeature } from '@turf/point-on-feature';
 import type { Link } from '@/common/feature';
-import { type Geometry, isLine, partsOf, type Position } from '@/common/geometry';
+import { type Geometry, isLine, type Position } from '@/common/geometry';
 import type { Landmark } from '@/common/landmark';
 import { roundPosition } from '@/common/lines/roundPosition';
 import type { Draft } from '@/server/improve/draft';
@@ -57,7 +57,7 @@ function forecastsAt(positions: Position[], zones: AreaIndex<AvalancheZone>): Li
 function middleOf(geometry: Geometry): Position {
   if (geometry.type === 'Point') return geometry.coordinates;
   if (!isLine(geometry)) return roundPosition(pointOnFeature(geometry).geometry.coordinates);
-  const positions = partsOf(geometry).flat();
+  const positions = coordAll(geometry) as Position[];
   return positions[Math.floor(positions.length / 2)];
 }
 

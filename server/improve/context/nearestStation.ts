@@ -13,7 +13,7 @@ export function stationFinder(drafts: Draft[]): (position: Position) => Draft['n
   );
   const index = new PointIndex(stations, (station) => station.position);
   return (position) => {
-    const nearest = index.near(position, USEFUL_DISTANCE_M).at(0);
+    const nearest = index.nearest(position, USEFUL_DISTANCE_M).at(0);
     if (!nearest) return undefined;
     return {
       id: nearest.item.id,
