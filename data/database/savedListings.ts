@@ -1,28 +1,45 @@
+import type { Closure } from '@/common/closure';
+import { findById } from '@/utils/byId';
 import type { FeatureSummary } from '@/utils/features/featureSummary';
 import type { SavedPlace } from '@/utils/saved/savedPlace';
 import type { Queryable } from './database';
 import { findFeatureSet, featureSetsOnPhone } from './featureSets';
 import { readSummaries } from './featureSummaries';
+import { readFeedFact } from './feedFacts';
+import { closuresOfFeatures } from './readClosures';
 
-export type SavedListing = { place: SavedPlace } & (
-  { status: 'listed'; summary: FeatureSummary } | { status: 'removed' | 'notLoaded' }
+/** The phone holds every closure, also those of the features that it lacks. */
+export type MissingListing = { place: SavedPlace } & (
+  { status: 'removed' } | { status: 'notLoaded'; closures: Closure[] }
 );
 
-/** What the feed says of each saved place. Only a region that is on the phone can say it is gone. */
+export type SavedListing =
+  MissingListing | { place: SavedPlace; status: 'listed'; summary: FeatureSummary };
+
+/** What the feed says of each saved place. */
 export async function savedListings(
   feed: Queryable,
   places: SavedPlace[],
 ): Promise<SavedListing[]> {
-  const loadedSets = await featureSetsOnPhone(feed);
   const ids = places.map((place) => place.featureId);
-  const summaries = new Map(
-    (await readSummaries(feed, ids)).map((summary) => [summary.id, summary]),
-  );
+  const regions = (await readFeedFact(feed, 'regions')) ?? [];
+  const loadedSets = await featureSetsOnPhone(feed);
+  const summaries = await readSummaries(feed, ids);
+  const closures = await closuresOfFeatures(feed, ids);
+
+  /** Only its own region can tell or, if the feed has dropped that region, all the others together. */
+  function isKnownToBeGone({ regionId, seasonLayer }: SavedPlace): boolean {
+    const isLoaded = (id: string): boolean =>
+      findFeatureSet(loadedSets, id, seasonLayer) !== undefined;
+    return isLoaded(regionId) || (regions.length > 0 && regions.every(({ id }) => isLoaded(id)));
+  }
 
   return places.map((place) => {
-    const summary = summaries.get(place.featureId);
+    const summary = findById(summaries, place.featureId);
     if (summary) return { place, status: 'listed', summary };
-    const isLoaded = findFeatureSet(loadedSets, place.regionId, place.seasonLayer) !== undefined;
-    return { place, status: isLoaded ? 'removed' : 'notLoaded' };
+    if (isKnownToBeGone(place)) return { place, status: 'removed' };
+
+    const own = closures.filter(({ featureId }) => featureId === place.featureId);
+    return { place, status: 'notLoaded', closures: own };
   });
 }

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import type { Position } from '@/common/geometry';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Tappable } from '@/components/buttons/Tappable';
-import { FeatureRow } from '@/components/features/FeatureRow';
 import { Icon } from '@/components/icons/Icon';
 import { Card } from '@/components/layout/Card';
 import { SwipeToDelete } from '@/components/layout/SwipeToDelete';
@@ -13,27 +12,22 @@ import { SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { useStores } from '@/context/AppContext';
 import { useColors } from '@/context/ThemeContext';
 import type { SavedListing } from '@/data/database/savedListings';
-import { useShowFeature } from '@/hooks/finder/useShowFeature';
+import { ListedPlaceRow } from './ListedPlaceRow';
 import { MissingPlaceRow } from './MissingPlaceRow';
 
 type SavedPlaceCardProps = { listing: SavedListing; from: Position; onEditNote(): void };
 
 export function SavedPlaceCard({ listing, from, onEditNote }: SavedPlaceCardProps): ReactNode {
   const colors = useColors();
-  const showFeature = useShowFeature();
   const remove = useStore(useStores().savedPlaces, (saved) => saved.remove);
   const { place } = listing;
   return (
     <SwipeToDelete onDelete={() => remove(place)}>
       <Card style={styles.card}>
         {listing.status === 'listed' ? (
-          <FeatureRow
-            summary={listing.summary}
-            from={from}
-            onPress={() => showFeature(place.featureId)}
-          />
+          <ListedPlaceRow summary={listing.summary} from={from} />
         ) : (
-          <MissingPlaceRow place={place} status={listing.status} />
+          <MissingPlaceRow listing={listing} />
         )}
         <View style={[styles.foot, { borderColor: colors.separator }]}>
           <Tappable accessibilityHint="Edits your note" onPress={onEditNote} style={styles.note}>

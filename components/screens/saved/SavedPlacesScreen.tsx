@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { Loaded } from '@/components/layout/Loaded';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { listStyles } from '@/components/layout/listStyles';
+import { usePullToRefresh } from '@/hooks/feed/usePullToRefresh';
 import { useSavedListings } from '@/hooks/saved/useSavedListings';
 import { useListOrigin } from '@/hooks/screens/useListOrigin';
 import { useOpenTab } from '@/hooks/screens/useOpenTab';
@@ -16,6 +17,7 @@ export function SavedPlacesScreen(): ReactNode {
   const openTab = useOpenTab();
   const origin = useListOrigin();
   const query = useSavedListings();
+  const pullToRefresh = usePullToRefresh();
   const [noting, setNoting] = useState<SavedPlace | null>(null);
 
   const emptyState = (
@@ -40,6 +42,7 @@ export function SavedPlacesScreen(): ReactNode {
                 onEditNote={() => setNoting(item.place)}
               />
             )}
+            {...pullToRefresh}
             ListEmptyComponent={emptyState}
             ListFooterComponent={listings.length > 0 ? <OriginNote origin={origin} /> : null}
             contentContainerStyle={listStyles.cards}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { allSavedPlaces } from '@/data/database/savedPlaces';
 import { raisedRevisions } from '@/stores/feedStore';
-import { aClosure, aFeature } from '@/test/builders/feed';
+import { aClosure, aFeature, anEvent } from '@/test/builders/feed';
 import { fillFeed } from '@/test/support/fillFeed';
 import { openTab, renderApp, tap } from '@/test/support/renderApp';
 import { newSavedPlace } from '@/utils/saved/savedPlace';
@@ -12,6 +12,7 @@ const PARK = aFeature({
   passRequired: 'Oregon Sno-Park permit',
 });
 const NEIGHBOUR = aFeature({ id: 'neighbour' });
+const ROAD = aFeature({ id: 'road', seasonLayer: 'summer' });
 
 async function openSaved({ saved = PARK, note = '', features = [PARK], closures = [] } = {}) {
   const place = { ...newSavedPlace(saved, new Date(0)), note };
@@ -41,6 +42,26 @@ it('shows a place with its pass, status and distance', async () => {
   const row = await screen.findByRole('button', { name: /^Alder Sno-Park/ });
 
   expect(row).toHaveTextContent(/Oregon Sno-Park permit.*Closed.*\d mi/);
+});
+
+it.each([
+  ['2027-01-16', 'Sat, Jan 16, 9:00 am – 1:00 pm PST'],
+  ['2027-01-02', 'Ended · Sat, Jan 2, 9:00 am – 1:00 pm PST'],
+])('dates a saved event on %s as "%s"', async (day, words) => {
+  const event = anEvent({ startsAt: `${day}T17:00:00Z`, endsAt: `${day}T21:00:00Z` });
+
+  await openSaved({ saved: event, features: [event] });
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+it('syncs on a pull', async () => {
+  const { stores } = await openSaved();
+
+  fireEvent(await screen.findByText('Alder Sno-Park'), 'refresh');
+
+  expect(stores.feed.getState().isSyncing).toBe(true);
+  await act(stores.feed.getState().refresh);
 });
 
 it('shows a note once it is saved', async () => {
@@ -143,8 +164,20 @@ it('deletes a place that is no longer listed', async () => {
 });
 
 it('offers the download for a place whose region is merely not loaded', async () => {
-  await openSaved({ saved: aFeature({ id: 'road', seasonLayer: 'summer' }) });
+  await openSaved({ saved: ROAD });
 
-  expect(await screen.findByText('Download Central Oregon to see its status.')).toBeOnTheScreen();
+  expect(await screen.findByText('Download Central Oregon to see its details.')).toBeOnTheScreen();
   expect(screen.queryByText('No longer listed')).toBeNull();
+});
+
+it('shows that a place is closed though its region is not loaded', async () => {
+  await openSaved({ saved: ROAD, closures: [aClosure({ featureId: 'road' })] });
+
+  expect(await screen.findByText('Closed')).toBeOnTheScreen();
+});
+
+it('calls a place no longer listed when it has gone together with its region', async () => {
+  await openSaved({ saved: aFeature({ regionId: 'dropped' }) });
+
+  expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
 });
