@@ -75,11 +75,11 @@ it('syncs on Refresh', async () => {
 
 it('clears the summer roads that were fetched for looking around', async () => {
   await openSettings({ features: [aTrail({ seasonLayer: 'summer' })] });
-  await screen.findByText('0.1 MB of summer roads and trails');
+  await screen.findByText(/^0\.1 MB of summer roads and trails, plus up to 50 MB of maps/);
 
   await tap('Clear cache');
 
-  expect(await screen.findByText('0 MB of summer roads and trails')).toBeOnTheScreen();
+  expect(await screen.findByText(/^0 MB of summer roads and trails/)).toBeOnTheScreen();
 });
 
 it('clears the tiles that the map has kept too', async () => {
