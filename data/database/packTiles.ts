@@ -43,9 +43,12 @@ export function forgetManifest(db: Queryable, pack: PackName): Promise<void> {
 }
 
 /** A tile that neighbours share counts once. */
-export async function totalTileBytes(db: Queryable): Promise<number> {
+export async function totalTileBytes(db: Queryable, exceptRegionIds: string[]): Promise<number> {
   const [{ total }] = await db.all<{ total: number }>(
-    'SELECT total(bytes) AS total FROM (SELECT max(bytes) AS bytes FROM pack_tiles GROUP BY path)',
+    `SELECT total(bytes) AS total FROM (
+       SELECT max(bytes) AS bytes FROM pack_tiles
+       WHERE region_id NOT IN (SELECT value FROM json_each(?)) GROUP BY path)`,
+    [JSON.stringify(exceptRegionIds)],
   );
   return total;
 }

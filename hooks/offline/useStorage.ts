@@ -15,6 +15,7 @@ export function useStorage(): Storage | undefined {
   const { userDatabase } = useStores();
   const active = useDownloads((downloads) => downloads.active);
   const sweeps = useDownloads((downloads) => downloads.sweeps);
+  const lostRegionIds = useDownloads((downloads) => downloads.lackingTiles).map(({ id }) => id);
   const summerBytes = useFeed(({ featureSets }) =>
     bytesOfSets(featureSets.filter((set) => set.season === 'summer')),
   );
@@ -22,9 +23,9 @@ export function useStorage(): Storage | undefined {
 
   const { data } = useQuery({
     // The time moves on return too, when the user may have made room.
-    queryKey: ['storage', active, sweeps, useNow()],
+    queryKey: ['storage', active, sweeps, lostRegionIds, useNow()],
     queryFn: async () => ({
-      tileBytes: await tileBytesOnDisk(files, userDatabase),
+      tileBytes: await tileBytesOnDisk(files, userDatabase, lostRegionIds),
       freeBytes: await files.freeBytes(),
     }),
     placeholderData: keepPreviousData,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { TILE_FOLDER } from '@/data/downloads/paths';
 import { aRegion } from '@/test/builders/feed';
 import { phoneWithRegions } from '@/test/support/phoneWithRegions';
 import { openTab, renderApp, tap } from '@/test/support/renderApp';
@@ -46,6 +47,17 @@ it('shows the storage used and free', async () => {
 
   expect(screen.getByText('12 MB used')).toBeVisible();
   expect(screen.getByText('20.0 GB free')).toBeVisible();
+});
+
+it('counts no storage for tiles that a restored backup did not bring', async () => {
+  const phone = await phoneWithRegions(BEND);
+  await phone.files.remove(TILE_FOLDER);
+  await renderApp({ regions: [BEND] }, { phone });
+
+  await openTab('Offline');
+
+  expect(await screen.findByText('Incomplete')).toBeVisible();
+  expect(await screen.findByText('0 MB used')).toBeVisible();
 });
 
 it('still lists a downloaded region that the feed has dropped', async () => {
