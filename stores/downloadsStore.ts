@@ -24,7 +24,7 @@ export type DownloadsState = {
   failures: Partial<Record<string, DownloadFailure>>;
   /** Once all has been received, the pack is being unzipped. */
   active: { regionId: string; receivedBytes: number | 'all' } | null;
-  /** True from launch until the installed regions' files have been checked. */
+  /** True while the installed regions are checked: at launch, and after damage to the feed's copy. */
   isChecking: boolean;
   /** Rises each time that files have been cleared away. */
   sweeps: number;
@@ -72,6 +72,7 @@ export async function createDownloadsStore(installer: RegionInstaller): Promise<
     },
 
     async cancel(regionId) {
+      set(({ failures }) => ({ failures: { ...failures, [regionId]: undefined } }));
       if (!findById(get().installed, regionId)) return get().remove(regionId);
       set(({ queue }) => ({ queue: withoutId(queue, regionId) }));
       await removeFromQueue(db, regionId);

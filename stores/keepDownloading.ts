@@ -45,6 +45,7 @@ export function keepDownloading(
   }
 
   async function check(): Promise<void> {
+    downloads.setState({ isChecking: true });
     await checkDownloads(downloads, installer).catch(warn);
     downloads.setState({ isChecking: false });
   }

@@ -76,6 +76,18 @@ describe('about the place in view', () => {
     expect(screen.getByText('Use Central Oregon offline 12 MB, free')).toBeVisible();
   });
 
+  it('offers it again once a failed download has been cancelled', async () => {
+    const { stores, goOnline, happen } = await openMap();
+    await happen(() =>
+      stores.downloads.setState({ queue: [REGION], failures: { [REGION.id]: 'damaged' } }),
+    );
+    await goOnline();
+
+    await happen(() => stores.downloads.getState().cancel(REGION.id));
+
+    expect(screen.getByText(/^Use Central Oregon offline/)).toBeVisible();
+  });
+
   it('drops the offer when it is dismissed', async () => {
     const { goOnline } = await openMap();
     await goOnline();
