@@ -2,6 +2,7 @@ import type { ClosedTo, Closure, ClosureType } from '@/common/closure';
 import { DAY_MS } from '@/common/time';
 import type { Tone } from '@/constants/colors/types';
 import {
+  ageMsOf,
   calendarDaysUntil,
   formatAgo,
   formatDay,
@@ -74,7 +75,8 @@ export function lastChecked(
   subject = 'Closures',
 ): { text: string; isStale: boolean } {
   if (checkedAt === null) return { text: `${subject} not checked yet`, isStale: true };
-  const isStale = now.getTime() - new Date(checkedAt).getTime() > DAY_MS;
+  const ageMs = ageMsOf(checkedAt, now);
+  const isStale = ageMs === null || ageMs > DAY_MS;
   return { text: `${subject} checked ${formatAgo(checkedAt, now)}`, isStale };
 }
 

@@ -2,6 +2,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/time';
 
 type Instant = Date | string;
 
+/** The time on screen moves only on the minute, and phones correct their clocks by a little. */
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
+
 /** A formatter is slow to make on the phone, so each is made once. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -57,9 +60,16 @@ export function calendarDaysUntil(instant: Instant, now: Date, timeZone?: string
   return dayNumber(instant) - dayNumber(now);
 }
 
+/** How long ago something happened. Null if it lies ahead, which shows that the clock was changed. */
+export function ageMsOf(instant: Instant, now: Date): number | null {
+  const ageMs = now.getTime() - new Date(instant).getTime();
+  return ageMs < -CLOCK_SLACK_MS ? null : ageMs;
+}
+
 /** "just now", "5 min ago", "14 h ago" or "3 days ago". */
 export function formatAgo(instant: Instant, now: Date): string {
-  const elapsedMs = now.getTime() - new Date(instant).getTime();
+  const elapsedMs = ageMsOf(instant, now);
+  if (elapsedMs === null) return 'at an unknown time';
   if (elapsedMs < MINUTE_MS) return 'just now';
   if (elapsedMs < HOUR_MS) return `${Math.floor(elapsedMs / MINUTE_MS)} min ago`;
   if (elapsedMs < 2 * DAY_MS) return `${Math.floor(elapsedMs / HOUR_MS)} h ago`;

@@ -57,6 +57,13 @@ describe('the last check', () => {
     expect(lastChecked('2027-01-06T19:59:00Z', THURSDAY_NOON).isStale).toBe(true);
   });
 
+  it('is not passed off as fresh when the clock has been set back since', () => {
+    expect(lastChecked('2027-03-01T20:00:00Z', THURSDAY_NOON)).toEqual({
+      text: 'Closures checked at an unknown time',
+      isStale: true,
+    });
+  });
+
   it('is stale when there has been none', () => {
     expect(lastChecked(null, THURSDAY_NOON)).toEqual({
       text: 'Closures not checked yet',

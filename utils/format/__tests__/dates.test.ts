@@ -33,6 +33,7 @@ it('counts late tonight as today, though it is tomorrow in UTC', () => {
 });
 
 it.each([
+  ['2027-01-07T20:00:59Z', 'just now'],
   ['2027-01-07T19:59:30Z', 'just now'],
   ['2027-01-07T19:55:00Z', '5 min ago'],
   ['2027-01-07T06:00:00Z', '14 h ago'],
