@@ -1,3 +1,6 @@
+// Screens show some dates in the phone's own zone, which must not be that of whoever runs the tests.
+process.env.TZ = 'UTC';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 /** Packages that ship only as ES modules, which Jest must compile before it can load them. */
