@@ -56,6 +56,14 @@ describe('with location denied', () => {
     expect(await screen.findByRole('heading', { name: 'Test Trail' })).toBeVisible();
   });
 
+  it('the locate button is crossed out', async () => {
+    await openMapWith(DENIED);
+
+    expect(screen.UNSAFE_getByProps({ label: 'Show my location' }).props.icon).toBe(
+      'crosshairs-off',
+    );
+  });
+
   it('the locate button does not start following', async () => {
     const { stores } = await openMapWith(DENIED);
 
