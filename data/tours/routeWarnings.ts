@@ -7,7 +7,7 @@ import type { Tour } from '@/utils/tours/tour';
 import { type RouteWarning, warningsAbout, withoutRepeatedOrders } from '@/utils/tours/warnings';
 
 /** Few enough that testing them against the route does not hold up the screen. */
-const OBSTACLES_PER_READ = 15;
+const OBSTACLES_PER_READ = 6;
 /** A long tour's box holds thousands of roads that are closed for the winter. */
 const BOXES_PER_TURN = 500;
 

@@ -12,7 +12,7 @@ import {
 } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { LineIndex } from '@/common/lines/LineIndex';
-import { endsOf } from '@/common/lines/parts';
+import { endsOf, lineOf } from '@/common/lines/parts';
 import { crossingsWith, ringsOf } from '@/utils/routing/crossings';
 import { endsOfLeg, joinLegs, type Leg } from '@/utils/routing/leg';
 
@@ -52,11 +52,16 @@ export class RouteTrack {
   }
 
   private crosses(line: LineGeometry): boolean {
+    const nearParts = partsOf(line).filter((part) => this.comesNear(bboxOf(lineOf([part]))));
+    if (nearParts.length === 0) return false;
+
     const mouths = looseEnds(line);
     const isPastMouths = (crossing: Position): boolean =>
       mouths.every((mouth) => distanceM(mouth, crossing) > TRAIL_MOUTH_M);
-    const crossings = partsOf(line).flatMap((part) => crossingsWith(this.index, part));
-    return [...crossings, ...this.waypointsOn(line)].some(isPastMouths);
+    return (
+      nearParts.some((part) => crossingsWith(this.index, part).some(isPastMouths)) ||
+      this.waypointsOn(lineOf(nearParts)).some(isPastMouths)
+    );
   }
 
   private waypointsOn(line: LineGeometry): Position[] {
