@@ -1,6 +1,6 @@
 import type { State } from '@/common/vocabulary';
 import type { LineDraft } from '@/server/improve/draft';
-import { CoarseLineIndex } from '@/server/improve/geometry/CoarseLineIndex';
+import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import { officialPlaces } from '@/server/improve/places/officialPlaces';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 import type { RecreationRecord } from '@/server/sources/recreationRecord';
@@ -46,7 +46,7 @@ export function placesFrom(
 ): PlaceDraft[] {
   return officialPlaces(
     records,
-    { ways: new CoarseLineIndex(ways), stateAt: () => state, published },
+    { ways: new PackedLineIndex(ways), stateAt: () => state, published },
     tally,
   );
 }

@@ -1,6 +1,6 @@
-import { LineIndex } from '@/common/lines/LineIndex';
 import { isAccessKind } from '@/common/vocabulary';
 import type { LineDraft } from '@/server/improve/draft';
+import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import { groupsByMember } from '@/server/improve/groupsByMember';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 
@@ -13,7 +13,7 @@ export type LotsAt = (trail: LineDraft) => PlaceDraft[];
 
 /** Tells which sno-parks and winter trailheads lie at each of the trails. */
 export function lotsByTrail(trails: LineDraft[], places: PlaceDraft[]): LotsAt {
-  const index = new LineIndex(trails);
+  const index = new PackedLineIndex(trails);
   const lots = places.filter((place) => isAccessKind(place.kind) && place.seasonLayer === 'winter');
   return groupsByMember(lots, (lot) => {
     const nearby = index.near(lot.geometry.coordinates, UP_THE_ROAD_M);

@@ -1,6 +1,6 @@
-import { LineIndex } from '@/common/lines/LineIndex';
 import type { Facility } from '@/common/vocabulary';
 import { type LineDraft, withInferred } from '@/server/improve/draft';
+import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import { groupsByMember } from '@/server/improve/groupsByMember';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
 
@@ -10,7 +10,7 @@ const TRAILSIDE_FACILITIES: Facility[] = ['bathroom', 'shelter'];
 
 /** Trails with the bathrooms and shelters along them. */
 export function withFacilitiesAlong(trails: LineDraft[], places: PlaceDraft[]): LineDraft[] {
-  const index = new LineIndex(trails);
+  const index = new PackedLineIndex(trails);
   const placesAlong = groupsByMember(places.filter(isOpenToAllInWinter), (place) =>
     index.near(place.geometry.coordinates, ALONG_THE_TRAIL_M).map(({ line }) => line),
   );

@@ -8,6 +8,7 @@ import {
 } from '@/common/geometry';
 import { lineOf } from '@/common/lines/parts';
 import { STEPS_PER_DEGREE } from '@/common/lines/roundPosition';
+import type { Segment } from '@/common/lines/segments';
 
 /** Read once: under tsx each use of an import is a call, which would cost more than the unpacking. */
 const STEPS = STEPS_PER_DEGREE;
@@ -48,6 +49,27 @@ export class PackedLine {
       positions.push(degrees.slice(index, index + 2) as Position);
     }
     return this.partLengths.map((length) => positions.splice(0, length));
+  }
+
+  /** The segments whose boxes overlap this one. It unpacks no others. */
+  segmentsIn(bbox: Bbox): Segment[] {
+    const [west, south, east, north] = bbox.map((degrees) => degrees * STEPS);
+    const segments: Segment[] = [];
+    let first = 0;
+    for (const length of this.partLengths) {
+      for (let index = first; index < first + length - 1; index++) {
+        const fromLon = this.steps[2 * index];
+        const fromLat = this.steps[2 * index + 1];
+        const toLon = this.steps[2 * index + 2];
+        const toLat = this.steps[2 * index + 3];
+        if (Math.max(fromLon, toLon) < west || Math.min(fromLon, toLon) > east) continue;
+        if (Math.max(fromLat, toLat) < south || Math.min(fromLat, toLat) > north) continue;
+        const from: Position = [fromLon / STEPS, fromLat / STEPS];
+        segments.push({ part: [from, [toLon / STEPS, toLat / STEPS]], index: 0 });
+      }
+      first += length;
+    }
+    return segments;
   }
 }
 

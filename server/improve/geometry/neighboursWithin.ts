@@ -1,6 +1,6 @@
 import { type LineGeometry, partsOf } from '@/common/geometry';
-import { LineIndex } from '@/common/lines/LineIndex';
 import { endsOf } from '@/common/lines/parts';
+import { PackedLineIndex } from './PackedLineIndex';
 
 /** Tells the neighbours of each of `lines`. A line that ends near another makes them neighbours. */
 export function neighboursWithin<Line extends { geometry: LineGeometry }>(
@@ -8,7 +8,7 @@ export function neighboursWithin<Line extends { geometry: LineGeometry }>(
   lines: Line[],
   among = lines,
 ): (line: Line) => Line[] {
-  const index = new LineIndex(among);
+  const index = new PackedLineIndex(among);
   const neighbours = new Map(lines.map((line) => [line, new Set<Line>()]));
   for (const line of lines) {
     const nearEnds = partsOf(line.geometry)

@@ -1,7 +1,7 @@
 import type { StateOutline } from '@/common/about';
 import { addedPlaces } from '@/server/improve/curated/addedPlaces';
 import { type AreaDraft, type LineDraft, withInferred } from '@/server/improve/draft';
-import { CoarseLineIndex } from '@/server/improve/geometry/CoarseLineIndex';
+import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import { type StateAt, stateFinder } from '@/server/improve/geometry/stateFinder';
 import type { PlaceRow } from '@/server/sources/curated/placeRows';
 import { readOsmPlaces } from '@/server/sources/osmPlaces';
@@ -30,7 +30,7 @@ type RestOfMap = {
 /** Every point on the map but the events, each once. */
 export async function buildPlaces(folder: SourceFolder, map: RestOfMap): Promise<PlaceDraft[]> {
   const { tally } = folder;
-  const ways = new CoarseLineIndex(map.lines);
+  const ways = new PackedLineIndex(map.lines);
   const stateAt = stateFinder(map.states);
 
   const records = [...(await readRecreationAreas(folder)), ...(await readSites(folder))];

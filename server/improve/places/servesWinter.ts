@@ -1,8 +1,8 @@
 import { bboxCenter, bboxOf } from '@/common/bbox';
 import type { Position } from '@/common/geometry';
-import { LineIndex } from '@/common/lines/LineIndex';
 import { BUSINESS_SERVICES, isAccessKind } from '@/common/vocabulary';
 import type { Draft, LineDraft } from '@/server/improve/draft';
+import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import { PointIndex } from '@/server/improve/geometry/PointIndex';
 import type { Tally } from '@/server/sources/tally';
 import type { PlaceDraft } from './placeDraft';
@@ -24,7 +24,7 @@ export function placesThatServeWinter(
 ): PlaceDraft[] {
   const starts = [...places, ...areas].filter(isWinterStart).map(centerOf);
   const startIndex = new PointIndex(starts, (start) => start);
-  const trails = new LineIndex(lines.filter((line) => line.seasonLayer === 'winter'));
+  const trails = new PackedLineIndex(lines.filter((line) => line.seasonLayer === 'winter'));
   const gatewayBusinesses = nearestBusinesses(places, starts);
 
   function servesWinter(place: PlaceDraft): boolean {

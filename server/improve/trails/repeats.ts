@@ -1,9 +1,7 @@
 import { bboxOf, growBbox } from '@/common/bbox';
-import type { Bbox } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
-import { LineIndex } from '@/common/lines/LineIndex';
 import { samplePositions } from '@/common/lines/samplePositions';
-import { CoarseLineIndex } from '@/server/improve/geometry/CoarseLineIndex';
+import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import type { Tally } from '@/server/sources/tally';
 import type { WayRow } from '@/server/sources/wayRow';
 
@@ -15,10 +13,9 @@ const REPEATED_SHARE = 0.8;
 
 /** The copies that do not merely repeat the originals. */
 export function withoutRepeats(copies: WayRow[], originals: WayRow[], tally: Tally): WayRow[] {
-  const index = new CoarseLineIndex(originals);
+  const index = new PackedLineIndex(originals);
   return copies.filter((copy) => {
-    const nearby = index.around(surroundingsOf(copy));
-    const isRepeat = rowsAlong(copy, nearby).length >= REPEATED_SHARE * SAMPLES_PER_ROW;
+    const isRepeat = rowsAlong(copy, index).length >= REPEATED_SHARE * SAMPLES_PER_ROW;
     if (isRepeat) tally.drop(copy.source, 'repeats a Forest Service trail');
     return !isRepeat;
   });
@@ -30,7 +27,7 @@ export function takeFromRepeats(
   copies: WayRow[],
   field: 'groomingType' | 'season',
 ): WayRow[] {
-  const index = new LineIndex(copies.filter((copy) => copy[field] !== undefined));
+  const index = new PackedLineIndex(copies.filter((copy) => copy[field] !== undefined));
   return originals.map((original) => {
     if (original[field] !== undefined) return original;
     const along = rowsAlong(original, index);
@@ -43,7 +40,7 @@ export function takeFromRepeats(
 
 /** A road that is a non-motorized trail in winter is no way round that trail's rule. */
 export function withRuleOfSnowTrails(roads: WayRow[], snowTrails: WayRow[]): WayRow[] {
-  const index = new LineIndex(snowTrails);
+  const index = new PackedLineIndex(snowTrails);
   return roads.map((road) => {
     const nonMotorized = rowsAlong(road, index).filter(
       (trail) => trail.snowmobileRule === 'prohibited',
@@ -56,15 +53,10 @@ function isMost(rowsAtSamples: WayRow[]): boolean {
   return rowsAtSamples.length > SAMPLES_PER_ROW / 2;
 }
 
-function surroundingsOf(row: WayRow): Bbox {
-  return growBbox(bboxOf(row.geometry), SAME_WAY_M);
-}
-
 /** The nearest of the other rows at each sample of the row that has one beside it. */
-function rowsAlong(row: WayRow, others: LineIndex<WayRow>): WayRow[] {
-  const hasAnyNear = others.segmentsIn(surroundingsOf(row)).length > 0;
-  if (!hasAnyNear) return [];
+function rowsAlong(row: WayRow, others: PackedLineIndex<WayRow>): WayRow[] {
+  if (!others.mayOverlap(growBbox(bboxOf(row.geometry), SAME_WAY_M))) return [];
   return samplePositions(row.geometry, SAMPLES_PER_ROW).flatMap(
-    (position) => others.segmentsNear(position, SAME_WAY_M).at(0)?.line ?? [],
+    (position) => others.near(position, SAME_WAY_M).at(0)?.line ?? [],
   );
 }
