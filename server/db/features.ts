@@ -33,20 +33,32 @@ function* rowsOf(features: Iterable<FeatureToSave>): Generator<object> {
   }
 }
 
-export async function saveFeatures(
-  tx: Transaction,
-  features: Iterable<FeatureToSave>,
-): Promise<void> {
-  for (const rows of inBatches(rowsOf(features))) {
-    await tx.query(
-      `INSERT INTO features
+async function saveRows(tx: Transaction, jsonRows: string): Promise<void> {
+  await tx.query(
+    `INSERT INTO features
        SELECT * FROM json_populate_recordset(NULL::features, $1)
        ON CONFLICT (id) DO UPDATE SET
          name = excluded.name, season_layer = excluded.season_layer,
          region_ids = excluded.region_ids, bounds = excluded.bounds,
          checksum = excluded.checksum, record = excluded.record`,
-      [toJsonRows(rows)],
-    );
+    [jsonRows],
+  );
+}
+
+/** Each batch is made ready while PostgreSQL saves the one before. */
+export async function saveFeatures(
+  tx: Transaction,
+  features: Iterable<FeatureToSave>,
+): Promise<void> {
+  let saving = Promise.resolve();
+  try {
+    for (const rows of inBatches(rowsOf(features))) {
+      const jsonRows = toJsonRows(rows);
+      await saving;
+      saving = saveRows(tx, jsonRows);
+    }
+  } finally {
+    await saving;
   }
 }
 
