@@ -116,7 +116,7 @@ const CREATE_TABLES = `
   CREATE TABLE incoming (
     answer TEXT NOT NULL,
     id TEXT,
-    row TEXT
+    row BLOB -- JSONB, so that each statement that reads it need not parse it again
   );
   CREATE INDEX incoming_by_answer ON incoming (answer, id);
 `;

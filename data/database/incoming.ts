@@ -32,7 +32,7 @@ export async function writeWhenWhole<Item>(
     written += items.length + unreadableIds.length;
     await db.run(
       `INSERT INTO incoming (answer, id, row)
-       SELECT ?, value ->> 'id', value FROM json_each(?)
+       SELECT ?, value ->> 'id', jsonb(value) FROM json_each(?)
        UNION ALL
        SELECT ?, value, NULL FROM json_each(?)`,
       [answer, JSON.stringify(items.map(toRow)), answer, JSON.stringify(unreadableIds)],

@@ -10,7 +10,12 @@ const SHARED_SETTINGS = `
 
 const SETTINGS: Record<DatabaseName, string> = {
   // It is written in bulk, and a last write that a flat battery loses is simply fetched again.
-  feed: `PRAGMA page_size = 32768; PRAGMA synchronous = NORMAL; ${SHARED_SETTINGS}`,
+  // The default cache of 2 MB cannot hold its indexes, whose pages would be written over and over.
+  feed: `
+    PRAGMA page_size = 32768;
+    PRAGMA synchronous = NORMAL;
+    PRAGMA cache_size = -16000;
+    ${SHARED_SETTINGS}`,
   user: SHARED_SETTINGS,
 };
 
