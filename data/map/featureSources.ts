@@ -70,7 +70,7 @@ export const FEATURE_SOURCES: FeatureSource[] = [
   {
     overlay: AREA_NAMES,
     travelsAs: 'file',
-    dependsOn: ['winter'],
+    dependsOn: ['winter', 'winterOutOfSeason'],
     queries: (inputs) => (inputs.layers.areas ? [areaNames(inputs)] : []),
   },
   {

@@ -79,5 +79,19 @@ export const AREA_NAMES: MapOverlay = {
       },
       paint: { ...haloedText(colors.map.greenLabel, colors), 'text-opacity': DIMMABLE_TEXT },
     },
+    {
+      id: 'areas-seasonal-badges',
+      type: 'symbol',
+      level: 'area-names',
+      minzoom: 7,
+      filter: ['all', isSet('seasonal'), HAS_ROOM_FOR_NAME],
+      layout: {
+        'icon-image': themedImage('closure-badge', colors),
+        'icon-size': 0.62,
+        // Clear of a name of three lines.
+        'icon-offset': [0, -76],
+      },
+      paint: { 'icon-opacity': dimmable() },
+    },
   ],
 };

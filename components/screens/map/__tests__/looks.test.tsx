@@ -79,9 +79,12 @@ describe.each(['emergency', 'seasonal'])('under a closure of type %s', (type) =>
     );
   });
 
-  it('an area is hatched', async () => {
-    expect(await drawn(PARK, { type })).toContainEqual(
-      expect.objectContaining({ 'fill-pattern': 'area-hatch-light' }),
+  it('an area is hatched and badged', async () => {
+    expect(await drawn(PARK, { type })).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ 'fill-pattern': 'area-hatch-light' }),
+        BADGE,
+      ]),
     );
   });
 
