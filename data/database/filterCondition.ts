@@ -7,6 +7,7 @@ import {
 } from '@/common/vocabulary';
 import { type FilterGroup, type FilterState, groupsInUse } from '@/utils/filter/filterState';
 import { flagsOf } from '@/utils/filter/flags';
+import { notPastEventCondition } from './notPastEvent';
 import type { SqlPart } from './sqlPart';
 
 /**
@@ -26,10 +27,8 @@ export function filterCondition(filter: FilterState, now: Date): SqlPart {
 
 /** Summer roads and trails are for travel, and a past event is nowhere to go. */
 function isDestination(now: Date): SqlPart {
-  return {
-    sql: `season = 'winter' AND (event_ends_ms IS NULL OR event_ends_ms > ?)`,
-    params: [now.getTime()],
-  };
+  const { sql, params } = notPastEventCondition(now);
+  return { sql: `season = 'winter' AND ${sql}`, params };
 }
 
 function matchesGroup(filter: FilterState, group: FilterGroup): SqlPart {

@@ -1,4 +1,5 @@
 import { inForceCondition } from '@/data/database/closureInForce';
+import { notPastEventCondition } from '@/data/database/notPastEvent';
 import type { FilterState } from '@/utils/filter/filterState';
 import { type ShownLayers, SWITCH_OF_KIND } from '@/utils/map/layerSwitches';
 import type { MarkedKind } from '@/utils/map/markers';
@@ -55,8 +56,10 @@ export function areaNames({ filter, now }: MapInputs): GeoJsonQuery {
   return {
     table: 'features',
     properties: {
+      featureId: 'id',
       name: 'name',
       bright: brightFlag(filter, now),
+      seasonal: closedFlag('seasonal', now),
       labelZoom: `round(log2(${NAME_WIDTH} / ((east - west) * ${POINTS_PER_DEGREE})))`,
     },
     geometry: ANCHOR_POINT,
@@ -86,6 +89,7 @@ export function places(inputs: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
   const { filter, layers, summerRegionIds, now } = inputs;
   const shownKinds = kinds.filter((kind) => layers[SWITCH_OF_KIND[kind]]);
   const emergency = closedFlag('emergency', now);
+  const notPast = notPastEventCondition(now);
   return {
     table: 'features',
     properties: {
@@ -106,13 +110,13 @@ export function places(inputs: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
             AND ((kind IN (SELECT value FROM json_each(?))
                   AND (season = 'winter' OR ${IN_SUMMER_REGIONS}))
                  OR ${emergency.sql})
-            AND (event_ends_ms IS NULL OR event_ends_ms > ?)`,
+            AND ${notPast.sql}`,
       params: [
         JSON.stringify(kinds),
         JSON.stringify(shownKinds),
         JSON.stringify(summerRegionIds),
         ...emergency.params,
-        now.getTime(),
+        ...notPast.params,
       ],
     },
   };

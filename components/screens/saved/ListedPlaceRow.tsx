@@ -5,6 +5,7 @@ import { AppText } from '@/components/text/AppText';
 import { useNow } from '@/hooks/app/useNow';
 import { useShowFeature } from '@/hooks/finder/useShowFeature';
 import { formatEventTime } from '@/utils/events/eventWording';
+import { hasEnded } from '@/utils/events/hasEnded';
 import type { FeatureSummary } from '@/utils/features/featureSummary';
 import { joinFacts } from '@/utils/format/phrases';
 
@@ -20,10 +21,7 @@ export function ListedPlaceRow({ summary, from }: ListedPlaceRowProps): ReactNod
     <FeatureRow summary={summary} from={from} onPress={() => showFeature(id)}>
       {event && (
         <AppText variant="captionStrong">
-          {joinFacts([
-            new Date(event.endsAt) <= now && 'Ended',
-            formatEventTime(event, now, timeZone),
-          ])}
+          {joinFacts([hasEnded(event, now) && 'Ended', formatEventTime(event, now, timeZone)])}
         </AppText>
       )}
     </FeatureRow>

@@ -14,7 +14,7 @@ import { SearchList } from './SearchList';
 
 export function RecentSearches({ from }: { from: Position }): ReactNode {
   const { finds, forgetAll } = useStore(useStores().recentSearches);
-  const query = useFeedQuery(['recent searches', finds], (db) => readResults(db, finds), {
+  const query = useFeedQuery(['recent searches', finds], (db, now) => readResults(db, finds, now), {
     keepsPrevious: true,
   });
 

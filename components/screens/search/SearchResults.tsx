@@ -10,7 +10,7 @@ import { RoadsNote } from './RoadsNote';
 import { SearchList } from './SearchList';
 
 export function SearchResults({ text, from }: { text: string; from: Position }): ReactNode {
-  const query = useFeedQuery(['search', text, from], (db) => search(db, text, from), {
+  const query = useFeedQuery(['search', text, from], (db, now) => search(db, text, { from, now }), {
     keepsPrevious: true,
   });
   const roads = useRoadsToSearch();

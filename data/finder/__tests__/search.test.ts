@@ -1,11 +1,11 @@
 import type { Feature } from '@/common/feature';
 import type { Landmark } from '@/common/landmark';
 import type { Queryable } from '@/data/database/database';
-import { aFeature, aTrail } from '@/test/builders/feed';
+import { aFeature, anEvent, aTrail } from '@/test/builders/feed';
 import { at, eastward, point } from '@/test/builders/shapes';
 import { feedDatabaseWith } from '@/test/support/feedDatabaseWith';
 import { fillFeed } from '@/test/support/fillFeed';
-import { search } from '../search';
+import { readResults, search } from '../search';
 
 const aPlace = (name: string, values: Partial<Feature> = {}) =>
   aFeature({ id: name, name, ...values });
@@ -18,8 +18,10 @@ const aLandmark = (name: string, type: Landmark['type']): Landmark => ({
   where: 'Oregon',
 });
 
+const SEARCHER = { from: at(0, 0), now: new Date('2027-01-07T20:00:00Z') };
+
 async function namesFound(db: Queryable, typed: string) {
-  const results = await search(db, typed, at(0, 0));
+  const results = await search(db, typed, SEARCHER);
   return results.map((result) => ('spot' in result ? result.spot : result.summary).name);
 }
 
@@ -114,7 +116,7 @@ describe('the order', () => {
       ],
     });
 
-    expect(await search(db, 'bear creek', at(0, 0))).toMatchObject([
+    expect(await search(db, 'bear creek', SEARCHER)).toMatchObject([
       { summary: { id: 'near' } },
       { summary: { id: 'far' } },
     ]);
@@ -178,5 +180,27 @@ describe('a misspelling', () => {
     const db = await feedDatabaseWith({ features: [aPlace('Hatcher'), aPlace('Hatches')] });
 
     expect(await namesFound(db, 'hattcher')).toEqual(['Hatcher']);
+  });
+});
+
+describe('an event that has ended', () => {
+  const lastWeek = { startsAt: '2027-01-02T17:00:00Z', endsAt: '2027-01-02T21:00:00Z' };
+
+  it('is not found, and leaves its place to the next of the series', async () => {
+    const past = Array.from({ length: 20 }, (_, week) =>
+      anEvent({ name: `Race ${week}`, ...lastWeek }),
+    );
+    const db = await feedDatabaseWith({ features: [...past, anEvent({ name: 'Final Race' })] });
+
+    expect(await namesFound(db, 'race')).toEqual(['Final Race']);
+  });
+
+  it('drops out of the recent searches', async () => {
+    const race = anEvent({ name: 'Race', ...lastWeek });
+    const db = await feedDatabaseWith({ features: [race] });
+
+    const results = await readResults(db, [{ type: 'feature', featureId: race.id }], SEARCHER.now);
+
+    expect(results).toEqual([]);
   });
 });
