@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@/common/time';
 import type { LocationFix } from '@/services/location';
 import type { Services } from '@/services/services';
 import { Course, type Trip } from '@/utils/navigation/Course';
+import { eitherWayRound } from '@/utils/navigation/eitherWayRound';
 import { advance, type Journey, NOT_STARTED } from '@/utils/navigation/progress';
 import type { LocationStore } from './locationStore';
 
@@ -54,7 +55,7 @@ export function createNavigationStore(
       (each) => each?.stage === 'offRoute',
     );
     if (progress.stage === 'offRoute' && !wasOffRoute) haptics.play('warning');
-    store.setState({ journey: { ...journey, progress } });
+    store.setState({ journey: eitherWayRound({ ...journey, progress }) });
   }
 
   location.subscribe(({ fix }, before) => {

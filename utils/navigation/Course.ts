@@ -1,6 +1,6 @@
 import { lineLengthM } from '@/common/distance';
 import { MeasuredLine } from '@/utils/geometry/MeasuredLine';
-import { joinLegs, type Stretch } from '@/utils/routing/leg';
+import { joinLegs, reversedLeg, type Stretch } from '@/utils/routing/leg';
 import { climbLeftM } from '@/utils/terrain/climb';
 import type { Tour } from '@/utils/tours/tour';
 
@@ -18,6 +18,17 @@ export class Course {
       const startM = this.stretches.at(-1)?.endM ?? 0;
       this.stretches.push({ ...stretch, startM, endM: startM + lineLengthM(stretch.line) });
     }
+  }
+
+  /** The same trip, from its end to its start. */
+  reversed(): Course {
+    const { waypoints, legs, heightsM } = this.trip;
+    return new Course({
+      ...this.trip,
+      waypoints: waypoints.toReversed(),
+      legs: legs.map(reversedLeg).toReversed(),
+      heightsM: heightsM?.toReversed() ?? null,
+    });
   }
 
   /** Null off-trail. */

@@ -18,6 +18,8 @@ const START_AREA_M = 250;
 /** A fix that leaps this far, when the next one comes back, was wild. */
 const LEAP_M = 100;
 const ARRIVED_WITHIN_M = 30;
+/** Pottering about the car is not setting out again. */
+const STILL_THERE_WITHIN_M = 100;
 
 export type Progress = Place & {
   /** `approaching` until the route is first reached. */
@@ -75,7 +77,8 @@ function pointsAt(line: MeasuredLine, { stage }: Progress, fix: LocationFix): Li
 
 function afterFixOnRoute(line: MeasuredLine, progress: Progress, points: LinePoint[]): Progress {
   const place = placeOnRoute(points, progress.furthestM);
-  const hasArrived = line.lengthM - place.alongM <= ARRIVED_WITHIN_M;
+  const withinM = progress.stage === 'arrived' ? STILL_THERE_WITHIN_M : ARRIVED_WITHIN_M;
+  const hasArrived = line.lengthM - place.alongM <= withinM;
   return { ...progress, ...place, stage: hasArrived ? 'arrived' : 'onRoute', strayFixes: 0 };
 }
 

@@ -17,6 +17,10 @@ export function straightLeg(from: Position, to: Position): Leg {
   return [{ trail: null, line: [from, to] }];
 }
 
+export function reversedLeg(leg: Leg): Leg {
+  return leg.map(({ trail, line }) => ({ trail, line: line.toReversed() })).toReversed();
+}
+
 /** The legs as one unbroken line. */
 export function joinLegs(legs: Leg[]): LineString {
   const coordinates = legs
