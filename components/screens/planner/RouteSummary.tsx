@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Notice } from '@/components/layout/Notice';
+import { RouteDownloadOffer } from '@/components/offline/RouteDownloadOffer';
 import { AppText } from '@/components/text/AppText';
 import { ElevationProfile } from '@/components/tours/ElevationProfile';
 import { Figures } from '@/components/tours/Figures';
@@ -11,7 +12,6 @@ import type { RouteQuery } from '@/hooks/tours/useDraftRoute';
 import { formatDistance } from '@/utils/format/units';
 import type { Waypoint } from '@/utils/tours/tour';
 import { describeOffTrail, formatClimb } from '@/utils/tours/tourWording';
-import { TerrainOffer } from './TerrainOffer';
 
 /** What to do next, by the number of waypoints, until there is a route to show. */
 const PROMPTS = [
@@ -70,7 +70,7 @@ export function RouteSummary({
       {offTrail && (
         <AppText variant="caption" muted>{`Includes ${offTrail}, drawn dashed`}</AppText>
       )}
-      {heightsM === null && <TerrainOffer route={geometry} />}
+      {heightsM === null && <RouteDownloadOffer routes={[geometry]} purpose="to see the climb" />}
     </>
   );
 }

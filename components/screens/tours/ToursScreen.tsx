@@ -4,6 +4,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Loaded } from '@/components/layout/Loaded';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { RouteDownloadOffer } from '@/components/offline/RouteDownloadOffer';
 import { SPACE } from '@/constants/spacing';
 import { useTourActions } from '@/hooks/tours/useTourActions';
 import { useTours } from '@/hooks/tours/useTours';
@@ -35,6 +36,12 @@ export function ToursScreen(): ReactNode {
           <FlatList
             data={tours}
             renderItem={({ item }) => <TourCard tour={item} onOpenMenu={() => setMenuTour(item)} />}
+            ListFooterComponent={
+              <RouteDownloadOffer
+                routes={tours.map((tour) => tour.geometry)}
+                purpose="to have your tours’ map with no signal"
+              />
+            }
             ListEmptyComponent={emptyState}
             contentContainerStyle={styles.list}
           />

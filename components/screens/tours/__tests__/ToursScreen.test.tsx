@@ -23,6 +23,12 @@ it('shows a tour’s distance, climb and sport', async () => {
   expect(screen.getByText('Snowshoe')).toBeOnTheScreen();
 });
 
+it('offers the region of a tour when it is not downloaded', async () => {
+  await renderTours([aTour()]);
+
+  expect(await screen.findByText(/^Get Central Oregon to have your tours’ map/)).toBeOnTheScreen();
+});
+
 it('badges a tour that a closure published since now touches', async () => {
   const features = [aSkiTrail('Ridge Trail', '0,0 3219,0')];
   const closures = [aClosure({ featureId: 'Ridge Trail', publishedAt: '2027-01-05T08:00:00Z' })];
