@@ -1,5 +1,6 @@
 import type { Position } from '@/common/geometry';
-import { applyFilter, launchOver } from '@/test/e2e/support/finder';
+import { applyFilter, launchOver, REAL_SYNC_MS } from '@/test/e2e/support/finder';
+import { expect } from '@/test/e2e/support/test';
 import { scene } from './support/scene';
 
 const PLACES: Record<string, Position> = {
@@ -12,8 +13,13 @@ const PLACES: Record<string, Position> = {
 scene('the map of four winter places, from far and near', async ({ phone, page, shoot }) => {
   scene.slow();
 
-  async function visitAll(variant: string, zooms: number[]) {
+  /** At each place, waits at zoom 11 until a line of this source and brightness is drawn. */
+  async function visitAll(variant: string, zooms: number[], sourceId: string, bright: number) {
+    const drawnFlags = async () =>
+      (await phone.map.rendered(sourceId)).map(({ properties }) => properties.bright);
     for (const [name, center] of Object.entries(PLACES)) {
+      await phone.map.jumpTo(center, 11);
+      await expect.poll(drawnFlags, { timeout: REAL_SYNC_MS }).toContain(bright);
       for (const zoom of zooms) {
         await phone.map.jumpTo(center, zoom);
         await shoot(`map-${variant}-${name}-zoom-${zoom}`);
@@ -21,14 +27,23 @@ scene('the map of four winter places, from far and near', async ({ phone, page, 
     }
   }
 
-  await launchOver(phone, PLACES.bend);
-  await visitAll('plain', [5, 8, 11, 14]);
+  async function switchSummerLayer() {
+    await phone.tap('Layers');
+    await page.getByRole('switch', { name: 'Summer roads and trails' }).click();
+    await phone.tap('Close');
+  }
 
-  await phone.tap('Layers');
-  await page.getByRole('switch', { name: 'Summer roads and trails' }).click();
-  await phone.tap('Close');
-  await visitAll('summer', [14, 11]);
+  await launchOver(phone, PLACES.bend);
+  await visitAll('plain', [11, 14, 8, 5], 'winter-lines', 1);
+
+  await switchSummerLayer();
+  await visitAll('summer', [11, 14], 'summer-lines', 1);
 
   await applyFilter(phone, 'Nordic ski');
-  await visitAll('filtered', [5, 8, 11, 14]);
+  await phone.tap('Resize sheet');
+  await phone.tap('Resize sheet');
+  await visitAll('summer-filtered', [11, 14], 'summer-lines', 0);
+
+  await switchSummerLayer();
+  await visitAll('filtered', [11, 14, 8, 5], 'winter-lines', 0);
 });
