@@ -1,5 +1,5 @@
 import type { Position } from '@/common/geometry';
-import { applyFilter, launchOver, REAL_SYNC_MS } from '@/test/e2e/support/finder';
+import { applyFilter, launchOver, REAL_SYNC_MS, results } from '@/test/e2e/support/finder';
 import { expect } from '@/test/e2e/support/test';
 import { scene } from './support/scene';
 
@@ -40,8 +40,8 @@ scene('the map of four winter places, from far and near', async ({ phone, page, 
   await visitAll('summer', [11, 14], 'summer-lines', 1);
 
   await applyFilter(phone, 'Nordic ski');
-  await phone.tap('Resize sheet');
-  await phone.tap('Resize sheet');
+  await results(phone).waitFor();
+  await phone.pressAndroidBack();
   await visitAll('summer-filtered', [11, 14], 'summer-lines', 0);
 
   await switchSummerLayer();
