@@ -15,7 +15,7 @@ import { Banner } from './Banner';
 /** Past this share of the screen, as with large text, the banners scroll and leave the map its room. */
 const MAX_SHARE_OF_SCREEN = 0.28;
 
-/** At most one banner each about the feed, the place in view and location. */
+/** At most one banner each about the feed, the place in view and location, and never all three. */
 export function MapBanners(): ReactNode {
   const viewport = useStore(useStores().camera, (camera) => camera.viewport);
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
@@ -39,7 +39,7 @@ export function MapBanners(): ReactNode {
       alwaysBounceVertical={false}
     >
       {aboutFeed && <Banner {...aboutFeed} />}
-      {aboutPlace && <Banner {...aboutPlace} />}
+      {aboutPlace && !(aboutFeed && aboutLocation) && <Banner {...aboutPlace} />}
       {aboutLocation && <Banner {...aboutLocation} />}
     </ScrollView>
   );

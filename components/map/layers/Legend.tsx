@@ -8,6 +8,9 @@ import { useColors } from '@/context/ThemeContext';
 import { legendOf } from '@/utils/map/legend';
 import { LegendSample } from './LegendSample';
 
+/** The width of "Groomed snowmobile" with its sample, at the normal size of text. */
+const LONGEST_ENTRY = 178;
+
 export function Legend(): ReactNode {
   const { map } = useColors();
   return (
@@ -44,9 +47,9 @@ export function Legend(): ReactNode {
 const styles = StyleSheet.create({
   apart: { marginTop: SPACE.lg },
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
-  // Two to a row, until large text needs a whole one.
+  // Two to a row, until a narrow phone or large text needs a whole one.
   entry: {
-    minWidth: '50%',
+    minWidth: LONGEST_ENTRY,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

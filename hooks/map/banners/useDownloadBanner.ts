@@ -43,7 +43,7 @@ export function useDownloadBanner({ center, zoom }: Viewport): BannerContent | n
   }
   return {
     icon,
-    message: `Use ${region.name} offline\n${formatBytes(downloadBytesOf(region))}, free`,
+    message: `Use ${region.name} offline (${formatBytes(downloadBytesOf(region))},\u00a0free)`,
     action: { label: 'Download', onPress: () => download(region) },
     onDismiss,
   };

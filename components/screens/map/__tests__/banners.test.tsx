@@ -73,7 +73,7 @@ describe('about the place in view', () => {
 
     await goOnline();
 
-    expect(screen.getByText('Use Central Oregon offline 12 MB, free')).toBeVisible();
+    expect(screen.getByText('Use Central Oregon offline (12 MB, free)')).toBeVisible();
   });
 
   it('offers it again once a failed download has been cancelled', async () => {
