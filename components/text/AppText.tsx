@@ -7,6 +7,7 @@ import {
   type TextVariant,
 } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
+import { withUnitsTied } from '@/utils/format/phrases';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -20,6 +21,7 @@ export function AppText({
   color,
   muted,
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const colors = useColors();
@@ -30,7 +32,9 @@ export function AppText({
       maxFontSizeMultiplier={maxScale}
       style={[styles[variant], { color: color ?? defaultColor }, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? withUnitsTied(children) : children}
+    </Text>
   );
 }
 

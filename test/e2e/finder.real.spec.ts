@@ -49,7 +49,7 @@ async function searchAsPeopleType(phone: Phone) {
 
   for (const [typed, firstRow] of examples) {
     await phone.page.getByRole('searchbox').fill(typed);
-    await expect(phone.button(/\d (mi|ft)$/).first()).toHaveAccessibleName(firstRow);
+    await expect(phone.button(/\d\s(mi|ft)$/).first()).toHaveAccessibleName(firstRow);
   }
 }
 

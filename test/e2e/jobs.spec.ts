@@ -6,7 +6,7 @@ import { expect, test } from './support/test';
 
 const firstResult = (phone: Phone) =>
   results(phone)
-    .getByRole('button', { name: /\d (mi|ft)$/ })
+    .getByRole('button', { name: /\d\s(mi|ft)$/ })
     .first();
 
 /** Ends with the tap that asks how deep the snow is: only that answer needs a signal. */

@@ -39,7 +39,7 @@ test('a loop from Swampy Lakes Sno-Park is planned, walked, left and rejoined in
 
   await drawTour(phone, [SWAMPY_LAKES_SNO_PARK, SWAMPY_SHELTER, SWEDE_RIDGE_SHELTER]);
   await returnToStart(phone);
-  await expect(figure(phone, 'Climb')).toContainText(/\d ft/);
+  await expect(figure(phone, 'Climb')).toContainText(/\d\sft/);
   await saveTour(phone, 'Swampy loop');
   const track = new MeasuredLine(await exportedTrack(phone, 'Swampy loop'));
   const fixes = track.evenPositions(FIXES_ROUND_THE_LOOP);

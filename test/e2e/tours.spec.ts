@@ -10,7 +10,7 @@ test('acceptance 8: a tour is drawn, saved, renamed and deleted', async ({ phone
   );
 
   await saveTour(phone, 'Ridge loop');
-  await expect(phone.button(/^Ridge loop/)).toContainText(/\d\.\d mi/);
+  await expect(phone.button(/^Ridge loop/)).toContainText(/\d\.\d\smi/);
 
   await phone.tap('Options for Ridge loop');
   await phone.tap('Rename');

@@ -9,3 +9,8 @@ export function joinFacts(facts: (string | null | undefined | false)[]): string 
 export function formatCoordinates([lon, lat]: Position): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+/** Ties each figure to its unit with a no-break space, so that a line never ends between them. */
+export function withUnitsTied(text: string): string {
+  return text.replace(/(\d) (mi|km|ft|m|MB|GB|min|h|am|pm)\b/g, '$1\u00a0$2');
+}

@@ -10,7 +10,7 @@ export const figure = (phone: Phone, label: string) => phone.page.getByLabel(`${
 
 export async function milesIn(phone: Phone, label: string) {
   const text = await figure(phone, label).innerText();
-  return text.includes(' mi') ? parseFloat(text) : 0;
+  return /\smi/.test(text) ? parseFloat(text) : 0;
 }
 
 /** Puts a position a little above the middle of the screen, which a panel may reach up to. */
