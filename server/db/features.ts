@@ -101,14 +101,6 @@ export async function featuresOverlapping(db: Queryable, bbox: Bbox): Promise<Fe
   return rows.map(parseRecord);
 }
 
-/** A point is the only shape whose bounds have both corners in one place. */
-export async function publishedPoints(db: Queryable): Promise<Feature[]> {
-  const { rows } = await db.query(
-    'SELECT record FROM features WHERE bounds[0] ~= bounds[1] ORDER BY id',
-  );
-  return rows.map(parseRecord);
-}
-
 /** Features whose name holds every word, in any letter case. Winter and short names come first. */
 export async function featuresNamed(
   db: Queryable,

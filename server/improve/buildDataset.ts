@@ -8,11 +8,10 @@ import { coarseOutlines, coverageOf } from './areas/coverage';
 import { readAreaRows } from './areas/readAreaRows';
 import { addContext } from './context/addContext';
 import { applyCorrections } from './curated/applyCorrections';
-import type { Dataset } from './draft';
+import type { Dataset, KnownPlace } from './draft';
 import { splitAtJunctions } from './junctions/splitAtJunctions';
 import { buildPlaces } from './places/buildPlaces';
 import { joinSkiAreas } from './places/joinSkiAreas';
-import type { PublishedPoint } from './places/placeIds';
 import { inferSports } from './sports/inferSports';
 import { withSnowmobileRule } from './sports/withSnowmobileRule';
 import { withWildernessRule } from './sports/withWildernessRule';
@@ -24,7 +23,7 @@ import { withOwnCredits } from './withOwnCredits';
 export async function buildDataset(
   folder: SourceFolder,
   onProgress: (step: string) => void,
-  published: PublishedPoint[] = [],
+  known: KnownPlace[] = [],
 ): Promise<Dataset> {
   onProgress("Reading the operator's files");
   const curated = await readCurated(folder);
@@ -42,7 +41,8 @@ export async function buildDataset(
   lines = withWildernessRule(lines, areas).map(withLength);
 
   onProgress('Reading places');
-  let places = await buildPlaces(folder, { lines, areas, events, states, sheet, published });
+  let places = await buildPlaces(folder, { lines, areas, events, states, sheet, known });
+  const knownPlaces = places.map(({ id, kind, name, geometry }) => ({ id, kind, name, geometry }));
   ({ areas, places } = joinSkiAreas(areas, places, folder.tally));
 
   // Corrections come first so that inference builds on them, and again last so that they win.
@@ -64,5 +64,11 @@ export async function buildDataset(
   drafts = await addContext(folder, [...drafts, ...events], landmarks);
   drafts = withOwnCredits(drafts, folder.dir);
 
-  return { drafts: applyCorrections(drafts, sheet), landmarks, states: coarseStates, coverage };
+  return {
+    drafts: applyCorrections(drafts, sheet),
+    knownPlaces,
+    landmarks,
+    states: coarseStates,
+    coverage,
+  };
 }

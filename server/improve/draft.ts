@@ -33,9 +33,13 @@ export type Draft<Shape extends Geometry = Geometry> = Omit<
 export type LineDraft = Draft<LineGeometry>;
 export type AreaDraft = Draft<AreaGeometry>;
 
+/** A place before the operator hides or corrects it. Later imports know it by this, and keep its id. */
+export type KnownPlace = Pick<Feature, 'id' | 'kind' | 'name' | 'geometry'>;
+
 /** All that an import makes of the source files, closures apart. */
 export type Dataset = {
   drafts: Draft[];
+  knownPlaces: KnownPlace[];
   landmarks: Landmark[];
   states: StateOutline[];
   coverage: AreaGeometry | null;

@@ -1,6 +1,6 @@
 import type { Database } from '@/server/db/database';
-import { publishedPoints } from '@/server/db/features';
 import type { ImportSummary } from '@/server/db/imports';
+import { knownPlaces } from '@/server/db/knownPlaces';
 import { buildDataset } from '@/server/improve/buildDataset';
 import { Tally } from '@/server/sources/tally';
 import { publishDataset } from './publishDataset';
@@ -17,7 +17,7 @@ export async function importSources(
   { sourcesDir, onProgress, isLossConfirmed }: ImportOptions,
 ): Promise<ImportSummary> {
   const folder = { dir: sourcesDir, tally: new Tally() };
-  const dataset = await buildDataset(folder, onProgress, await publishedPoints(db));
+  const dataset = await buildDataset(folder, onProgress, await knownPlaces(db));
   onProgress(`Publishing ${dataset.drafts.length} features and their closures`);
   return publishDataset(db, folder, dataset, { now: new Date(), isLossConfirmed });
 }

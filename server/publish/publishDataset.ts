@@ -2,6 +2,7 @@ import { closureRulesOf, reportUnreadableSeasons } from '@/server/closures/closu
 import { publishClosures } from '@/server/closures/publishClosures';
 import { type Database, inTransaction } from '@/server/db/database';
 import { type ImportSummary, recordImport } from '@/server/db/imports';
+import { rememberPlaces } from '@/server/db/knownPlaces';
 import { lockClosures, lockFeatures } from '@/server/db/locks';
 import { saveOutlines } from '@/server/db/outlines';
 import { replaceSources } from '@/server/db/sources';
@@ -51,6 +52,7 @@ export async function publishDataset(
     const { ids, changes } = await publishFeatures(tx, features, REGIONS);
     const published = drafts.filter(({ id }) => ids.has(id));
     const changedRegions = await publishRegions(tx, REGIONS);
+    await rememberPlaces(tx, dataset.knownPlaces);
     await publishLandmarks(tx, dataset.landmarks);
     await saveOutlines(tx, dataset);
     // Counted again, for the drafts that made no feature.

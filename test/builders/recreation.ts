@@ -37,16 +37,16 @@ export function aRecreationArea(values: Partial<RecreationRecord> = {}): Recreat
   });
 }
 
-type Surroundings = { state?: State; ways?: LineDraft[]; published?: PlaceDraft[]; tally?: Tally };
+type Surroundings = { state?: State; ways?: LineDraft[]; known?: PlaceDraft[]; tally?: Tally };
 
 /** What the import makes of these records, in Oregon unless told otherwise. */
 export function placesFrom(
   records: RecreationRecord[],
-  { state = 'OR', ways = [], published = [], tally = new Tally() }: Surroundings = {},
+  { state = 'OR', ways = [], known = [], tally = new Tally() }: Surroundings = {},
 ): PlaceDraft[] {
   return officialPlaces(
     records,
-    { ways: new PackedLineIndex(ways), stateAt: () => state, published },
+    { ways: new PackedLineIndex(ways), stateAt: () => state, known },
     tally,
   );
 }

@@ -25,7 +25,7 @@ export function importsForEachTest(feed: TestFeed) {
       const tally = new Tally();
       tally.countRows('usfs-trails', features.length);
       const drafts = features.map((feature) => ({ ...feature, source: 'usfs-trails' }));
-      const dataset = { drafts, landmarks: [], states: [], coverage: null };
+      const dataset = { drafts, knownPlaces: [], landmarks: [], states: [], coverage: null };
       return publishDataset(feed.db, { dir, tally }, dataset, { now: IMPORT_TIME, ...options });
     },
 

@@ -1,6 +1,11 @@
 import type { StateOutline } from '@/common/about';
 import { addedPlaces } from '@/server/improve/curated/addedPlaces';
-import { type AreaDraft, type LineDraft, withInferred } from '@/server/improve/draft';
+import {
+  type AreaDraft,
+  type KnownPlace,
+  type LineDraft,
+  withInferred,
+} from '@/server/improve/draft';
 import { PackedLineIndex } from '@/server/improve/geometry/PackedLineIndex';
 import { type StateAt, stateFinder } from '@/server/improve/geometry/stateFinder';
 import type { PlaceRow } from '@/server/sources/curated/placeRows';
@@ -13,7 +18,6 @@ import { mergePlaces } from './mergePlaces';
 import { officialPlaces } from './officialPlaces';
 import { passByStateRule } from './ownPass';
 import type { PlaceDraft } from './placeDraft';
-import type { PublishedPoint } from './placeIds';
 import { placesThatServeWinter } from './servesWinter';
 import { withFacilitiesAtLots } from './withFacilitiesAtLots';
 
@@ -23,8 +27,8 @@ type RestOfMap = {
   events: PlaceDraft[];
   states: StateOutline[];
   sheet: PlaceRow[];
-  /** The points of the last import, whose ids are kept. */
-  published: PublishedPoint[];
+  /** The places of earlier imports, whose ids are kept. */
+  known: KnownPlace[];
 };
 
 /** Every point on the map but the events, each once. */
@@ -35,15 +39,15 @@ export async function buildPlaces(folder: SourceFolder, map: RestOfMap): Promise
 
   const records = [...(await readRecreationAreas(folder)), ...(await readSites(folder))];
   const listed = [
-    ...officialPlaces(records, { ways, stateAt, published: map.published }, tally),
+    ...officialPlaces(records, { ways, stateAt, known: map.known }, tally),
     ...(await readStations(folder)),
     ...(await readOsmPlaces(folder)),
   ];
-  const known = [...listed, ...map.lines, ...map.areas, ...map.events];
-  const knownIds = new Set(known.map(({ id }) => id));
-  const added = addedPlaces(map.sheet, knownIds, tally);
+  const features = [...listed, ...map.lines, ...map.areas, ...map.events];
+  const takenIds = new Set(features.map(({ id }) => id));
+  const added = addedPlaces(map.sheet, takenIds, tally);
   const useful = placesThatServeWinter([...listed, ...added], map, tally);
-  const places = mergePlaces(useful, { ways, sheet: map.sheet }, tally);
+  const places = mergePlaces(useful, { ways, sheet: map.sheet, known: map.known }, tally);
   return withFacilitiesAtLots(places).map((place) => withStatePermit(place, stateAt));
 }
 

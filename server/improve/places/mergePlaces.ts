@@ -1,4 +1,5 @@
 import { isAccessKind } from '@/common/vocabulary';
+import type { KnownPlace } from '@/server/improve/draft';
 import type { PlaceRow } from '@/server/sources/curated/placeRows';
 import type { Tally } from '@/server/sources/tally';
 import { absorb } from './absorb';
@@ -13,11 +14,11 @@ const SAME_BUSINESS_M = 120;
 
 /**
  * Merges the places that OpenStreetMap and the operator's sheet repeat. The earlier of two twins
- * keeps its id and name.
+ * keeps its name. It keeps its id too, unless only the other was on the map before.
  */
 export function mergePlaces(
   places: PlaceDraft[],
-  { ways, sheet }: { ways: Ways; sheet: PlaceRow[] },
+  { ways, sheet, known }: { ways: Ways; sheet: PlaceRow[]; known: KnownPlace[] },
   tally: Tally,
 ): PlaceDraft[] {
   const hiddenIds = new Set(sheet.filter((row) => row.hidden).map((row) => row.id));
@@ -28,13 +29,15 @@ export function mergePlaces(
     reachM,
     areTwins: (place, earlier) => areTwins(place, earlier) && !replaces(place, earlier),
   });
+  const knownIds = new Set(known.map((place) => place.id));
   return groups.map((group) => {
     for (const twin of group.slice(1)) tally.drop(twin.source, 'merged with its twin');
     const coordinates = bestPosition(
       group.map((place) => place.geometry.coordinates),
       ways,
     );
-    return { ...group.reduce(absorb), geometry: { type: 'Point', coordinates } };
+    const { id } = group.find((place) => knownIds.has(place.id)) ?? group[0];
+    return { ...group.reduce(absorb), id, geometry: { type: 'Point', coordinates } };
   });
 }
 

@@ -1,3 +1,4 @@
+import type { KnownPlace } from '@/server/improve/draft';
 import type { StateAt } from '@/server/improve/geometry/stateFinder';
 import { isRentedOnlyInSummer } from '@/server/improve/prose/outOfUse';
 import { coversWinter, isSummerOnly } from '@/server/improve/prose/summerOnly';
@@ -8,19 +9,19 @@ import { describePlace } from './describePlace';
 import { dossierOf } from './dossier';
 import { groupListings, type Listing, ownListings } from './listings';
 import type { PlaceDraft } from './placeDraft';
-import { type LocatedPlace, placeIds, type PublishedPoint } from './placeIds';
+import { type LocatedPlace, placeIds } from './placeIds';
 import { placeName } from './placeName';
 import { isLodging, roleOf } from './placeRole';
 
 /** An inventory number such as "RR1190RD-006", or only "Parking Area". */
 const NO_NAME = /^[A-Z]*\d+[A-Z]*[-_]\d+[A-Z]?$|^[A-Z]+\d+RD_|^parking area/i;
 
-type Surroundings = { ways: Ways; stateAt: StateAt; published: PublishedPoint[] };
+type Surroundings = { ways: Ways; stateAt: StateAt; known: KnownPlace[] };
 
 /** The Forest Service's places, each once. */
 export function officialPlaces(
   records: RecreationRecord[],
-  { ways, stateAt, published }: Surroundings,
+  { ways, stateAt, known }: Surroundings,
   tally: Tally,
 ): PlaceDraft[] {
   const listings = records.flatMap((record) => toListing(record, tally) ?? []);
@@ -30,7 +31,7 @@ export function officialPlaces(
   }
   const ids = placeIds(
     groups.map((group) => locate(group, ways)),
-    published,
+    known,
   );
   return [...ids]
     .map(([place, id]) => describePlace(id, place, stateAt(place.position)))

@@ -1,15 +1,13 @@
 import { bboxCenter, bboxOf } from '@/common/bbox';
-import type { Feature } from '@/common/feature';
 import type { Position } from '@/common/geometry';
 import { isAccessKind } from '@/common/vocabulary';
+import type { KnownPlace } from '@/server/improve/draft';
 import { PointIndex } from '@/server/improve/geometry/PointIndex';
 import { type Listing, RENAMED_SNO_PARK_M, SAME_SPOT_M, sameNameReachM } from './listings';
 import { coreWords, isLikeName, isSameName, nameWords } from './nameWords';
 import { KINDS } from './placeRole';
 
 export type LocatedPlace = { listings: Listing[]; position: Position };
-/** A point that the last import published. */
-export type PublishedPoint = Pick<Feature, 'id' | 'kind' | 'name' | 'geometry'>;
 
 const MAX_NAME_LENGTH = 24;
 /** The end of an id made here, and not by another source or the operator. */
@@ -18,12 +16,9 @@ const OWN_ID = /-\d+n\d+w(-\d+)?$/;
 /**
  * The id of each place, such as "snopark-kapka-43n121w". The two lists share no key, so an id is
  * made of what they agree on: the role, the core of the name and the whole degrees. When even those
- * change, a place that was published before keeps the id that it had.
+ * change, a place that an earlier import knew keeps the id that it had.
  */
-export function placeIds(
-  places: LocatedPlace[],
-  published: PublishedPoint[],
-): Map<LocatedPlace, string> {
+export function placeIds(places: LocatedPlace[], known: KnownPlace[]): Map<LocatedPlace, string> {
   const inOrder = [...places].sort((a, b) => sortKey(a).localeCompare(sortKey(b), 'en'));
   const ids = new Map<LocatedPlace, string>();
   const taken = new Set<string>();
@@ -33,7 +28,7 @@ export function placeIds(
     taken.add(id);
   };
 
-  for (const { place, id } of formerIds(inOrder, published)) offer(place, id);
+  for (const { place, id } of formerIds(inOrder, known)) offer(place, id);
   for (const place of inOrder) {
     const fullId = idOf(place, nameWords);
     offer(place, idOf(place, coreWords));
@@ -56,13 +51,13 @@ function sortKey({ listings: [lead], position }: LocatedPlace): string {
   return `${nameWords(lead.name).join(' ')} ${position}`;
 }
 
-/** Every published id that a place could have had, the surest matches first. */
+/** Every known id that a place could have had, the surest matches first. */
 function formerIds(
   places: LocatedPlace[],
-  published: PublishedPoint[],
+  known: KnownPlace[],
 ): { place: LocatedPlace; id: string }[] {
   const index = new PointIndex(
-    published.filter(({ id }) => OWN_ID.test(id)),
+    known.filter(({ id }) => OWN_ID.test(id)),
     (point) => bboxCenter(bboxOf(point.geometry)),
   );
   const matches = places.flatMap((place) =>
@@ -81,7 +76,7 @@ function formerIds(
   );
 }
 
-function couldBe({ listings }: LocatedPlace, point: PublishedPoint, distanceM: number): boolean {
+function couldBe({ listings }: LocatedPlace, point: KnownPlace, distanceM: number): boolean {
   const kind = KINDS[listings[0].role];
   const areSnoParks = kind === 'snopark' && point.kind === 'snopark';
   const isSameSpot = distanceM <= (areSnoParks ? RENAMED_SNO_PARK_M : SAME_SPOT_M);

@@ -21,7 +21,7 @@ async function placesBesideMarten({
     events: [],
     states: [{ state: 'OR', outline: square([-90_000, -90_000], 180_000) }],
     sheet: await placesSheet('id,name,kind,latitude,longitude,manager,hidden', ...rows),
-    published: [],
+    known: [],
   });
   return { marten, others, tally: folder.tally.sources };
 }

@@ -19,16 +19,16 @@ describe('the id of a Forest Service place', () => {
     ['is renamed', aSite({ name: 'OLD MILL' })],
     ['moves across a whole degree', aSite({ position: at(0, -500) })],
   ])('is kept from the last import when the place %s', (_, changed) => {
-    const published = placesFrom([aSite()]);
+    const known = placesFrom([aSite()]);
 
-    expect(placesFrom([changed], { published })).toMatchObject([{ id: MARTEN }]);
+    expect(placesFrom([changed], { known })).toMatchObject([{ id: MARTEN }]);
   });
 
   it('stays with its place when a namesake appears', () => {
     const lake = aSite({ name: 'MARTEN LAKE' });
     const creek = aSite({ name: 'MARTEN CREEK', position: at(9000, 500) });
 
-    const places = placesFrom([creek, lake], { published: placesFrom([lake]) });
+    const places = placesFrom([creek, lake], { known: placesFrom([lake]) });
 
     expect(places).toMatchObject([
       { id: MARTEN, name: 'Marten Lake Sno-Park' },
@@ -54,9 +54,9 @@ describe('the id of a Forest Service place', () => {
 
   it('does not change when the same rows are imported again', () => {
     const property = fc.property(anyRecords, (records) => {
-      const published = placesFrom(records);
+      const known = placesFrom(records);
 
-      expect(placesFrom(records, { published })).toEqual(published);
+      expect(placesFrom(records, { known })).toEqual(known);
     });
 
     fc.assert(property, { seed: 1 });
