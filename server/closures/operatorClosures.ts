@@ -1,13 +1,27 @@
+import { isArea } from '@/common/geometry';
 import { type Database, inTransaction } from '@/server/db/database';
-import { lockClosures } from '@/server/db/locks';
-import { saveOrders } from '@/server/db/orders';
+import { type ClosureWriter, lockClosures } from '@/server/db/locks';
+import { orderById, saveOrders } from '@/server/db/orders';
 import { endClosures, markLifted, saveClosures, unmarkLifted } from '@/server/db/writeClosures';
 import { lastingId } from '@/server/improve/lastingId';
 import { InputError } from '@/server/inputError';
+import { closedByShape } from './closedByShape';
 import type { DatedOrder } from './order';
 import { orderClosures } from './orderClosures';
 
-export type ClosureRequest = Omit<DatedOrder, 'id' | 'source'>;
+export type ClosureRequest = Omit<DatedOrder, 'id' | 'source' | 'sparedIds'>;
+
+/** An amended closure keeps the ground that it first had, and with it a stretch since split off. */
+async function withGround(writer: ClosureWriter, order: DatedOrder): Promise<DatedOrder> {
+  if (isArea(order.geometry)) return order;
+  const first = await orderById(writer, order.id);
+  if (first) {
+    return { ...order, name: first.name, geometry: first.geometry, sparedIds: first.sparedIds };
+  }
+  const onItsGround = await closedByShape(writer.tx, order.geometry);
+  const sparedIds = onItsGround.map(({ id }) => id).filter((id) => id !== order.featureId);
+  return { ...order, sparedIds };
+}
 
 /**
  * Publishes a closure at once, and counts the other features that it caught. The same place, reason
@@ -20,10 +34,10 @@ export function addClosure(
 ): Promise<{ id: string; caught: number }> {
   const place = request.featureId ?? JSON.stringify(request.geometry);
   const id = lastingId('closure', place, request.reason, request.startsAt.toISOString());
-  const order: DatedOrder = { ...request, id, source: 'operator' };
 
   return inTransaction(db, async (tx) => {
     const writer = await lockClosures(tx, now);
+    const order = await withGround(writer, { ...request, id, source: 'operator' });
     const closures = await orderClosures(tx, order);
     await saveOrders(writer, [order]);
     await unmarkLifted(writer, id);

@@ -10,6 +10,8 @@ export type Order = {
   source: SourceId | 'operator';
   /** Set when the operator closed one feature. */
   featureId: string | null;
+  /** The others on that feature's ground when it was closed, which were meant to stay open. */
+  sparedIds?: string[] | null;
   name: string;
   type: ClosureType;
   reason: string;
@@ -23,9 +25,11 @@ export type Order = {
 
 export type DatedOrder = Order & { startsAt: Date };
 
+export type ShapelessOrder = Omit<Order, 'geometry'>;
+
 /** What the order sources hold. */
 export type OrderReading = {
   drawn: Order[];
-  /** Orders with a row that came without its shape. What they closed before stays closed. */
-  incompleteIds: string[];
+  /** Rows that came without a shape. Each stands for the stored orders whose ids start with its own. */
+  shapeless: ShapelessOrder[];
 };

@@ -6,6 +6,7 @@ import type { UnstampedClosure } from '@/server/db/writeClosures';
 import { timeZoneAt } from '@/server/timeZoneAt';
 import { closedByShape } from './closedByShape';
 import type { DatedOrder } from './order';
+import { successorsOf } from './successorsOf';
 
 type Subject = Pick<Feature, 'id' | 'name' | 'geometry'>;
 
@@ -16,19 +17,6 @@ async function subjectOf(db: Queryable, order: DatedOrder): Promise<Subject> {
   return (await featureById(db, featureId)) ?? { id: featureId, name, geometry };
 }
 
-/**
- * A publisher may renumber a closed trail, or split a stretch off it. The closure passes to what
- * now bears its name on the ground that it has given up.
- */
-async function successorsOf(db: Queryable, closed: Subject): Promise<Feature[]> {
-  const current = await featureById(db, closed.id);
-  const onItsGround = current ? await closedByShape(db, current.geometry) : [];
-  const onItsFormerGround = await closedByShape(db, closed.geometry);
-  return onItsFormerGround
-    .filter(({ name }) => name === closed.name)
-    .filter(({ id }) => !onItsGround.some((feature) => feature.id === id));
-}
-
 async function featuresCaughtBy(
   db: Queryable,
   order: DatedOrder,
@@ -37,7 +25,7 @@ async function featuresCaughtBy(
   // An operator who names one trail or place means that one, and not its neighbours.
   const closesOnlyItself = order.featureId !== null && !isArea(subject.geometry);
   const caught = closesOnlyItself
-    ? await successorsOf(db, { ...order, id: subject.id })
+    ? await successorsOf(db, subject.id, order)
     : await closedByShape(db, subject.geometry);
   return caught.filter((feature) => feature.id !== subject.id);
 }

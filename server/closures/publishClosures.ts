@@ -3,9 +3,14 @@ import { deleteRulesOtherThan, saveRules, storedRules } from '@/server/db/closur
 import type { ClosureWriter } from '@/server/db/locks';
 import { deleteOrdersOtherThan, saveOrders, standingOrders } from '@/server/db/orders';
 import { idsOfStandingClosures } from '@/server/db/readClosures';
-import { endClosures, saveClosures, type UnstampedClosure } from '@/server/db/writeClosures';
+import {
+  endClosures,
+  saveClosures,
+  unmarkReissued,
+  type UnstampedClosure,
+} from '@/server/db/writeClosures';
 import type { ClosureRule } from './closureRules';
-import { mergeShapes } from './mergeShapes';
+import { mergeOrderRows } from './mergeOrderRows';
 import type { Order, OrderReading } from './order';
 import { orderClosures } from './orderClosures';
 import { ruleClosures } from './ruleClosures';
@@ -15,26 +20,34 @@ export type ClosureInput = { orders: OrderReading; rules?: ClosureRule[] };
 
 export type ClosureChanges = { published: number; ended: number };
 
-/** An order that is known only in part may grow, but keeps all the ground that it had. */
+/** An order that is known only in part may grow and take new dates, but keeps all the ground that it had. */
 async function withFormerGround(
   writer: ClosureWriter,
-  { drawn, incompleteIds }: OrderReading,
+  { drawn, shapeless }: OrderReading,
 ): Promise<Order[]> {
-  const incomplete = (await standingOrders(writer)).filter(({ id }) => incompleteIds.includes(id));
-  return drawn.map((order) => {
-    const former = incomplete.find(({ id }) => id === order.id)?.geometry;
-    if (!former || isDeepStrictEqual(former, order.geometry)) return order;
-    return { ...order, geometry: mergeShapes([former, order.geometry]) ?? former };
-  });
+  const ordersById = new Map(drawn.map((order) => [order.id, order]));
+  for (const { id, geometry } of await standingOrders(writer)) {
+    const rows = shapeless
+      .filter((row) => id.startsWith(row.id))
+      .map((row) => ({ ...row, id, geometry }));
+    if (rows.length === 0) continue;
+    const current = ordersById.get(id) ?? rows[0];
+    const merged = mergeOrderRows([current, ...rows]);
+    const isRedrawn = !isDeepStrictEqual(current.geometry, geometry);
+    ordersById.set(id, isRedrawn ? merged : { ...merged, geometry });
+  }
+  return [...ordersById.values()];
 }
 
 /** Stores the input, and works out every closure that the stored rules and orders then call for. */
 async function closuresCalledFor(
   writer: ClosureWriter,
-  { orders, rules = [] }: ClosureInput,
+  orders: Order[],
+  rules: ClosureRule[] = [],
 ): Promise<UnstampedClosure[]> {
   await saveRules(writer, rules);
-  await saveOrders(writer, await withFormerGround(writer, orders));
+  await unmarkReissued(writer, orders);
+  await saveOrders(writer, orders);
   const closures = [ruleClosures(await storedRules(writer.tx), writer.now)];
   for (const order of await standingOrders(writer)) {
     closures.push(await orderClosures(writer.tx, order));
@@ -47,11 +60,12 @@ export async function publishClosures(
   writer: ClosureWriter,
   input: ClosureInput,
 ): Promise<ClosureChanges> {
-  const { drawn, incompleteIds } = input.orders;
-  await deleteOrdersOtherThan(writer, [...drawn.map(({ id }) => id), ...incompleteIds]);
+  const orders = await withFormerGround(writer, input.orders);
+  const orderIds = orders.map(({ id }) => id);
+  await deleteOrdersOtherThan(writer, orderIds);
   if (input.rules) await deleteRulesOtherThan(writer, input.rules);
 
-  const wanted = await closuresCalledFor(writer, input);
+  const wanted = await closuresCalledFor(writer, orders, input.rules);
   const wantedIds = new Set(wanted.map((closure) => closure.id));
   const standingIds = await idsOfStandingClosures(writer.tx, writer.now);
   const unwantedIds = standingIds.filter((id) => !wantedIds.has(id));
@@ -66,7 +80,8 @@ export async function publishClosuresWithoutEnding(
   writer: ClosureWriter,
   input: ClosureInput,
 ): Promise<number> {
-  const { drawn } = input.orders;
-  const orders = { drawn, incompleteIds: drawn.map(({ id }) => id) };
-  return saveClosures(writer, await closuresCalledFor(writer, { ...input, orders }));
+  const { drawn, shapeless } = input.orders;
+  // Any order may have lost a row, so each is taken to be known only in part.
+  const orders = await withFormerGround(writer, { drawn, shapeless: [...shapeless, ...drawn] });
+  return saveClosures(writer, await closuresCalledFor(writer, orders, input.rules));
 }

@@ -1,4 +1,5 @@
 import type { Closure } from '@/common/closure';
+import type { Order } from '@/server/closures/order';
 import { inBatches, toJsonRows } from './jsonRows';
 import type { ClosureWriter } from './locks';
 
@@ -58,6 +59,22 @@ export async function markLifted({ tx }: ClosureWriter, id: string): Promise<str
   return rows.map((row) => row.id);
 }
 
+/** Takes back the lifting of a whole order. While the order stands, its single liftings do too. */
 export async function unmarkLifted({ tx }: ClosureWriter, id: string): Promise<void> {
-  await tx.query('UPDATE closures SET lifted = false WHERE id = $1 OR order_id = $1', [id]);
+  await tx.query(
+    `UPDATE closures SET lifted = false
+     WHERE (id = $1 OR order_id = $1) AND EXISTS (SELECT FROM closures WHERE id = $1 AND lifted)`,
+    [id],
+  );
+}
+
+/** An order that is given a new start, later than its lifting, is a new closure under an old number. */
+export async function unmarkReissued({ tx }: ClosureWriter, orders: Order[]): Promise<void> {
+  await tx.query(
+    `UPDATE closures SET lifted = false
+     FROM unnest($1::text[], $2::timestamptz[]) AS given (id, starts_at)
+     WHERE lifted AND order_id = given.id AND closures.ends_at < given.starts_at
+       AND NOT EXISTS (SELECT FROM orders WHERE id = given.id AND starts_at = given.starts_at)`,
+    [orders.map((order) => order.id), orders.map((order) => order.startsAt)],
+  );
 }

@@ -1,7 +1,7 @@
 import { inTransaction } from '@/server/db/database';
 import { lockFeatures } from '@/server/db/locks';
 import { aFeature, aTrail } from '@/test/builders/feed';
-import { aClosureRequest, aForestOrderRow, AROUND_THE_LOT } from '@/test/builders/orders';
+import { aClosureRequest, aForestOrderRow, AROUND_THE_LOT, noonUtc } from '@/test/builders/orders';
 import { eastward } from '@/test/builders/shapes';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
 import { IMPORT_TIME, importsForEachTest } from '@/test/support/importsForEachTest';
@@ -13,6 +13,8 @@ const { runImport, writeOrders, closedIds } = importsForEachTest(feed);
 const lot = aFeature({ id: 'lot' });
 const closedLot = { ...lot, closedReason: 'Listed as closed' };
 const trail = aTrail({ id: 'trail' });
+
+const stretch = (id, fromM, toM) => aTrail({ id, geometry: eastward(fromM, toM) });
 
 const add = (values) => addClosure(feed.db, aClosureRequest(values), IMPORT_TIME);
 
@@ -56,7 +58,6 @@ describe("an operator's closure", () => {
   });
 
   it('also covers a stretch that is split off its trail', async () => {
-    const stretch = (id, fromM, toM) => aTrail({ id, geometry: eastward(fromM, toM) });
     await runImport([lot, stretch('trail', 0, 2000)]);
     await add({ featureId: 'trail', geometry: eastward(0, 2000) });
     await runImport([stretch('trail', 0, 1000), stretch('east', 1000, 2000)]);
@@ -64,15 +65,47 @@ describe("an operator's closure", () => {
     expect(await closedIds()).toEqual(['east', 'trail']);
   });
 
+  it('passes to its trail when both the id and the name change', async () => {
+    await add({ featureId: 'trail' });
+    await runImport([lot, { ...trail, id: 'renumbered', name: 'Ridge Loop' }]);
+
+    expect(await closedIds()).toEqual(['renumbered', 'trail']);
+  });
+
+  it('never passes to a namesake that was left open beside its trail', async () => {
+    const summerTrail = aTrail({ id: 'summer', seasonLayer: 'summer' });
+    await runImport([trail, summerTrail]);
+    await add({ featureId: 'trail' });
+    await runImport([lot, summerTrail]);
+
+    expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it('keeps a stretch that was split off when its end is changed', async () => {
+    const halves = [stretch('trail', 0, 1000), stretch('east', 1000, 2000)];
+    await runImport([lot, stretch('trail', 0, 2000)]);
+    await add({ featureId: 'trail', geometry: eastward(0, 2000) });
+    await runImport(halves);
+
+    await add({ featureId: 'trail', geometry: eastward(0, 1000), endsAt: new Date('2027-06-01') });
+    await runImport(halves);
+
+    expect(await closedIds()).toEqual(['east', 'trail']);
+  });
+
   it('of an area closes a trail that a later import adds inside it', async () => {
-    await add({ featureId: null, geometry: AROUND_THE_LOT });
+    await add({ featureId: null, geometry: AROUND_THE_LOT, noonUtc });
     await runImport([lot, trail, aTrail({ id: 'new' })]);
 
     expect(await closedIds()).toEqual(['lot', 'new', 'trail']);
   });
 
   it('of a park closes what lies in the park', async () => {
-    await runImport([lot, trail, aFeature({ id: 'park', kind: 'area', geometry: AROUND_THE_LOT })]);
+    await runImport([
+      lot,
+      trail,
+      aFeature({ id: 'park', kind: 'area', geometry: AROUND_THE_LOT, noonUtc }),
+    ]);
     await add({ featureId: 'park' });
 
     expect(await closedIds()).toEqual(['lot', 'park', 'trail']);
@@ -113,6 +146,35 @@ describe('a lifting', () => {
     await runImport([lot, trail]);
 
     expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it("of one feature holds when the end of the operator's area is changed", async () => {
+    const area = { featureId: null, geometry: AROUND_THE_LOT };
+    await runImport([lot, trail]);
+    await add(area);
+    await liftFeature('lot');
+    await add({ ...area, endsAt: new Date('2027-06-01') });
+
+    expect(await closedIds()).toEqual(['trail']);
+  });
+
+  it("of an order does not cover next winter's under the same number", async () => {
+    writeOrders([aForestOrderRow()]);
+    await runImport([lot]);
+    await liftOrder();
+    writeOrders([aForestOrderRow({ startdate: noonUtc('2027-12-01') })]);
+    await runImport([lot]);
+
+    expect(await closedIds(new Date('2027-12-15'))).toEqual(['lot']);
+  });
+
+  it('of an order that has not begun holds through imports', async () => {
+    writeOrders([aForestOrderRow({ startdate: noonUtc('2027-12-01') })]);
+    await runImport([lot]);
+    await liftOrder();
+    await runImport([lot]);
+
+    expect(await closedIds(new Date('2027-12-15'))).toEqual([]);
   });
 
   it('of a site holds while its record still says closed', async () => {

@@ -75,6 +75,15 @@ describe('an order over an area', () => {
     expect(await closedIds()).toEqual(['lot', 'trail']);
   });
 
+  it('takes a later end from a row that comes without its shape', async () => {
+    writeOrders([aForestOrderRow({ enddate: noonUtc('2027-01-10') })]);
+    await refresh();
+    writeOrders([aForestOrderRow({ enddate: noonUtc('2027-03-01'), geometry: null })]);
+    await refresh();
+
+    expect(await closedIds(NEXT_WEEK)).toEqual(['lot', 'trail']);
+  });
+
   it('ends when a row with no shape says that it was rescinded', async () => {
     writeOrders([aForestOrderRow({ geometry: null, rescinddate: noonUtc('2027-01-05') })]);
     await refresh();
@@ -114,6 +123,15 @@ it.each([
   await runImport([lot, trail]);
 
   expect(await closedIds()).toEqual([id]);
+});
+
+it("keeps a site closed when its order's row comes without its point", async () => {
+  writeOrders([aForestOrderRow({ geometry: lot.geometry })]);
+  await runImport([lot]);
+  writeOrders([aForestOrderRow({ geometry: null })]);
+  await refresh();
+
+  expect(await closedIds()).toEqual(['lot']);
 });
 
 it('publishes an order whose text holds characters that PostgreSQL cannot store', async () => {

@@ -1,8 +1,9 @@
 import { type Geometry, isArea, isLine } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { roundPosition } from '@/common/lines/roundPosition';
+import { mergeOrderRows } from '@/server/closures/mergeOrderRows';
 import { mergeShapes } from '@/server/closures/mergeShapes';
-import type { Order, OrderReading } from '@/server/closures/order';
+import type { Order, OrderReading, ShapelessOrder } from '@/server/closures/order';
 import { lastingId } from '@/server/improve/lastingId';
 import { webUrl } from '@/server/improve/text/links';
 import { plainText } from '@/server/improve/text/plainText';
@@ -12,7 +13,6 @@ import { timeZoneAt } from '@/server/timeZoneAt';
 import { closedToOf } from './closedToOf';
 import { FIRE_CLOSURES } from './fireClosures';
 import { FOREST_ORDERS } from './forestOrders';
-import { mergeOrderRows } from './mergeOrderRows';
 import { type OrderDates, orderDates, unreadableDates } from './orderDates';
 import type { OrderFormat, OrderRow } from './orderFormat';
 
@@ -27,22 +27,19 @@ function drawsSomething(geometry: Geometry | null): geometry is Geometry {
 }
 
 /** A closure has one shape, so an order's areas, its routes and each of its sites stand apart. */
-function partOfOrder(geometry: Geometry): string {
-  if (isArea(geometry)) return 'areas';
-  if (isLine(geometry)) return 'routes';
-  return roundPosition(geometry.coordinates).join();
-}
+const PARTS = ['areas', 'routes', 'sites'] as const;
+type Part = (typeof PARTS)[number];
 
-function idOf(row: ClosingRow, part: string): string {
+function idOf(row: ClosingRow, part: Part): string {
   // A name comes round again, and lifting one year's order must not lift the next year's.
   const key = row.number ?? `${row.name} ${row.startsAt?.toISOString()}`;
   return lastingId('order', row.source, key, closedToOf(row.name), part);
 }
 
-function toOrder(row: ClosingRow, geometry: Geometry): Order {
+function termsOf(row: ClosingRow, part: Part): ShapelessOrder {
   const description = plainText(row.description ?? '').replace(/\s+/g, ' ');
   return {
-    id: idOf(row, partOfOrder(geometry)),
+    id: idOf(row, part),
     source: row.source,
     featureId: null,
     name: row.name,
@@ -50,10 +47,17 @@ function toOrder(row: ClosingRow, geometry: Geometry): Order {
     reason: description ? `${row.name}: ${description}` : row.name,
     closedTo: closedToOf(row.name),
     url: row.url && webUrl(row.url.replaceAll(' ', '%20')),
-    geometry,
     startsAt: row.startsAt,
     endsAt: row.endsAt,
   };
+}
+
+function toOrder(row: ClosingRow, geometry: Geometry): Order {
+  if (isArea(geometry)) return { ...termsOf(row, 'areas'), geometry };
+  if (isLine(geometry)) return { ...termsOf(row, 'routes'), geometry };
+  const terms = termsOf(row, 'sites');
+  const position = roundPosition(geometry.coordinates).join();
+  return { ...terms, id: lastingId(terms.id, position), geometry };
 }
 
 async function readClosingRows(
@@ -89,7 +93,7 @@ export async function readOrders(folder: SourceFolder, now: Date): Promise<Order
   ];
 
   const drawnRows: Order[] = [];
-  const incompleteIds: string[] = [];
+  const shapeless: ShapelessOrder[] = [];
   for (const row of rows) {
     if (drawsSomething(row.geometry)) {
       drawnRows.push(toOrder(row, row.geometry));
@@ -99,9 +103,9 @@ export async function readOrders(folder: SourceFolder, now: Date): Promise<Order
         row.source,
         `${row.name} has no shape. If it is new, use "closure add".`,
       );
-      incompleteIds.push(idOf(row, 'areas'), idOf(row, 'routes'));
+      shapeless.push(...PARTS.map((part) => termsOf(row, part)));
     }
   }
   const rowsById = groupBy(drawnRows, (row) => row.id);
-  return { drawn: [...rowsById.values()].map(mergeOrderRows), incompleteIds };
+  return { drawn: [...rowsById.values()].map(mergeOrderRows), shapeless };
 }

@@ -1,5 +1,5 @@
-import { mergeShapes } from '@/server/closures/mergeShapes';
-import type { Order } from '@/server/closures/order';
+import { mergeShapes } from './mergeShapes';
+import type { Order } from './order';
 
 /** A missing date sets no limit, and so wins. */
 function widest(dates: (Date | null)[], pick: (...times: number[]) => number): Date | null {
