@@ -133,6 +133,14 @@ describe('a later import', () => {
     expect(await feed.getJson('/regions')).toEqual(before);
   });
 
+  it('changes nothing when an id comes again after many features have been saved', async () => {
+    const before = await feed.getJson('/regions');
+    const lots = Array.from({ length: 600 }, (_, index) => aLotAt(BEND, { id: `lot-${index}` }));
+
+    await expect(runImport([...lots, lots[0]])).rejects.toThrow('Two features have the id lot-0');
+    expect(await feed.getJson('/regions')).toEqual(before);
+  });
+
   it('takes its turn when another runs at the same time', async () => {
     const features = [aLotAt(BEND), aLotAt(MT_HOOD), aLotAt(STANLEY)];
 
