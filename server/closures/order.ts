@@ -32,4 +32,6 @@ export type OrderReading = {
   drawn: Order[];
   /** Rows that came without a shape. Each stands for the stored orders whose ids start with its own. */
   shapeless: ShapelessOrder[];
+  /** The fire closures' areas are a layer of their own, which can come empty while the others do not. */
+  lacksFireAreas?: boolean;
 };

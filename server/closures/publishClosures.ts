@@ -26,7 +26,7 @@ async function withFormerGround(
   { drawn, shapeless }: OrderReading,
 ): Promise<Order[]> {
   const ordersById = new Map(drawn.map((order) => [order.id, order]));
-  for (const { id, geometry } of await standingOrders(writer)) {
+  for (const { id, geometry } of await standingOrders(writer.tx, writer.now)) {
     const rows = shapeless
       .filter((row) => id.startsWith(row.id))
       .map((row) => ({ ...row, id, geometry }));
@@ -49,7 +49,7 @@ async function closuresCalledFor(
   await unmarkReissued(writer, orders);
   await saveOrders(writer, orders);
   const closures = [ruleClosures(await storedRules(writer.tx), writer.now)];
-  for (const order of await standingOrders(writer)) {
+  for (const order of await standingOrders(writer.tx, writer.now)) {
     closures.push(await orderClosures(writer.tx, order));
   }
   return closures.flat();

@@ -1,4 +1,5 @@
 import type { DatedOrder, Order } from '@/server/closures/order';
+import type { Queryable } from './database';
 import { toJsonRows } from './jsonRows';
 import type { ClosureWriter } from './locks';
 
@@ -38,8 +39,8 @@ export async function orderById(
 }
 
 /** Those that have neither ended nor been lifted. An order's own closure has the order's id. */
-export async function standingOrders({ tx, now }: ClosureWriter): Promise<DatedOrder[]> {
-  const { rows } = await tx.query<DatedOrder>(
+export async function standingOrders(db: Queryable, now: Date): Promise<DatedOrder[]> {
+  const { rows } = await db.query<DatedOrder>(
     `SELECT ${ORDER_FIELDS} FROM orders
      WHERE (ends_at IS NULL OR ends_at > $1)
        AND NOT EXISTS (SELECT FROM closures WHERE closures.id = orders.id AND lifted)`,

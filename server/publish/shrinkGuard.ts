@@ -1,7 +1,9 @@
+import { isArea } from '@/common/geometry';
 import { ORDER_SOURCES } from '@/server/closures/order';
 import { type ClosureInput, publishClosuresWithoutEnding } from '@/server/closures/publishClosures';
 import { type Database, inTransaction } from '@/server/db/database';
 import { lockClosures, lockFeatures } from '@/server/db/locks';
+import { standingOrders } from '@/server/db/orders';
 import { publishedSources, type SourceCopy } from '@/server/db/sources';
 import { InputError } from '@/server/inputError';
 import type { SourceId } from '@/server/sources/catalog';
@@ -39,12 +41,22 @@ function describeLoss(before: SourceCopy, current: SourceCopy | undefined): stri
   return `${before.id} shrank from ${rowsBefore} rows to ${rowsNow}`;
 }
 
+/** A few areas among many routes are too small a share of the rows for the count to show their loss. */
+async function hasLostFireAreas(db: Database, { closures, now }: Reading): Promise<boolean> {
+  if (!closures.orders.lacksFireAreas) return false;
+  const orders = await standingOrders(db, now);
+  return orders.some(({ source, geometry }) => source === 'usfs-fire-closures' && isArea(geometry));
+}
+
 /** Throws when a source has gone or lost much of its rows, but first publishes any new closure. */
 export async function stopIfSourcesShrank(db: Database, reading: Reading): Promise<void> {
   const copiesById = new Map(reading.copies.map((copy) => [copy.id, copy]));
   const losses = (await publishedSources(db))
     .filter((before) => reading.lookedFor.includes(before.id))
     .flatMap((before) => describeLoss(before, copiesById.get(before.id)) ?? []);
+  if (await hasLostFireAreas(db, reading)) {
+    losses.push('usfs-fire-closures has lost all of its areas');
+  }
   if (losses.length === 0) return;
 
   const published = await inTransaction(db, async (tx) => {

@@ -17,8 +17,8 @@ export function importsForEachTest(feed: TestFeed) {
   return {
     sourcesDir: () => dir,
 
-    writeOrders(rows) {
-      dir = sourceFolder({ 'usfs-trails': [], 'usfs-forest-orders': rows }).dir;
+    writeOrders(rows, source = 'usfs-forest-orders') {
+      dir = sourceFolder({ 'usfs-trails': [], [source]: rows }).dir;
     },
 
     runImport(features, options = {}) {

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { aFeature, aTrail } from '@/test/builders/feed';
-import { aForestOrderRow } from '@/test/builders/orders';
+import { aFireClosureRow, aForestOrderRow } from '@/test/builders/orders';
 import { feedForEachTest } from '@/test/support/feedForEachTest';
 import { importsForEachTest } from '@/test/support/importsForEachTest';
 
@@ -77,6 +77,30 @@ it.each([
 
   await expect(refresh()).rejects.toThrow('shrank');
   expect(await closedIds()).toHaveLength(before);
+});
+
+describe('a fire closure with an area and a route', () => {
+  const route = aFireClosureRow({ geometry: aTrail().geometry });
+
+  beforeEach(async () => {
+    writeOrders([aFireClosureRow(), route], 'usfs-fire-closures');
+    await runImport([aFeature({ id: 'lot' })]);
+  });
+
+  it('keeps its area when the layer of areas comes empty', async () => {
+    writeOrders([route], 'usfs-fire-closures');
+
+    await expect(refresh()).rejects.toThrow('usfs-fire-closures has lost all of its areas');
+    expect(await closedIds()).toEqual(['lot']);
+  });
+
+  it('loses its area with no confirmation when that row is marked inactive', async () => {
+    writeOrders([aFireClosureRow({ ClosureStatus: 'Inactive' }), route], 'usfs-fire-closures');
+
+    await refresh();
+
+    expect(await closedIds()).toEqual([]);
+  });
 });
 
 it('lets a few orders end with no confirmation', async () => {

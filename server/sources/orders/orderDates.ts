@@ -17,6 +17,9 @@ function parse(text: string): DateTime {
 function toInstant(text: string | null, timeZone: string, daysLater = 0): Date | null {
   const date = parse(text ?? '');
   if (!date.isValid) return null;
+  const local = date.setZone(timeZone);
+  // A date picker saves a bare day as the midnight that starts it where the typist sits.
+  if (local.equals(local.startOf('day'))) return local.plus({ days: daysLater }).toJSDate();
   if (!TIMES_THAT_MEAN_A_DAY.includes(date.toISOTime() ?? '')) return date.toJSDate();
   const day = date.startOf('day').plus({ days: daysLater });
   return day.setZone(timeZone, { keepLocalTime: true }).toJSDate();

@@ -85,6 +85,15 @@ async function readClosingRows(
   return rows;
 }
 
+async function lacksFireAreas(folder: SourceFolder): Promise<boolean> {
+  let hasRows = false;
+  for await (const { geometry } of readRows(folder, FIRE_CLOSURES.source)) {
+    if (!geometry || isArea(geometry)) return false;
+    hasRows = true;
+  }
+  return hasRows;
+}
+
 /** The forest orders and fire closures that close something, now or later. */
 export async function readOrders(folder: SourceFolder, now: Date): Promise<OrderReading> {
   const rows = [
@@ -107,5 +116,9 @@ export async function readOrders(folder: SourceFolder, now: Date): Promise<Order
     }
   }
   const rowsById = groupBy(drawnRows, (row) => row.id);
-  return { drawn: [...rowsById.values()].map(mergeOrderRows), shapeless };
+  return {
+    drawn: [...rowsById.values()].map(mergeOrderRows),
+    shapeless,
+    lacksFireAreas: await lacksFireAreas(folder),
+  };
 }

@@ -24,6 +24,12 @@ describe('a forest order', () => {
     expect(order.endsAt).toEqual(new Date('2027-04-01T00:00-06:00'));
   });
 
+  it('runs through a last day that is written as its local midnight', async () => {
+    const { order } = await readForest({ enddate: Date.parse('2027-03-31T00:00-07:00') });
+
+    expect(order.endsAt).toEqual(new Date('2027-04-01T00:00-07:00'));
+  });
+
   it('keeps a time of day where one is given', async () => {
     const end = new Date('2027-02-01T01:30:00Z');
 
