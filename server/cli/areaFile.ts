@@ -56,8 +56,8 @@ export function readAreaFile(file: string, warn: (warning: string) => void): Are
   if (regionsTouched(area, REGIONS).length === 0) {
     throw new InputError(`The area in ${file} lies outside every region.`);
   }
-  if (ofType(/LineString$/).length > 0) {
-    warn(`The lines in ${file} close nothing. Close each such trail or road with --feature.`);
+  if (ofType(/(LineString|Point)$/).length > 0) {
+    warn(`The lines and points in ${file} close nothing. Close each of those with --feature.`);
   }
   return area;
 }

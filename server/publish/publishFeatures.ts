@@ -7,6 +7,7 @@ import {
   type FeatureToSave,
   saveFeatures,
 } from '@/server/db/features';
+import { InputError } from '@/server/inputError';
 import type { RegionDefinition } from '@/server/regions';
 import { regionsTouched } from './regionsTouched';
 
@@ -31,7 +32,11 @@ export async function publishFeatures(
   function* different(): Generator<FeatureToSave> {
     for (const feature of features) {
       const { id, name } = feature;
-      if (ids.has(id)) throw new Error(`Two features have the id ${id}. One is "${name}".`);
+      if (ids.has(id)) {
+        throw new InputError(
+          `Two features have the id ${id}. One is "${name}". Give yours another id.`,
+        );
+      }
       ids.add(id);
 
       const current = toSave(feature, regions);

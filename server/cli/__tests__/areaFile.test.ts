@@ -51,11 +51,14 @@ it.each([
   expect(() => read(aFileWith(contents))).toThrow(cause);
 });
 
-it('warns that the lines beside its polygons close nothing', () => {
-  const withRoute = { type: 'GeometryCollection', geometries: [AREA, aTrail().geometry] };
+it.each([
+  ['lines', aTrail().geometry],
+  ['points', point([-121.5, 44]).geometry],
+])('warns that the %s beside its polygons close nothing', (_what, shape) => {
+  const mixed = { type: 'GeometryCollection', geometries: [AREA, shape] };
   const warn = jest.fn();
 
-  read(aFileWith(json(withRoute)), warn);
+  read(aFileWith(json(mixed)), warn);
 
   expect(warn).toHaveBeenCalledWith(expect.stringContaining('close nothing'));
 });

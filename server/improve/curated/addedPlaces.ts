@@ -1,6 +1,8 @@
 import { isAccessKind } from '@/common/vocabulary';
 import { newDraft } from '@/server/improve/draft';
+import { LASTING_ID } from '@/server/improve/lastingId';
 import type { PlaceDraft } from '@/server/improve/places/placeDraft';
+import { OFFICIAL_PLACE_ID } from '@/server/improve/places/placeIds';
 import { requiredPosition } from '@/server/sources/curated/cells';
 import { parseKind } from '@/server/sources/curated/choices';
 import type { PlaceRow } from '@/server/sources/curated/placeRows';
@@ -32,9 +34,14 @@ export function refuseUnlessPlaceKind({ kind, sheetRow }: PlaceRow): void {
   if (kind === 'event') throw sheetRow.fault('kind', 'add an event in events.csv');
 }
 
-/** A new place needs a name, a kind and a position. A row with two of them has forgotten the third. */
-function isMeantToAdd({ values, kind, position }: PlaceRow): boolean {
-  return [values.name, kind, position].filter(Boolean).length >= 2;
+/**
+ * A new place needs a name, a kind and a position. A row with two of them has forgotten the third,
+ * unless its id is one that an import gave.
+ */
+function isMeantToAdd({ id, values, kind, position }: PlaceRow): boolean {
+  const given = [values.name, kind, position].filter(Boolean).length;
+  const hasImportedId = OFFICIAL_PLACE_ID.test(id) || LASTING_ID.test(id);
+  return given === 3 || (given === 2 && !hasImportedId);
 }
 
 function toPlace(row: PlaceRow): PlaceDraft {

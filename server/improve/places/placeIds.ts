@@ -11,7 +11,7 @@ export type LocatedPlace = { listings: Listing[]; position: Position };
 
 const MAX_NAME_LENGTH = 24;
 /** The end of an id made here, and not by another source or the operator. */
-const OWN_ID = /-\d+n\d+w(-\d+)?$/;
+export const OFFICIAL_PLACE_ID = /-\d+n\d+w(-\d+)?$/;
 
 /**
  * The id of each place, such as "snopark-kapka-43n121w". The two lists share no key, so an id is
@@ -57,7 +57,7 @@ function formerIds(
   known: KnownPlace[],
 ): { place: LocatedPlace; id: string }[] {
   const index = new PointIndex(
-    known.filter(({ id }) => OWN_ID.test(id)),
+    known.filter(({ id }) => OFFICIAL_PLACE_ID.test(id)),
     (point) => bboxCenter(bboxOf(point.geometry)),
   );
   const matches = places.flatMap((place) =>

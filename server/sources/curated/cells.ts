@@ -1,14 +1,16 @@
+import { bboxContains } from '@/common/bbox';
 import type { Link } from '@/common/feature';
 import type { Position } from '@/common/geometry';
 import { roundPosition } from '@/common/lines/roundPosition';
 import { articleLink } from '@/server/improve/prose/articleLinks';
 import { webPageLinks, webUrl } from '@/server/improve/text/links';
 import { InputError } from '@/server/inputError';
+import { REGIONS } from '@/server/regions';
 import type { SheetRow } from './SheetRow';
 
 /** The three states, rounded outwards. */
-export const LATITUDES = { least: 41.9, most: 49.1 };
-export const LONGITUDES = { least: -125, most: -111 };
+const LATITUDES = { least: 41.9, most: 49.1 };
+const LONGITUDES = { least: -125, most: -111 };
 
 /** "44.05", "44,05" or "121.3° W". Excel's apostrophe before a minus sign is let through. */
 const DEGREES = /^'?(?<number>[-+]?\d+([.,]\d+)?(e\+\d+)?) ?°? ?(?<side>[NW])?$/i;
@@ -49,7 +51,9 @@ function parseAddress(text: string): string {
 export function requiredPosition(row: SheetRow): Position {
   const lat = row.required('latitude', (text) => parseDegrees(text, LATITUDES));
   const lon = row.required('longitude', (text) => parseDegrees(text, LONGITUDES));
-  return roundPosition([lon, lat]);
+  const position = roundPosition([lon, lat]);
+  if (REGIONS.some(({ bbox }) => bboxContains(bbox, position))) return position;
+  throw row.fault('longitude', 'the position lies outside every region');
 }
 
 export function optionalPosition(row: SheetRow): Position | undefined {

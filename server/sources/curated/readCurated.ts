@@ -18,14 +18,16 @@ const FILE_NAMES = {
   events: /^events.*\.csv$/i,
   trails: /\.geojsonl(\.gz)?$/i,
 };
-const ANY_DATA_FILE = /\.(csv|tsv|xlsx?|ods|geojson|gpx)$/i;
+const ANY_DATA_FILE = /^(places|events|trails)|\.(csv|tsv|xlsx?|ods|(geo)?json|gpx|km[lz])$/i;
 
 /** The operator's own files, any of which may be absent. A bad cell throws an InputError. */
 export async function readCurated({ dir, tally }: SourceFolder): Promise<Curated> {
   const files = (name: RegExp): string[] => filesOf(dir, 'curated', name);
   const places = files(FILE_NAMES.places).flatMap((file) => readSheet(file, PLACE_COLUMNS, tally));
   const events = files(FILE_NAMES.events).flatMap((file) => readSheet(file, EVENT_COLUMNS, tally));
-  const trails = (await Promise.all(files(FILE_NAMES.trails).map(readTrailRows))).flat();
+  const trails = (
+    await Promise.all(files(FILE_NAMES.trails).map((file) => readTrailRows(file, tally)))
+  ).flat();
 
   const read = Object.values(FILE_NAMES).flatMap(files);
   if (read.length > 0) tally.countRows('curated', places.length + events.length + trails.length);

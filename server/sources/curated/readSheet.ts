@@ -11,7 +11,7 @@ import { columnOf, SheetRow } from './SheetRow';
 const MAX_FILE_MB = 10;
 /** How far down the headings may be, under titles and notes. */
 const MAX_HEADER_ROW = 20;
-const UNREADABLE_CHARACTER = '\ufffd';
+export const UNREADABLE_CHARACTER = '\ufffd';
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Quotes stay strict: one that is left open would otherwise swallow the rows below it. */
@@ -72,7 +72,12 @@ function parseRecords(file: string, text: string, delimiter: string): string[][]
 }
 
 /** A column of the operator's own notes is fine, but it may be a slip of the keys, so it is reported. */
-function checkColumns(where: string, columns: string[], known: string[], tally: Tally): void {
+export function checkColumns(
+  where: string,
+  columns: string[],
+  known: string[],
+  tally: Tally,
+): void {
   for (const [index, column] of columns.entries()) {
     if (column === '') continue;
     const heading = `${where}, column "${column}"`;

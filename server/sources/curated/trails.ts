@@ -1,26 +1,30 @@
 import { bboxesOverlap, bboxOf } from '@/common/bbox';
-import { type Bbox, isLine, type LineGeometry, partsOf, type Position } from '@/common/geometry';
+import { isLine, type LineGeometry, partsOf, type Position } from '@/common/geometry';
 import { groupBy } from '@/common/groupBy';
 import { lineOf } from '@/common/lines/parts';
 import { withTypedFields } from '@/server/improve/curated/withTypedFields';
 import { type Draft, newDraft } from '@/server/improve/draft';
 import { tidyLine } from '@/server/improve/geometry/tidyLine';
 import { lastingId } from '@/server/improve/lastingId';
+import { REGIONS } from '@/server/regions';
 import { readFileRows, type SourceRow } from '@/server/sources/rows';
+import type { Tally } from '@/server/sources/tally';
 import { columnOf, SheetRow } from './SheetRow';
-import { LATITUDES, LONGITUDES, parseId, parseYesOrNo } from './cells';
-import { refuseIfTooLarge } from './readSheet';
-import { typedFields } from './typedFields';
+import { parseId, parseYesOrNo } from './cells';
+import { checkColumns, refuseIfTooLarge, UNREADABLE_CHARACTER } from './readSheet';
+import { FIELD_COLUMNS, typedFields } from './typedFields';
 
-const THREE_STATES: Bbox = [LONGITUDES.least, LATITUDES.least, LONGITUDES.most, LATITUDES.most];
+const TRAIL_COLUMNS = ['id', 'hidden', ...FIELD_COLUMNS];
 
 type TrailRow = { id: string; cells: SheetRow; parts: Position[][] };
 
-export async function readTrailRows(file: string): Promise<TrailRow[]> {
+export async function readTrailRows(file: string, tally: Tally): Promise<TrailRow[]> {
   refuseIfTooLarge(file);
   const rows: TrailRow[] = [];
   for await (const row of readFileRows(file))
     rows.push(toTrailRow(row, `${file}, row ${rows.length + 1}`));
+  const columns = new Set(rows.flatMap((row) => [...row.cells.cells.keys()]));
+  checkColumns(file, [...columns], TRAIL_COLUMNS, tally);
   return rows;
 }
 
@@ -46,8 +50,11 @@ function toTrailRow(row: SourceRow, where: string): TrailRow {
     where,
     properties.map(([name, value]) => [columnOf(name), String(value ?? '')]),
   );
+  for (const [column, text] of cells.cells) {
+    if (text.includes(UNREADABLE_CHARACTER)) throw cells.fault(column, 'is not UTF-8 text');
+  }
   const line = row.geometry && isLine(row.geometry) ? tidyLine(row.geometry) : null;
-  if (!line || !bboxesOverlap(bboxOf(line), THREE_STATES)) {
+  if (!line || !REGIONS.some(({ bbox }) => bboxesOverlap(bboxOf(line), bbox))) {
     throw cells.fault('geometry', 'must be a line in the three states, in longitude and latitude');
   }
   const id =

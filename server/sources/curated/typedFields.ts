@@ -36,7 +36,10 @@ export type TypedFields = {
   articles?: Link[];
 };
 
-const NO_PASS_NEEDED = /^(no|free|not (required|needed)|no pass( needed| required)?)$/i;
+const NO_PASS_NEEDED =
+  /^(no|false|free|(not|none) (required|needed)|no (pass|permit)( needed| required)?)$/i;
+/** What people put in a cell that they cannot fill. As a name, it would say that a pass is needed. */
+const NOT_KNOWN = /^([-–—?]+|#?n\/?a|unknown|tbd)$/i;
 
 export function typedFields(row: SheetRow): TypedFields {
   const values: TypedFields['values'] = {
@@ -60,7 +63,8 @@ export function typedFields(row: SheetRow): TypedFields {
   };
 }
 
-function parsePass(text: string): Pick<Draft, 'passRequired' | 'noPassNeeded'> {
+function parsePass(text: string): TypedFields['values'] {
+  if (NOT_KNOWN.test(text)) return {};
   if (NO_PASS_NEEDED.test(text)) return { passRequired: null, noPassNeeded: true };
   return { passRequired: parsePassName(text) };
 }

@@ -66,6 +66,12 @@ describe("places from the operator's sheet", () => {
     ]);
   });
 
+  it('reports a new name and kind for a place that its publisher has dropped', async () => {
+    const { tally } = await placesBesideMarten({ rows: ['trailhead-fox-44n121w,Fox Lot,snopark'] });
+
+    expect(tally.curated?.problems).toEqual([expect.stringContaining('no feature has the id')]);
+  });
+
   it('refuses a new place with no position', async () => {
     await expect(placesBesideMarten({ rows: ['hut,Otter Hut,facility'] })).rejects.toThrow(
       'places.csv, row 2, column "latitude": must be filled in',

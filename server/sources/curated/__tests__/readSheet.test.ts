@@ -38,6 +38,31 @@ describe('a sheet as people save it', () => {
     expect(await rowsOf(content)).toEqual(await rowsOf(CLEAN));
   });
 
+  it.each(['None required', 'No permit required', 'FALSE'])(
+    'reads a pass of "%s" as not needed',
+    async (pass) => {
+      const [{ values }] = await placesSheet('id,pass', `lot,${pass}`);
+
+      expect(values).toEqual({ passRequired: null, noPassNeeded: true });
+    },
+  );
+
+  it.each(['N/A', '-', '?', 'Unknown'])('reads a pass of "%s" as an empty cell', async (pass) => {
+    const [{ values }] = await placesSheet('id,pass', `lot,${pass}`);
+
+    expect(values).toEqual({});
+  });
+
+  it.each(['places.txt', 'trails.geojsonl.json'])('reports that %s is not read', async (name) => {
+    const folder = curatedFolder(name, CLEAN);
+
+    await readCurated(folder);
+
+    expect(folder.tally.sources.curated?.problems).toEqual([
+      expect.stringContaining(`${name}: not read`),
+    ]);
+  });
+
   it('reports a column that it does not know', async () => {
     const folder = curatedFolder('places.csv', 'id,name,hiden\nlot,,yes');
 
@@ -86,6 +111,11 @@ describe('a sheet with a fault', () => {
       'row 2: Invalid Closing Quote',
     ],
     ['a heading given twice', 'id,name,Name\nlot,Fox,Otter', 'column "name": appears twice'],
+    [
+      'a place in Montana',
+      'id,lat,lon\nlot,48.5,-112.5',
+      'row 2, column "longitude": the position lies outside every region',
+    ],
     ['no headings', 'lot,Fox', 'no row of headings'],
     ['an overlong cell', `id,name\nlot,${'x'.repeat(5001)}`, 'longer than 5000 characters'],
     ['more than 10 MB', 'x'.repeat(10_000_001), 'larger than the limit of 10 MB'],

@@ -1,4 +1,6 @@
+import { feature } from '@turf/helpers';
 import { eastward, point } from '@/test/builders/shapes';
+import { curatedFolder } from '@/test/support/curatedFolder';
 import { sourceFolder } from '@/test/support/sourceFolder';
 import { readCurated } from '../readCurated';
 
@@ -34,6 +36,24 @@ describe("the operator's trails", () => {
     const { trails } = await readCurated(sourceFolder({ curated }));
 
     expect(trails).toMatchObject([{ geometry: { type: 'MultiLineString' } }]);
+  });
+
+  it('are reported once for a property that is not read', async () => {
+    const row = { name: 'Fox Loop', activity: 'Snowshoe', geometry: eastward(0, 500) };
+    const folder = sourceFolder({ curated: [row, row] });
+
+    await readCurated(folder);
+
+    expect(folder.tally.sources.curated?.problems).toEqual([
+      expect.stringContaining('column "activity"'),
+    ]);
+  });
+
+  it('are refused when their accents are not UTF-8', async () => {
+    const line = JSON.stringify(feature(eastward(0, 500), { name: 'Café Loop' }));
+    const folder = curatedFolder('trails.geojsonl', Buffer.from(line, 'latin1'));
+
+    await expect(readCurated(folder)).rejects.toThrow('row 1, column "name": is not UTF-8');
   });
 
   it('must be lines', async () => {
