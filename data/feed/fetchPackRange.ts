@@ -7,6 +7,12 @@ export const RANGE_BYTES = 500_000;
 
 const PARTIAL_CONTENT = 206;
 
+/**
+ * An iPhone's HTTP cache can answer every range of a file with the first one. React Native goes
+ * past that cache only for a request with `If-None-Match`, and no pack has this tag.
+ */
+const PAST_THE_CACHE = { 'If-None-Match': '"none"' };
+
 /** A region whose pack has been built. */
 export type PackedRegion = Region & { tileChecksum: string };
 
@@ -20,7 +26,7 @@ export async function fetchPackRange(
   const length = Math.min(RANGE_BYTES, tileBytes - offset);
   const range = `${offset}-${offset + length - 1}`;
   const { status, headers, data } = await requestFeed<ArrayBuffer>(feed, `/regions/${id}/tiles`, {
-    headers: { Range: `bytes=${range}`, 'If-Range': `"${tileChecksum}"` },
+    headers: { Range: `bytes=${range}`, 'If-Range': `"${tileChecksum}"`, ...PAST_THE_CACHE },
     responseType: 'arraybuffer',
     signal,
   });

@@ -56,6 +56,18 @@ it.each([
   expect(app.tiles()).toEqual(TILES);
 });
 
+it('gets past an iPhone’s cache, which repeats the first range unless a tag is sent', async () => {
+  function repeatFirstRange({ headers }, _response, next) {
+    if (!headers['if-none-match']) headers.range = `bytes=0-${RANGE_BYTES - 1}`;
+    next();
+  }
+  wire.interfere('/tiles', repeatFirstRange);
+
+  const app = await syncedApp(feed, SOUTH);
+
+  expect(app.status(SOUTH)).toBe('ready');
+});
+
 it.each([
   ['a short body', () => sendZerosAsSecondRange({ length: 100 })],
   ['another range than was asked for', () => sendZerosAsSecondRange({ start: 0 })],
