@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, use } from 'react';
 import { useStore } from 'zustand';
+import { ModalSheetHost } from '@/components/modals/ModalSheetHost';
 import { ToastHost } from '@/components/toast/ToastHost';
 import type { Palette } from '@/constants/colors/types';
 import { AppContext, type AppContextValue } from '@/context/AppContext';
@@ -24,9 +24,9 @@ export function LaunchedApp({ launching }: { launching: Promise<AppContextValue>
             theme={navigationTheme(colors)}
             onReady={app.services.hideSplashScreen}
           >
-            <BottomSheetModalProvider>
+            <ModalSheetHost>
               <StackNavigator />
-            </BottomSheetModalProvider>
+            </ModalSheetHost>
           </NavigationContainer>
           <ToastHost />
         </ThemeContext>

@@ -2,9 +2,8 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactNode, type Ref, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '@/context/ThemeContext';
 import { SheetHandle } from './SheetHandle';
-import { sheetLook } from './sheetLook';
+import { SHEET_LOOK } from './sheetLook';
 
 type MapSheetProps = {
   /** What a screen reader calls the sheet. */
@@ -28,7 +27,6 @@ export function MapSheet({
   ref,
   children,
 }: MapSheetProps): ReactNode {
-  const colors = useColors();
   const { top } = useSafeAreaInsets();
   const snapPoints = useMemo(() => [...heights, '100%'], [heights]);
   const restingIndex = heights.length - 1;
@@ -48,7 +46,7 @@ export function MapSheet({
       onAnimate={(_, toIndex) => onSnap?.(toIndex)}
       onChange={onSnap}
       onClose={onClose}
-      {...sheetLook(colors)}
+      {...SHEET_LOOK}
     >
       <View role="region" aria-label={label} style={styles.sheet}>
         {children}

@@ -10,8 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/spacing';
 import { useColors } from '@/context/ThemeContext';
 import { useBackPress } from '@/hooks/screens/useBackPress';
+import { Grabber } from './Grabber';
+import { OverApp } from './ModalSheetHost';
 import { SheetHeader } from './SheetHeader';
-import { sheetLook } from './sheetLook';
+import { SHEET_LOOK } from './sheetLook';
 
 type ModalSheetProps = {
   title: string;
@@ -53,8 +55,9 @@ export function ModalSheet({
       topInset={insets.top + SPACE.lg}
       containerComponent={OverApp}
       backdropComponent={Scrim}
+      handleComponent={Grabber}
       onDismiss={closeIfMounted}
-      {...sheetLook(colors)}
+      {...SHEET_LOOK}
     >
       <View
         role="dialog"
@@ -72,30 +75,24 @@ export function ModalSheet({
   );
 }
 
-/** VoiceOver passes over the siblings of a modal view, which here are the rest of the app. */
-function OverApp({ children }: { children?: ReactNode }): ReactNode {
+/** Hidden from screen readers: their tap lands on its middle, where the sheet is. They have Close. */
+function Scrim({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  const colors = useColors();
   return (
-    <View accessibilityViewIsModal style={styles.overApp}>
-      {children}
+    <View aria-hidden style={styles.scrim}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        style={[style, { backgroundColor: colors.scrim }]}
+      />
     </View>
   );
 }
 
-function Scrim({ style, ...props }: BottomSheetBackdropProps): ReactNode {
-  const colors = useColors();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, { backgroundColor: colors.scrim }]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  overApp: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   sheet: { flex: 1 },
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },

@@ -1,14 +1,12 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tappable } from '@/components/buttons/Tappable';
-import { RADIUS, SPACE } from '@/constants/spacing';
-import { useColors } from '@/context/ThemeContext';
-import { sheetLook } from './sheetLook';
+import { SPACE } from '@/constants/spacing';
+import { Grabber } from './Grabber';
 
 /** A sheet's grabber. A tap does what a drag does, for gloves and for screen readers. */
 export function SheetHandle({ restingIndex }: { restingIndex: number }): ReactNode {
-  const { handleStyle, handleIndicatorStyle } = sheetLook(useColors());
   const { animatedIndex, snapToIndex } = useBottomSheet();
 
   function resize(): void {
@@ -17,18 +15,12 @@ export function SheetHandle({ restingIndex }: { restingIndex: number }): ReactNo
   }
 
   return (
-    <Tappable
-      aria-label="Resize sheet"
-      hitSlop={SPACE.lg}
-      onPress={resize}
-      style={[styles.handle, handleStyle]}
-    >
-      <View style={[styles.grabber, handleIndicatorStyle]} />
+    <Tappable aria-label="Resize sheet" hitSlop={SPACE.lg} onPress={resize} style={styles.handle}>
+      <Grabber />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   handle: { alignSelf: 'center', paddingHorizontal: SPACE.xxl },
-  grabber: { height: SPACE.xs, borderRadius: RADIUS.pill },
 });
