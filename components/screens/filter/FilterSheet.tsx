@@ -24,10 +24,8 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   const footer = (
     <View style={styles.footer}>
       <LiveCount filter={draft} />
-      <View style={styles.buttons}>
-        <Button label="Clear" emphasis="soft" onPress={() => setDraft(NO_FILTER)} />
-        <Button label="Apply" onPress={applyDraft} style={styles.apply} />
-      </View>
+      <Button label="Clear" emphasis="soft" onPress={() => setDraft(NO_FILTER)} />
+      <Button label="Apply" onPress={applyDraft} style={styles.apply} />
     </View>
   );
   return (
@@ -42,6 +40,5 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
   apply: { flexGrow: 1 },
 });
