@@ -19,7 +19,8 @@ export function TraitIcons({ feature }: { feature: FeatureProperties }): ReactNo
   ];
   if (labels.length === 0) return null;
   return (
-    <View role="img" aria-label={labels.join(', ')} style={styles.icons}>
+    // A phone drops a view that draws nothing, and its label with it.
+    <View collapsable={false} role="img" aria-label={labels.join(', ')} style={styles.icons}>
       {activities.map((activity) => (
         <Icon
           key={activity}
