@@ -4,6 +4,7 @@ import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -15,6 +16,7 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
 export function TextField({ label, error, counter, ...props }: TextFieldProps): ReactNode {
   const colors = useColors();
   const borderColor = error ? colors.closed.strong : colors.separator;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labels}>

@@ -6,6 +6,7 @@ import { Notice } from '@/components/layout/Notice';
 import { ModalSheet } from '@/components/modals/ModalSheet';
 import { AppText } from '@/components/text/AppText';
 import { SPACE } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useNow } from '@/hooks/app/useNow';
 import { warningNotices } from '@/utils/tours/warningWording';
 import { isGrave, type RouteWarning } from '@/utils/tours/warnings';
@@ -15,6 +16,7 @@ import { WarningList } from './WarningList';
 export function WarningSummary({ warnings }: { warnings: RouteWarning[] }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const gravest = warningNotices(warnings, useNow()).at(0);
+  useAnnouncement(gravest?.title);
   if (gravest === undefined) return null;
 
   const { tone, icon, title, lines } = gravest;
@@ -37,7 +39,7 @@ export function WarningSummary({ warnings }: { warnings: RouteWarning[] }): Reac
 
   return (
     <>
-      <Tappable aria-live="polite" hitSlop={SPACE.md} onPress={() => setIsOpen(true)}>
+      <Tappable hitSlop={SPACE.md} onPress={() => setIsOpen(true)}>
         {warnings.some(isGrave) ? notice : aside}
       </Tappable>
       {isOpen && (

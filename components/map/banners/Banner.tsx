@@ -8,14 +8,16 @@ import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/spacing';
 import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import type { BannerContent } from '@/hooks/map/banners/bannerContent';
 
 export function Banner({ icon, message, strong, action, onDismiss }: BannerContent): ReactNode {
   const colors = useColors();
   const color = strong ? colors.onInverse : colors.text;
   const ground = strong ? { backgroundColor: colors.inverse } : floatingSurface(colors);
+  useAnnouncement(strong ? message : null);
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, ground]}>
+    <View role="status" style={[styles.banner, ground]}>
       <Icon name={icon} size={20} color={color} />
       <View style={[styles.words, !onDismiss && styles.wordsAtEnd]}>
         <AppText

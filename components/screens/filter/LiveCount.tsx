@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/text/AppText';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useDebounced } from '@/hooks/app/useDebounced';
 import { useMatchCount } from '@/hooks/finder/useMatchCount';
 import type { FilterState } from '@/utils/filter/filterState';
@@ -11,8 +12,9 @@ const SETTLE_MS = 100;
 
 export function LiveCount({ filter }: { filter: FilterState }): ReactNode {
   const count = useMatchCount(useDebounced(filter, SETTLE_MS));
+  useAnnouncement(count && formatMatches(count.total));
   return (
-    <View accessible role="status" aria-live="polite" style={styles.count}>
+    <View accessible role="status" style={styles.count}>
       <AppText variant="rowTitle">{count ? formatMatches(count.total) : 'Counting…'}</AppText>
       {count && count.total > 0 && (
         <AppText variant="caption" muted>

@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import { floatingSurface } from '@/components/layout/floatingSurface';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACE } from '@/constants/spacing';
 import { OVER_MAP_FONT_SCALE } from '@/constants/text/variants';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useUnits } from '@/hooks/settings/useUnits';
 import { beelineNote, guidanceFor, type Situation } from '@/utils/navigation/guidance';
 
@@ -17,10 +18,7 @@ export function GuidanceCard({ situation }: { situation: Situation }): ReactNode
   const beeline = beelineNote(situation, units);
   const isUrgent = tone === 'caution';
   const isOffRoute = situation.progress.stage === 'offRoute';
-
-  useEffect(() => {
-    if (isOffRoute) AccessibilityInfo.announceForAccessibility('Off route');
-  }, [isOffRoute]);
+  useAnnouncement(isOffRoute ? 'Off route' : null);
 
   return (
     <View

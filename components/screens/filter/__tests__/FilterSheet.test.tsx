@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFilterStore } from '@/stores/filterStore';
 import { aFeature } from '@/test/builders/feed';
 import { aFilter } from '@/test/builders/filter';
@@ -18,6 +19,14 @@ it('counts the matches before they are applied', async () => {
 
   expect(await screen.findByText('1 match')).toBeOnTheScreen();
   expect(screen.getByText('1 in view')).toBeOnTheScreen();
+});
+
+it('has a screen reader say the count', async () => {
+  await chooseSnowshoe();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 match'),
+  );
 });
 
 it('changes nothing when it is closed without Apply', async () => {

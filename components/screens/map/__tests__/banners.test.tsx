@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { EMPTY_CATALOG } from '@/data/sync/catalog';
 import { aRegion } from '@/test/builders/feed';
 import { ON_THE_TRAIL, openMap, REGION } from '@/test/support/openMap';
@@ -10,6 +11,14 @@ describe('about the feed', () => {
     await openMap({ lastSyncAt: new Date(2027, 0, 6, 12) });
 
     expect(screen.getByText('Offline – showing downloaded data from Jan 6')).toBeVisible();
+  });
+
+  it('has a screen reader say that the phone is offline', async () => {
+    await openMap({ lastSyncAt: new Date(2027, 0, 2, 12) });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Offline – showing downloaded data from Jan 2',
+    );
   });
 
   it('says so as soon as the network is lost', async () => {
