@@ -29,7 +29,9 @@ function firstOf(cases: [condition: string, value: string][]): string {
 
 export const MARKER = firstOf(
   MARKER_RULES.map((rule) => [
-    `kind = '${rule.kind}' AND ${rule.having ? has(rule.having) : 'TRUE'}`,
+    `kind = '${rule.kind}'
+     AND ${rule.season ? `season = '${rule.season}'` : 'TRUE'}
+     AND ${rule.having ? has(rule.having) : 'TRUE'}`,
     imageOf(rule),
   ]),
 );
@@ -49,10 +51,21 @@ export function matchFlag(filter: FilterState, now: Date): SqlPart | string {
 }
 
 export function closedFlag(type: ClosureType, now: Date): SqlPart {
+  const { sql, params } = closuresInForce(type, now);
+  return { sql: `EXISTS (SELECT 1 FROM ${sql})`, params };
+}
+
+/** 1 when a feature is out of season for wheels, and for nothing else. */
+export function wheelsOnlyFlag(now: Date): SqlPart {
+  const { sql, params } = closuresInForce('seasonal', now);
+  return { sql: `(SELECT min(closed_to = 'wheeled_vehicles') FROM ${sql}) IS 1`, params };
+}
+
+function closuresInForce(type: ClosureType, now: Date): SqlPart {
   const inForce = inForceCondition(now);
   return {
-    sql: `EXISTS (SELECT 1 FROM closures INDEXED BY closures_by_feature
-                  WHERE feature_id = features.id AND type = ? AND ${inForce.sql})`,
+    sql: `closures INDEXED BY closures_by_feature
+          WHERE feature_id = features.id AND type = ? AND ${inForce.sql}`,
     params: [type, ...inForce.params],
   };
 }

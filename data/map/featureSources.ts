@@ -41,7 +41,7 @@ export const FEATURE_SOURCES: FeatureSource[] = [
     overlay: DESTINATIONS,
     travelsAs: 'text',
     dependsOn: ANY_CHANGE,
-    queries: (inputs) => [places(inputs, ['snopark', 'trailhead', 'area', 'event'])],
+    queries: (inputs) => [places(inputs, 'destinations')],
   },
   {
     overlay: WINTER_LINES,
@@ -53,13 +53,13 @@ export const FEATURE_SOURCES: FeatureSource[] = [
     overlay: AMENITIES,
     travelsAs: 'file',
     dependsOn: ANY_CHANGE,
-    queries: (inputs) => [places(inputs, ['facility', 'station'])],
+    queries: (inputs) => [places(inputs, 'amenities')],
   },
   {
     overlay: BUSINESSES,
     travelsAs: 'file',
     dependsOn: ANY_CHANGE,
-    queries: (inputs) => [places(inputs, ['business'])],
+    queries: (inputs) => [places(inputs, 'businesses')],
   },
   {
     overlay: AREAS,

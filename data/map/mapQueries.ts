@@ -1,9 +1,16 @@
 import { inForceCondition } from '@/data/database/closureInForce';
 import { notPastEventCondition } from '@/data/database/notPastEvent';
 import type { FilterState } from '@/utils/filter/filterState';
+import type { PlaceGroupId } from '@/utils/map/features/places';
 import { type ShownLayers, SWITCH_OF_KIND } from '@/utils/map/layerSwitches';
-import type { MarkedKind } from '@/utils/map/markers';
-import { brightFlag, closedFlag, MARKER, matchFlag, SPORT } from './featureProperties';
+import {
+  brightFlag,
+  closedFlag,
+  MARKER,
+  matchFlag,
+  SPORT,
+  wheelsOnlyFlag,
+} from './featureProperties';
 import { ANCHOR_POINT, type GeoJsonQuery } from './geoJsonQuery';
 import { joinTouchingParts } from './joinTouchingParts';
 
@@ -21,6 +28,11 @@ const POINTS_PER_DEGREE = 512 / 360;
 const NAME_WIDTH = 80;
 
 const HAS_MARKER = `(shape = 'point' OR subkind = 'ski_area')`;
+
+/** A summer trailhead is no winter destination, and must not crowd those out. */
+const PLACE_GROUP = `CASE WHEN kind = 'business' THEN 'businesses'
+                          WHEN kind IN ('facility', 'station') OR season = 'summer' THEN 'amenities'
+                          ELSE 'destinations' END`;
 
 /** True for the summer features of some regions. Its parameter is their ids, as JSON. */
 const IN_SUMMER_REGIONS = `key IN (
@@ -77,17 +89,23 @@ export function winterLines(inputs: MapInputs): GeoJsonQuery {
 }
 
 export function summerLines(inputs: MapInputs): GeoJsonQuery {
-  const lines = shapes(inputs, {
-    sql: `shape = 'line' AND ${IN_SUMMER_REGIONS}`,
-    params: [JSON.stringify(inputs.summerRegionIds)],
-  });
+  const lines = shapes(
+    inputs,
+    {
+      sql: `shape = 'line' AND ${IN_SUMMER_REGIONS}`,
+      params: [JSON.stringify(inputs.summerRegionIds)],
+    },
+    { wheelsOnly: wheelsOnlyFlag(inputs.now) },
+  );
   return { ...lines, finish: joinTouchingParts };
 }
 
 /** A place under an emergency closure is drawn even when its layer is off. A past event never is. */
-export function places(inputs: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
+export function places(inputs: MapInputs, group: PlaceGroupId): GeoJsonQuery {
   const { filter, layers, summerRegionIds, now } = inputs;
-  const shownKinds = kinds.filter((kind) => layers[SWITCH_OF_KIND[kind]]);
+  const shownKinds = Object.entries(SWITCH_OF_KIND)
+    .filter(([, layer]) => layers[layer])
+    .map(([kind]) => kind);
   const emergency = closedFlag('emergency', now);
   const notPast = notPastEventCondition(now);
   return {
@@ -95,7 +113,7 @@ export function places(inputs: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
     properties: {
       featureId: 'id',
       // The marker says that it is one.
-      name: `iif(kind = 'snopark' AND name LIKE '% Sno-Park', replace(name, ' Sno-Park', ''), name)`,
+      name: `iif(kind = 'snopark', replace(replace(name, ' Sno-Parks', ''), ' Sno-Park', ''), name)`,
       marker: MARKER,
       isAccess: `kind IN ('snopark', 'trailhead')`,
       bright: brightFlag(filter, now),
@@ -106,13 +124,13 @@ export function places(inputs: MapInputs, kinds: MarkedKind[]): GeoJsonQuery {
     geometry: ANCHOR_POINT,
     where: {
       sql: `${HAS_MARKER}
-            AND kind IN (SELECT value FROM json_each(?))
+            AND ${PLACE_GROUP} = ?
             AND ((kind IN (SELECT value FROM json_each(?))
                   AND (season = 'winter' OR ${IN_SUMMER_REGIONS}))
                  OR ${emergency.sql})
             AND ${notPast.sql}`,
       params: [
-        JSON.stringify(kinds),
+        group,
         JSON.stringify(shownKinds),
         JSON.stringify(summerRegionIds),
         ...emergency.params,

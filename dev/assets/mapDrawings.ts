@@ -81,6 +81,11 @@ export function drawThemedImages(colors: Palette): Record<ThemedImage, Drawing> 
       disc(12, map.closureBadge, map.onMarker, 2),
       `<rect x="-6" y="-1.6" width="12" height="3.2" rx="1" fill="${map.onMarker}"/>`,
     ),
+    'no-wheels-badge': square(
+      32,
+      disc(15, map.onMarker, map.closureBadge, 2),
+      icon('car-off', 20, map.closureBadge),
+    ),
     heading: square(16, icon('navigation', 15, map.onMarker)),
     'destinations-cluster': square(34, diamond(24.5, map.onMarker, map.blueBlaze)),
     'amenities-cluster': square(24, disc(11, map.facility, map.onMarker)),

@@ -25,7 +25,8 @@ export type Sample =
   | { type: 'hatch'; height: number }
   | { type: 'area'; area: AreaLook }
   | { type: 'marker'; marker: MarkerLook }
-  | { type: 'badge' };
+  | { type: 'badge' }
+  | { type: 'noWheels' };
 
 type Entry = Sample & { label: string };
 type LegendSection = { title: string; entries: Entry[] };
@@ -70,6 +71,7 @@ const CLOSURE_ENTRIES: Entry[] = [
   { label: 'Emergency closure', type: 'hatch', height: 8 },
   { label: 'Seasonal closure', type: 'hatch', height: 3 },
   { label: 'Closed here', type: 'badge' },
+  { label: 'No wheeled vehicles', type: 'noWheels' },
 ];
 
 function place(label: string, example: MarkedPlace): Entry {
@@ -80,6 +82,7 @@ const PLACE_ENTRIES: Entry[] = [
   place(KIND_LABELS.snopark, { kind: 'snopark' }),
   place('Snowmobile start', { kind: 'snopark', activities: ['snowmobile'] }),
   place(KIND_LABELS.trailhead, { kind: 'trailhead' }),
+  place('Summer trailhead', { kind: 'trailhead', seasonLayer: 'summer' }),
   place('Ski area', { kind: 'area', activities: ['alpine_ski'] }),
   place('Sled hill', { kind: 'area', activities: ['sledding'] }),
   place('Ice rink', { kind: 'area', activities: ['ice_skate'] }),

@@ -4,6 +4,7 @@ import {
   BUSINESS_SERVICES,
   type Facility,
   type FeatureKind,
+  type SeasonLayer,
 } from '@/common/vocabulary';
 import {
   ACTIVITY_ICONS,
@@ -26,7 +27,7 @@ export type MarkerLook = {
 /** A value in one of a feature's lists. */
 export type Trait = { list: 'activities' | 'facilities' | 'businessServices'; value: string };
 
-type MarkerRule = MarkerLook & { kind: MarkedKind; having?: Trait };
+type MarkerRule = MarkerLook & { kind: MarkedKind; season?: SeasonLayer; having?: Trait };
 
 const SPORTS_OF_AREAS: Activity[] = ['alpine_ski', 'nordic_ski', 'sledding', 'ice_skate'];
 /** A cabin with an outhouse is a cabin. */
@@ -51,6 +52,8 @@ function disc(kind: DiscKind, icon = KIND_ICONS[kind], having?: Trait): MarkerRu
 /** The first rule that fits a place gives its marker. The map, the sprite and lists all use them. */
 export const MARKER_RULES: MarkerRule[] = [
   ...blazes('snopark'),
+  // A blaze would promise a plowed road.
+  { ...disc('facility', KIND_ICONS.trailhead), kind: 'trailhead', season: 'summer' },
   ...blazes('trailhead'),
   ...SPORTS_OF_AREAS.map((value) =>
     disc('area', ACTIVITY_ICONS[value], { list: 'activities', value }),
@@ -68,12 +71,15 @@ export const MARKER_RULES: MarkerRule[] = [
   disc('event'),
 ];
 
-export type MarkedPlace = { kind: MarkedKind } & Partial<Pick<FeatureProperties, Trait['list']>>;
+export type MarkedPlace = { kind: MarkedKind } & Partial<
+  Pick<FeatureProperties, 'seasonLayer' | Trait['list']>
+>;
 
 export function markerOf(place: MarkedPlace): MarkerLook {
   const has = ({ list, value }: Trait): boolean => (place[list] ?? []).some((it) => it === value);
   const fitting = MARKER_RULES.filter(
-    ({ kind, having }) => kind === place.kind && (!having || has(having)),
+    ({ kind, season, having }) =>
+      kind === place.kind && (!season || season === place.seasonLayer) && (!having || has(having)),
   );
   return fitting[0];
 }

@@ -9,6 +9,7 @@ export type ThemedImage =
   | 'line-hatch'
   | 'area-hatch'
   | 'closure-badge'
+  | 'no-wheels-badge'
   | 'heading'
   | 'destinations-cluster'
   | 'amenities-cluster'

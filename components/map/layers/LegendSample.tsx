@@ -22,6 +22,8 @@ export function LegendSample({ sample }: { sample: Sample }): ReactNode {
       return <HatchStrip height={sample.height} />;
     case 'badge':
       return <ClosureBadge size={24} />;
+    case 'noWheels':
+      return <Marker icon="car-off" fill={map.onMarker} ink={map.closureBadge} />;
     case 'marker':
       return <Marker {...sample.marker} fill={map[sample.marker.fill]} ink={map.onMarker} />;
   }

@@ -93,12 +93,14 @@ describe('places', () => {
     const anyPlace = fc.record({
       id: fc.uuid(),
       kind: fc.constantFrom(...FEATURE_KINDS.filter((kind) => kind !== 'trail')),
+      seasonLayer: fc.constantFrom('winter', 'summer'),
       activities: fc.subarray([...ACTIVITIES]),
       facilities: fc.subarray([...FACILITIES]),
       businessServices: fc.subarray([...BUSINESS_SERVICES]),
     });
     const places = fc.sample(anyPlace, { seed: 1, numRuns: 200 });
     const map = await drawnMap({ features: places.map(aFeature) });
+    map.stores.mapLayers.getState().show('summer', true);
 
     const drawn = await Promise.all(
       ['destinations', 'amenities', 'businesses'].map(map.propertiesOf),
@@ -165,7 +167,8 @@ describe('an emergency closure', () => {
 
 it.each([
   ['Alder Sno-Park', 'Alder'],
-  ['Alder Sno-Parks', 'Alder Sno-Parks'],
+  ['Alder Sno-Parks', 'Alder'],
+  ['Alder Sno-Park (East)', 'Alder (East)'],
 ])('labels %s as %s', async (name, label) => {
   const map = await drawnMap({ features: [aFeature({ name })] });
 

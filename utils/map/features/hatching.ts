@@ -47,7 +47,13 @@ export function seasonalHatch(level: MapLevel, colors: Palette): OverlayLayer[] 
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 300,
-        'icon-image': themedImage('closure-badge', colors),
+        // A ski trail often runs along such a road, and must not seem closed itself.
+        'icon-image': [
+          'case',
+          ['==', ['get', 'wheelsOnly'], 1],
+          themedImage('no-wheels-badge', colors),
+          themedImage('closure-badge', colors),
+        ],
         'icon-size': 0.62,
         'icon-padding': [12],
         'icon-rotation-alignment': 'viewport',

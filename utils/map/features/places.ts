@@ -6,9 +6,11 @@ import type { MapLevel, MapOverlay, OverlayLayer } from '@/utils/map/overlay';
 import { themedImage } from '@/utils/map/themedImages';
 import { BRIGHT_ON_TOP, dimmable, DIMMABLE_TEXT } from './dimming';
 
+export type PlaceGroupId = 'destinations' | 'amenities' | 'businesses';
+
 /** Places cluster only with their own group, so that a town's cafés never swallow a sno-park. */
 type PlaceGroup = {
-  id: 'destinations' | 'amenities' | 'businesses';
+  id: PlaceGroupId;
   namesLevel: MapLevel;
   /** From further out, only matches of a filter and closed places show. */
   minZoom: number;
@@ -136,7 +138,7 @@ export const DESTINATIONS = overlayOf({
   clusterMaxZoom: 9,
 });
 
-/** Facilities and snow stations. */
+/** Facilities, snow stations and summer trailheads. */
 export const AMENITIES = overlayOf({
   id: 'amenities',
   namesLevel: 'amenity-names',

@@ -93,6 +93,21 @@ describe.each(['emergency', 'seasonal'])('under a closure of type %s', (type) =>
   });
 });
 
+it.each([
+  ['wheeled_vehicles', 'no-wheels-badge-light'],
+  ['everyone', 'closure-badge-light'],
+])('badges a road that is out of season for %s with %s', async (closedTo, image) => {
+  const road = aTrail({ seasonLayer: 'summer', subkind: 'road' });
+  const closures = [aClosure({ featureId: road.id, type: 'seasonal', closedTo })];
+  const { map } = await openMap({ features: [road], closures });
+
+  await tap('Layers');
+  await tap('Summer roads and trails', 'switch');
+
+  const badge = expect.objectContaining({ 'icon-image': image });
+  await waitFor(() => expect(looksOf(map, road.id)).toContainEqual(badge));
+});
+
 it('draws an emergency’s broad hatch on top of a season’s thin one', async () => {
   const looks = await drawn(
     aTrail(),
