@@ -25,12 +25,16 @@ export type Order = {
 
 export type DatedOrder = Order & { startsAt: Date };
 
-export type ShapelessOrder = Omit<Order, 'geometry'>;
+/** A row that came without its shape. It stands for the stored orders whose ids start with `idStart`. */
+export type ShapelessOrder = {
+  idStart: string;
+  /** Its dates wait for the shape too, because they are local to it. */
+  withShape: (geometry: Geometry) => Order;
+};
 
 /** What the order sources hold. */
 export type OrderReading = {
   drawn: Order[];
-  /** Rows that came without a shape. Each stands for the stored orders whose ids start with its own. */
   shapeless: ShapelessOrder[];
   /** The fire closures' areas are a layer of their own, which can come empty while the others do not. */
   lacksFireAreas?: boolean;

@@ -11,7 +11,7 @@ import {
 } from '@/server/db/writeClosures';
 import type { ClosureRule } from './closureRules';
 import { mergeOrderRows } from './mergeOrderRows';
-import type { Order, OrderReading } from './order';
+import type { Order, OrderReading, ShapelessOrder } from './order';
 import { orderClosures } from './orderClosures';
 import { ruleClosures } from './ruleClosures';
 
@@ -28,8 +28,8 @@ async function withFormerGround(
   const ordersById = new Map(drawn.map((order) => [order.id, order]));
   for (const { id, geometry } of await standingOrders(writer.tx, writer.now)) {
     const rows = shapeless
-      .filter((row) => id.startsWith(row.id))
-      .map((row) => ({ ...row, id, geometry }));
+      .filter((row) => id.startsWith(row.idStart))
+      .map((row) => ({ ...row.withShape(geometry), id }));
     if (rows.length === 0) continue;
     const current = ordersById.get(id) ?? rows[0];
     const merged = mergeOrderRows([current, ...rows]);
@@ -82,6 +82,10 @@ export async function publishClosuresWithoutEnding(
 ): Promise<number> {
   const { drawn, shapeless } = input.orders;
   // Any order may have lost a row, so each is taken to be known only in part.
-  const orders = await withFormerGround(writer, { drawn, shapeless: [...shapeless, ...drawn] });
+  const lostRows = drawn.map<ShapelessOrder>((order) => ({
+    idStart: order.id,
+    withShape: (geometry) => ({ ...order, geometry }),
+  }));
+  const orders = await withFormerGround(writer, { drawn, shapeless: [...shapeless, ...lostRows] });
   return saveClosures(writer, await closuresCalledFor(writer, orders, input.rules));
 }

@@ -134,6 +134,18 @@ it("keeps a site closed when its order's row comes without its point", async () 
   expect(await closedIds()).toEqual(['lot']);
 });
 
+it.each([['0402-01'], [null]])(
+  'changes nothing when an order in Mountain time, numbered %s, loses its shape',
+  async (ordernum) => {
+    const row = aForestOrderRow({ ordernum, geometry: rectangle([-116, 43.7, -115.9, 43.8]) });
+    writeOrders([row]);
+    await runImport([lot]);
+    writeOrders([{ ...row, geometry: null }]);
+
+    expect(await refresh()).toEqual({ published: 0, ended: 0 });
+  },
+);
+
 it('publishes an order whose text holds characters that PostgreSQL cannot store', async () => {
   writeOrders([aForestOrderRow({ ordername: 'Slide\0 Creek \ud83d' })]);
   await runImport([lot]);

@@ -32,11 +32,11 @@ type Part = (typeof PARTS)[number];
 
 function idOf(row: ClosingRow, part: Part): string {
   // A name comes round again, and lifting one year's order must not lift the next year's.
-  const key = row.number ?? `${row.name} ${row.startsAt?.toISOString()}`;
+  const key = row.number ?? `${row.name} ${row.starts}`;
   return lastingId('order', row.source, key, closedToOf(row.name), part);
 }
 
-function termsOf(row: ClosingRow, part: Part): ShapelessOrder {
+function termsOf(row: ClosingRow, part: Part): Omit<Order, 'geometry'> {
   const description = plainText(row.description ?? '').replace(/\s+/g, ' ');
   return {
     id: idOf(row, part),
@@ -58,6 +58,14 @@ function toOrder(row: ClosingRow, geometry: Geometry): Order {
   const terms = termsOf(row, 'sites');
   const position = roundPosition(geometry.coordinates).join();
   return { ...terms, id: lastingId(terms.id, position), geometry };
+}
+
+function toShapeless(row: ClosingRow, part: Part): ShapelessOrder {
+  return {
+    idStart: idOf(row, part),
+    withShape: (geometry) =>
+      toOrder({ ...row, ...orderDates(row, timeZoneAt(geometry)) }, geometry),
+  };
 }
 
 async function readClosingRows(
@@ -112,7 +120,7 @@ export async function readOrders(folder: SourceFolder, now: Date): Promise<Order
         row.source,
         `${row.name} has no shape. If it is new, use "closure add".`,
       );
-      shapeless.push(...PARTS.map((part) => termsOf(row, part)));
+      shapeless.push(...PARTS.map((part) => toShapeless(row, part)));
     }
   }
   const rowsById = groupBy(drawnRows, (row) => row.id);
