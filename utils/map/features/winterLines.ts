@@ -84,7 +84,7 @@ export const WINTER_LINES: MapOverlay = {
       id: 'names-of-trails',
       type: 'symbol',
       level: 'trail-names',
-      minzoom: 11.5,
+      minzoom: 11,
       layout: {
         ...nameAlongLine(MAP_FONTS.bold, byZoom({ 13: 11, 16: 13 })),
         // Most stretches wind too much for a name, so many must be tried.
