@@ -67,3 +67,12 @@ test('Back from a Detail returns to the same spot in the result list', async ({ 
   await expect.poll(() => row.boundingBox()).toEqual(spot);
   await expect(page.getByText('Larkspur Trail')).not.toBeInViewport();
 });
+
+test('a tap beside the Filter sheet closes it, and changes nothing', async ({ phone, page }) => {
+  await chooseFilter(phone, 'Snowmobile');
+
+  await page.mouse.click(195, 20);
+
+  await expect(page.getByRole('dialog', { name: 'Filters' })).toBeHidden();
+  await expect(phone.button('Filters')).toBeVisible();
+});

@@ -39,6 +39,15 @@ scene('finding a Nordic start near Bend', async ({ phone, feed, shoot }) => {
   await openPlace(phone, 'Swede Ridge Nordic Loop');
   await phone.map.idle();
   await shoot('real-detail-closed');
+  await openPlace(phone, 'Corbett Sno-Park');
+  await phone.map.idle();
+  await shoot('real-detail-closed-undated');
+  await searchFor(phone, 'snoqualmy');
+  await phone
+    .button(/^Snoqualmie Pass/)
+    .first()
+    .waitFor();
+  await shoot('real-search-misspelt');
   await searchFor(phone, 'bear creek');
   await phone.button(/^Bear Creek Sno-Park/).waitFor();
   await shoot('real-search');

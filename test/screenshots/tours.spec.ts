@@ -59,4 +59,21 @@ scene('planning, keeping and following a tour', async ({ phone, page, shoot }) =
   await shoot('navigation-trailheads');
   await phone.tap(/^Start of the tour/);
   await shoot('navigation-way-back');
+  await phone.relaunch();
+  await phone.text(/^Back to Larkspur/).waitFor();
+  await phone.map.idle();
+  await shoot('navigation-after-relaunch');
+
+  await phone.tap('End');
+  await phone.openTab('Offline');
+  await phone.tap('Delete Central Oregon');
+  await phone.tap('Delete');
+  await phone.openTab('My Tours');
+  await shoot('tours-without-region');
+
+  await phone.openTab('Map');
+  await phone.tap('Back to trailhead');
+  await phone.tap(/^Larkspur Sno-Park/);
+  await phone.tap('End');
+  await shoot('navigation-ended');
 });
