@@ -16,6 +16,14 @@ CREATE TABLE features (
 );
 CREATE INDEX features_by_bounds ON features USING gist (bounds);
 
+-- Every place that was ever given an id, as its sources last had it, before the operator's corrections.
+CREATE TABLE known_places (
+  id text COLLATE "C" PRIMARY KEY,
+  kind text NOT NULL,
+  name text NOT NULL,
+  geometry jsonb NOT NULL
+);
+
 CREATE TABLE regions (
   id text PRIMARY KEY,
   position integer NOT NULL,
@@ -56,6 +64,8 @@ CREATE TABLE orders (
   source text NOT NULL,
   -- Set when the operator closed one feature. It may outlive that feature.
   feature_id text,
+  -- With it, the other features on the same ground, which were left open.
+  spared_ids text[],
   name text NOT NULL,
   type text NOT NULL,
   reason text NOT NULL,
@@ -80,6 +90,8 @@ CREATE TABLE closures (
   time_zone text,
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3),
+  -- True when the record gives no dates, so that starts_at only stands in for one.
+  is_undated boolean,
   published_at timestamptz(3) NOT NULL,
   -- Ended by the operator, and so left alone by imports.
   lifted boolean NOT NULL DEFAULT false
@@ -112,4 +124,4 @@ CREATE TABLE imports (
 -- Down Migration
 
 DROP TABLE imports, outlines, sources, closures, orders, closure_rules, documents, packs, regions,
-  features;
+  known_places, features;
