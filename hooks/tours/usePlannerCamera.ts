@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { bboxOf } from '@/common/bbox';
+import { bboxContains, bboxOf } from '@/common/bbox';
 import { useStores } from '@/context/AppContext';
 import type { LineString } from '@/utils/routing/leg';
 import { positionOf, type Waypoint } from '@/utils/tours/tour';
@@ -15,11 +15,14 @@ export function usePlannerCamera(
   const hasRoute = route !== undefined;
 
   const keepInView = useEffectEvent(() => {
-    const { frame, reveal, stopFollowing } = camera.getState();
-    const last = waypoints.at(-1);
+    const { frame, reveal, stopFollowing, viewport } = camera.getState();
+    const isAsOpened = waypoints === openedWith;
+    const last = waypoints.map(positionOf).at(-1);
     stopFollowing();
-    if (route && waypoints === openedWith) frame(bboxOf(route), { sheetHeight });
-    else if (last) reveal(positionOf(last), { sheetHeight });
+    if (route && isAsOpened) frame(bboxOf(route), { sheetHeight });
+    // Someone who has panned on to the next waypoint while the route was found is not pulled back.
+    else if (last && (isAsOpened || bboxContains(viewport.bounds, last)))
+      reveal(last, { sheetHeight });
   });
   useEffect(() => keepInView(), [hasRoute, sheetHeight]);
 }

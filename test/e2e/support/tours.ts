@@ -30,12 +30,12 @@ export async function drawTour(phone: Phone, [start, ...others]: Position[]) {
   await findTrailsAt(phone, start);
   await phone.map.longPress(start);
   await expect(phone.text('Where to?')).toBeVisible();
-  for (const position of others) {
+  for (const [index, position] of others.entries()) {
     await lookAt(phone, position);
     await phone.map.tap(position);
+    await expect(figure(phone, 'Waypoints')).toContainText(String(index + 2));
+    await expect(phone.button('Save tour')).toBeEnabled();
   }
-  await expect(figure(phone, 'Waypoints')).toContainText(String(others.length + 1));
-  await expect(phone.button('Save tour')).toBeEnabled();
 }
 
 /** Puts the positions in the part of the map that the planner's panel leaves open. */

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { TILE_FOLDER } from '@/data/downloads/paths';
 import { aFeature, aRegion } from '@/test/builders/feed';
 import { aFilter } from '@/test/builders/filter';
@@ -106,4 +106,17 @@ it.each([
 
   expect(await screen.findByLabelText('Waypoints: 2')).toBeOnTheScreen();
   expect(waypointNames(stores)).toEqual(names);
+});
+
+it('does not pull the map back from where it was panned while the route was being found', async () => {
+  const { phone, stores } = await renderApp(TRAILS);
+  await draw(phone, '0,0');
+
+  await act(async () => {
+    phone.map.tap(at(100, 0));
+    phone.map.dragTo(at(3000, 0), 15);
+  });
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save tour' })).toBeEnabled());
+  expect(stores.camera.getState().viewport.center).toEqual(at(3000, 0));
 });
