@@ -65,13 +65,15 @@ export function areaShapes(inputs: MapInputs): GeoJsonQuery {
 
 /** A ski area is left out, since its marker names it. */
 export function areaNames({ filter, now }: MapInputs): GeoJsonQuery {
+  const seasonal = closedFlag('seasonal', now);
   return {
     table: 'features',
     properties: {
-      featureId: 'id',
+      // Its closure badge can be tapped. Its name alone would take taps from the trails under it.
+      featureId: { sql: `iif(${seasonal.sql}, id, NULL)`, params: seasonal.params },
       name: 'name',
       bright: brightFlag(filter, now),
-      seasonal: closedFlag('seasonal', now),
+      seasonal,
       labelZoom: `round(log2(${NAME_WIDTH} / ((east - west) * ${POINTS_PER_DEGREE})))`,
     },
     geometry: ANCHOR_POINT,

@@ -17,7 +17,7 @@ export function pressedMarkers(press: MapPress): PressedMarker[] {
 export function pressedCluster(press: MapPress): PressedCluster | null {
   // The GPS dot and an area's name are points too, but nothing to tap.
   const nearest = pressedMarkers(press).find(
-    ({ properties }) => 'cluster_id' in properties || 'featureId' in properties,
+    ({ properties }) => 'cluster_id' in properties || Boolean(properties.featureId),
   );
   const clusterId = nearest?.properties.cluster_id;
   if (!nearest || typeof clusterId !== 'number') return null;

@@ -72,9 +72,9 @@ async function brightOnMap(db: Queryable, filter: FilterState) {
   const drawn: { featureId?: string; bright: number }[] = JSON.parse(text).features.map(
     (feature: GeoJSON.Feature) => feature.properties,
   );
-  const lit = drawn.filter(({ featureId, bright }) => featureId && bright === 1);
-  // An area is drawn twice: its shape, and its name.
-  return [...new Set(lit.map(({ featureId }) => featureId))];
+  return drawn
+    .filter(({ featureId, bright }) => featureId && bright === 1)
+    .map(({ featureId }) => featureId);
 }
 
 it('counts, lists and highlights exactly what the filter rule matches, whatever the filter', async () => {

@@ -174,3 +174,10 @@ it.each([
 
   expect(await map.featuresOf('destinations')).toMatchObject([{ properties: { name: label } }]);
 });
+
+it('gives an open area’s name no id, so that a tap on it goes to what lies under it', async () => {
+  const forest = aFeature({ kind: 'area', subkind: 'forest', geometry: SQUARE });
+  const map = await drawnMap({ features: [forest] });
+
+  expect(await map.propertiesOf('area-labels')).toMatchObject([{ featureId: null }]);
+});
