@@ -13,7 +13,7 @@ import { useSummerBanner } from '@/hooks/map/banners/useSummerBanner';
 import { Banner } from './Banner';
 
 /** Past this share of the screen, as with large text, the banners scroll and leave the map its room. */
-const MAX_SHARE_OF_SCREEN = 0.28;
+const MAX_SHARE_OF_SCREEN = 0.32;
 
 /** At most one banner each about the feed, the place in view and location, and never all three. */
 export function MapBanners(): ReactNode {
