@@ -48,7 +48,7 @@ scene('finding a Nordic start near Bend', async ({ phone, feed, shoot }) => {
     .first()
     .waitFor();
   await shoot('real-search-misspelt');
-  await searchFor(phone, 'bear creek');
+  await phone.page.getByRole('searchbox').fill('bear creek');
   await phone.button(/^Bear Creek Sno-Park/).waitFor();
   await shoot('real-search');
 });
