@@ -3,6 +3,15 @@ import { FakePhone } from '@/test/fakes/fakePhone';
 import { openTab, tap } from '@/test/support/renderApp';
 import { temporaryFolder } from '@/test/support/temporaryFolder';
 import { App } from '../App';
+import { launch } from '../launch';
+
+async function mountApp(phone: FakePhone) {
+  await renderAsync(<App services={phone} />);
+  await screen.findByRole('button', { name: 'Search' });
+  // The map writes its files in the background, and must finish before their folder is removed.
+  const { stores } = await launch(phone);
+  await stores.mapData.getState().catchUp();
+}
 
 async function launchWithBrokenStorage() {
   // React logs each error that a boundary catches.
@@ -17,14 +26,13 @@ async function launchWithBrokenStorage() {
 it('takes the splash screen down once the map shows', async () => {
   const phone = new FakePhone(temporaryFolder());
 
-  await renderAsync(<App services={phone} />);
-  await screen.findByRole('button', { name: 'Search' });
+  await mountApp(phone);
 
   expect(phone.showsSplashScreen).toBe(false);
 });
 
 describe('a fresh install with no network', () => {
-  beforeEach(() => renderAsync(<App services={new FakePhone(temporaryFolder())} />));
+  beforeEach(() => mountApp(new FakePhone(temporaryFolder())));
 
   it.each([
     ['My Tours', /^No tours yet/],
@@ -46,12 +54,10 @@ describe('a fresh install with no network', () => {
 it('opens each database once, though Android mounts the app again', async () => {
   const phone = new FakePhone(temporaryFolder());
   const open = jest.spyOn(phone.databases, 'open');
-  await renderAsync(<App services={phone} />);
-  await screen.findByRole('button', { name: 'Search' });
+  await mountApp(phone);
 
   await screen.unmountAsync();
-  await renderAsync(<App services={phone} />);
-  await screen.findByRole('button', { name: 'Search' });
+  await mountApp(phone);
 
   expect(open.mock.calls.flat().sort()).toEqual(['feed', 'user']);
 });
