@@ -4,6 +4,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { concurrently } from 'concurrently';
 import getPort, { portNumbers } from 'get-port';
+import pRetry from 'p-retry';
 import { pino } from 'pino';
 import { withFaultSwitch } from '@/dev/feed/faultSwitch';
 import { fillPublicFolder } from '@/dev/preview/publicFolder';
@@ -38,16 +39,16 @@ async function startFeed({ databaseUrl, packsDir }: DataLocation): Promise<numbe
   return feedPort;
 }
 
+async function untilBundlerAnswers(bundlerPort: number): Promise<void> {
+  const askStatus = (): Promise<Response> => fetch(`http://localhost:${bundlerPort}/status`);
+  await pRetry(askStatus, { retries: Infinity, minTimeout: 250, factor: 1 });
+}
+
 /** Ends when either bundler does, as both do on Ctrl-C. */
 async function runBundlers(feedPort: number): Promise<void> {
   const lan = lanAddress();
   const metroPort = await freePortFrom(METRO_PORT);
   const previewPort = await freePortFrom(PREVIEW_PORT);
-  console.log(`
-  Browser preview   http://localhost:${previewPort}
-  Feed              http://localhost:${feedPort}
-  Phone             open http://${lan}:${metroPort} in a development build
-`);
   const phone = {
     name: 'phone',
     command: `expo start --dev-client --port ${metroPort}`,
@@ -62,7 +63,14 @@ async function runBundlers(feedPort: number): Promise<void> {
     command: `expo start dev/preview --localhost --port ${previewPort}`,
     env: { ...EXPO_ENV, EXPO_PUBLIC_FEED_URL: `http://localhost:${feedPort}` },
   };
-  await concurrently([phone, preview], { killOthersOn: ['success', 'failure'] }).result;
+  const ending = concurrently([phone, preview], { killOthersOn: ['success', 'failure'] }).result;
+  await Promise.race([untilBundlerAnswers(previewPort), ending]);
+  console.log(`
+  Browser preview   http://localhost:${previewPort}
+  Feed              http://localhost:${feedPort}
+  Phone             open http://${lan}:${metroPort} in a development build
+`);
+  await ending;
 }
 
 async function dev(): Promise<void> {
